@@ -1,0 +1,5 @@
+export { applyChanges, emptyCatalogue, oncePer } from './catalogue.js';
+export { decodeChanges, encodeChanges } from './columns.js';
+export * from './links.js';
+export { nameOf, tradeNameOf } from './names.js';
+export { STREAMS } from './streams.js';

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { latinDigits, tidy } from '../text/index.js';
+
+export const MINOR_UNITS_PER_RIAL = 100;
+/** A hundred billion rials: above any real price, and exact as a JavaScript number. */
+export const MAX_PRICE = 1e13;
+
+const TYPED_RIALS = /^(?:\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.\d{1,2})?$/;
+
+export const priceSchema = z.int().positive().max(MAX_PRICE);
+
+export const toMinorUnits = (rials) => Math.round(rials * MINOR_UNITS_PER_RIAL);
+
+export const toRials = (minorUnits) => minorUnits / MINOR_UNITS_PER_RIAL;
+
+/** A price as a person types it, in either kind of digits, in minor units. Null if it is no price or could be two. */
+export function parseRials(typed) {
+  const text = latinDigits(tidy(typed));
+  return TYPED_RIALS.test(text) ? toMinorUnits(Number(text.replace(/,/g, ''))) : null;
+}
+
+/** Rials with grouped thousands, and decimals only where there are some. */
+export function formatRials(minorUnits) {
+  const [whole, decimals] = toRials(minorUnits).toFixed(2).split('.');
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');
+  return decimals === '00' ? grouped : `${grouped}.${decimals}`;
+}
