@@ -1,0 +1,76 @@
+import { linkedCandidates, namedCandidates } from './candidates.js';
+import { LINKS } from './links.js';
+import { NameIndex } from './nameIndex.js';
+import { answer } from './readings.js';
+
+export const SEARCH_MODES = ['trade', ...Object.keys(LINKS)];
+const DEFAULT_MODES = ['trade', 'scientific'];
+const DEFAULT_LIMIT = 30;
+
+const bothNames = (record) => [record.nameEn, record.nameAr];
+
+/**
+ * A search over a catalogue that may change. Each call names the catalogue to answer from, and first brings the index up
+ * to it; `prepare` does that ahead, in slices.
+ */
+export function createSearch() {
+  const indexes = {
+    scientificNames: new NameIndex((name) => bothNames(name).concat(name.synonyms ?? [])),
+    products: new NameIndex(
+      (product) => [product.tradeNameEn, product.tradeNameAr],
+      (product) => [product.strength, product.size, product.pack, product.form],
+    ),
+    agencies: new NameIndex(bothNames),
+    manufacturers: new NameIndex(bothNames),
+    terms: new NameIndex((term) => (term.kind === 'indication' ? bothNames(term) : [])),
+  };
+  const tables = Object.keys(indexes);
+  let work = null;
+
+  const staleTable = (catalogue) => tables.find((table) => indexes[table].rows !== catalogue[table]);
+  const isReady = (catalogue) => work === null && !staleTable(catalogue);
+
+  /** Works for about `milliseconds`, and says whether the index is ready. */
+  function prepare(catalogue, milliseconds = Infinity) {
+    const deadline = Date.now() + milliseconds;
+    while (!isReady(catalogue)) {
+      const table = staleTable(catalogue);
+      work ??= indexes[table].follow(catalogue[table]);
+      if (work.next().done) work = null;
+      if (Date.now() >= deadline) break;
+    }
+    return isReady(catalogue);
+  }
+
+  function productCandidates(catalogue, mode, ...request) {
+    if (mode === 'trade') return namedCandidates(indexes.products, ...request);
+    const { table, productsOf, idsOf, othersOf } = LINKS[mode];
+    const link = {
+      index: indexes[table],
+      productsOf: (id) => productsOf(catalogue, id).map((product) => indexes.products.entries.get(product.id)),
+      idsOf: (product) => idsOf(catalogue, product),
+      othersOf,
+    };
+    return linkedCandidates(indexes.products, link, ...request);
+  }
+
+  return {
+    isReady,
+    prepare,
+
+    /** `[{ record, match }]`, best first. Without a mode, trade and scientific names are searched together. */
+    products(catalogue, text, { mode, limit = DEFAULT_LIMIT } = {}) {
+      prepare(catalogue);
+      const modes = mode ? [mode] : DEFAULT_MODES;
+      return answer(text, limit, (query, reach) =>
+        modes.flatMap((each) => productCandidates(catalogue, each, query, reach, limit)),
+      );
+    },
+
+    /** The same for the scientific names themselves, including those that no product has. */
+    scientificNames(catalogue, text, { limit = DEFAULT_LIMIT } = {}) {
+      prepare(catalogue);
+      return answer(text, limit, (query, reach) => namedCandidates(indexes.scientificNames, query, reach, limit));
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import { wordsLike } from './pattern.js';
+import { wordsApproximating, wordsSounding } from './similarWords.js';
+import { FIT } from './weights.js';
+import { isArabic, withoutArticle } from './words.js';
+
+/** The kinds of match, best first. Code passes their places in this list. */
+export const MATCHES = ['exact', 'partial', 'pattern', 'similar'];
+export const [EXACT, PARTIAL, PATTERN, SIMILAR] = MATCHES.keys();
+
+/** How far a search looks beyond the letters typed. */
+export const REACH = { letters: 0, sounds: 1, anything: 2 };
+
+const SHORTEST_INSIDE = 3;
+const THOROUGH_TERMS = 2;
+
+/** For each term, the listed words that fit it: a Map from word to `{ fit, match }`. */
+function note(hits, word, fit, match) {
+  const hit = hits.get(word);
+  if (hit === undefined) hits.set(word, { fit, match });
+  else if (fit > hit.fit) hit.fit = fit;
+}
+
+function noteSpelling(hits, lexicon, text, atStart) {
+  for (const word of lexicon.holding(text, atStart).concat(lexicon.pairsStarting(text))) {
+    const place = word.text.startsWith(text) ? FIT.start : FIT.inside;
+    if (word.text === text) note(hits, word, FIT.whole, EXACT);
+    else note(hits, word, place + (FIT.completeness * text.length) / word.text.length, PARTIAL);
+  }
+}
+
+function noteWhole(hits, lexicon, texts, fit, match) {
+  for (const text of texts) {
+    const word = lexicon.get(text);
+    if (word !== null) note(hits, word, fit, match);
+  }
+}
+
+/** Numbers and descriptors are found only whole, in any of their spellings. */
+export function wholeHits(lexicon, term) {
+  const hits = new Map();
+  if (term.worth === 0) return hits;
+  noteWhole(hits, lexicon, term.descriptor?.spellings ?? [term.text], FIT.whole, EXACT);
+  if (term.descriptor && !term.naming) noteWhole(hits, lexicon, term.descriptor.akin, FIT.akinForm, SIMILAR);
+  return hits;
+}
+
+function termHits(lexicon, term, reach, early) {
+  const hits = wholeHits(lexicon, term);
+  const { text } = term;
+  if (term.number || !term.naming) return hits;
+  if (term.pattern) {
+    for (const word of wordsLike(lexicon, text)) note(hits, word, FIT.pattern, PATTERN);
+    return hits;
+  }
+  const thorough = early && hits.size === 0;
+  if (text.length > 1 || term.last) noteSpelling(hits, lexicon, text, text.length < SHORTEST_INSIDE);
+  if (isArabic(text)) noteWhole(hits, lexicon, [withoutArticle(text)], FIT.start, PARTIAL);
+  if (reach === REACH.letters) return hits;
+  const similar = wordsSounding(lexicon, text, thorough);
+  if (reach === REACH.anything && term.role === 'firstName') similar.push(...wordsApproximating(lexicon, text));
+  for (const { word, fit } of similar) note(hits, word, fit, SIMILAR);
+  return hits;
+}
+
+/** Two terms may be one listed word, typed with a space in it. */
+function noteJoined(lexicon, first, second, [firstHits, secondHits], reach) {
+  const text = first.text + second.text;
+  const joined = new Map();
+  noteSpelling(joined, lexicon, text, true);
+  if (reach > REACH.letters && first.role === 'firstName') {
+    const thorough = joined.size === 0 && lexicon.get(first.text) === null;
+    for (const { word, fit } of wordsSounding(lexicon, text, thorough)) note(joined, word, fit, SIMILAR);
+  }
+  joined.forEach((hit, word) => {
+    if (hit.match === SIMILAR && Math.max(firstHits.get(word)?.fit ?? 0, secondHits.get(word)?.fit ?? 0) >= hit.fit)
+      return;
+    if (word.seam === first.text.length && hit.match !== SIMILAR) return;
+    firstHits.set(word, hit);
+    secondHits.set(word, hit);
+  });
+}
+
+/** One Map of hits for each term of the query. */
+export function findHits(lexicon, { terms }, reach) {
+  const early = terms.filter((term) => term.naming && term.text.length > 2).slice(0, THOROUGH_TERMS);
+  const hits = terms.map((term) => termHits(lexicon, term, reach, early.includes(term)));
+  const isWord = (term) => !term.number && !term.pattern;
+  for (let at = 1; at < terms.length; at++) {
+    const [first, second] = [terms[at - 1], terms[at]];
+    if (first.naming && isWord(first) && isWord(second)) noteJoined(lexicon, first, second, hits.slice(at - 1), reach);
+  }
+  return hits;
+}

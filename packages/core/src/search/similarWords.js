@@ -1,0 +1,60 @@
+import Fuse from 'fuse.js/basic';
+import { isInUse } from './lexicon.js';
+import { wordsNear } from './skeletonTree.js';
+import { SLIP, soundDistance } from './soundDistance.js';
+import { skeletonOf, soundsOf } from './sounds.js';
+import { FIT } from './weights.js';
+
+const SHORTEST = 3;
+/** The share of a word's sounds that may be slips. */
+const TOLERANCE = 0.27;
+/** Spellings that cost this much more than the best one are not offered. */
+const MARGIN = 16;
+/** A spelling this close ends the search before words with other consonants are tried. */
+const CLOSE = 12;
+const FUSE = { shortlist: 200, options: { threshold: 0.34, ignoreLocation: true, keys: ['text'] } };
+
+/**
+ * The words that sound like `text`, as `{ word, fit }`. `thorough` also tries those with a wrong consonant, and those
+ * that `text` only starts or runs past.
+ */
+export function wordsSounding(lexicon, text, thorough) {
+  if (text.length < SHORTEST) return [];
+  const sounds = soundsOf(text);
+  const skeleton = skeletonOf(sounds);
+  const costs = new Map();
+  let limit = sounds.length * SLIP * TOLERANCE;
+  let best = Infinity;
+  const compare = (word) => {
+    if (costs.has(word) || !isInUse(word)) return;
+    const cost = soundDistance(sounds, (word.sounds ??= soundsOf(word.text)), limit, thorough);
+    costs.set(word, cost);
+    best = Math.min(best, cost);
+    limit = Math.min(limit, best + MARGIN);
+  };
+  wordsNear(lexicon.skeletons, skeleton, 0, false).forEach(compare);
+  if (thorough && best > CLOSE) wordsNear(lexicon.skeletons, skeleton, 1, true).forEach(compare);
+
+  const found = [];
+  costs.forEach((cost, word) => {
+    if (cost > limit) return;
+    const loss = (FIT.soundLoss * cost) / (SLIP * sounds.length) + (word.seam > 0 ? FIT.pairLoss : 0);
+    found.push({ word, fit: FIT.sameSound - loss });
+  });
+  return found;
+}
+
+/** The last resort, for a word with several slips: fuse.js, on all of a short list's words or else on a shortlist. */
+export function wordsApproximating(lexicon, text) {
+  if (text.length <= SHORTEST) return [];
+  const lengthGap = (word) => Math.abs(word.text.length - text.length);
+  const pool =
+    lexicon.words.size <= FUSE.shortlist ? [...lexicon.words.values()] : lexicon.holding(text.slice(0, 2), true);
+  const shortlist = pool
+    .filter((word) => word.naming && isInUse(word))
+    .sort((a, b) => lengthGap(a) - lengthGap(b) || (a.text < b.text ? -1 : 1))
+    .slice(0, FUSE.shortlist);
+  return new Fuse(shortlist, { ...FUSE.options, includeScore: true })
+    .search(text)
+    .map(({ item, score }) => ({ word: item, fit: FIT.approximate * (1 - score) }));
+}
