@@ -1,0 +1,11 @@
+import '../global.css';
+import { AppFrame } from '@shared/frame';
+
+export { CrashScreen as ErrorBoundary } from '@shared/frame';
+
+// A screen that is opened by its link has Home behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  return <AppFrame />;
+}

@@ -1,0 +1,12 @@
+export default {
+  signUp: 'Create account',
+  login: 'Phone number or e-mail',
+  loginInvalid: 'Enter a phone number or an e-mail address',
+  password: 'Password',
+  displayName: 'Your name',
+  displayNameHint: 'Shown beside what you post.',
+  toSignUp: 'New here? Create an account',
+  toSignIn: 'I already have an account',
+  forgotten: 'Forgotten your password? Contact us from Settings, and a moderator will reset it.',
+  signedIn: 'Signed in',
+};

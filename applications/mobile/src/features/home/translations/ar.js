@@ -1,0 +1,23 @@
+export default {
+  searchPrompt: 'ابحث باسم تجاري أو علمي',
+  directory: 'الدليل',
+  more: 'العمل والمجتمع',
+  favourites: 'المفضلة',
+  recent: 'فُتحت مؤخرًا',
+  tiles: {
+    tradeNames: 'الأسماء التجارية',
+    scientificNames: 'الأسماء العلمية',
+    agencies: 'الوكلاء',
+    manufacturers: 'الشركات المصنّعة',
+    categories: 'التصنيفات',
+    indications: 'دواعي الاستعمال',
+    sideEffects: 'الآثار الجانبية',
+    interactions: 'التداخلات الدوائية',
+    diseaseCategories: 'تصنيفات الأمراض',
+    prescriptions: 'الوصفات',
+    facilities: 'المنشآت',
+    jobs: 'الوظائف',
+    orders: 'الطلبيات',
+    settings: 'الإعدادات',
+  },
+};

@@ -1,0 +1,23 @@
+export default {
+  searchPrompt: 'Search a trade or scientific name',
+  directory: 'Directory',
+  more: 'Work and community',
+  favourites: 'Favourites',
+  recent: 'Recently opened',
+  tiles: {
+    tradeNames: 'Trade names',
+    scientificNames: 'Scientific names',
+    agencies: 'Agencies',
+    manufacturers: 'Manufacturers',
+    categories: 'Categories',
+    indications: 'Indications',
+    sideEffects: 'Side effects',
+    interactions: 'Interactions',
+    diseaseCategories: 'Disease categories',
+    prescriptions: 'Prescriptions',
+    facilities: 'Facilities',
+    jobs: 'Jobs',
+    orders: 'Orders',
+    settings: 'Settings',
+  },
+};

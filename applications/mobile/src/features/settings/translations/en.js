@@ -1,0 +1,6 @@
+export default {
+  title: 'Settings',
+  uiLanguage: 'App language',
+  nameLanguage: 'Language of drug names',
+  signOut: 'Sign out',
+};

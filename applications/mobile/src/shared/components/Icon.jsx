@@ -1,0 +1,31 @@
+import { useIsRtl } from '@shared/settings';
+import { tintOf, useColors } from '@shared/theme';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+const MIRRORED = { transform: [{ scaleX: -1 }] };
+
+/** `path` comes from @mdi/js. Arrows take `mirror`, and then point the other way in Arabic. */
+export function Icon({ path, size = 22, tone = 'ink', mirror = false }) {
+  const colors = useColors();
+  const rtl = useIsRtl();
+  return (
+    <View aria-hidden style={mirror && rtl ? MIRRORED : undefined}>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path d={path} fill={colors[tone]} />
+      </Svg>
+    </View>
+  );
+}
+
+export function IconTile({ path, size = 40, tone = 'primary' }) {
+  const backgroundColor = tintOf(useColors(), tone);
+  return (
+    <View
+      className="items-center justify-center"
+      style={{ width: size, height: size, borderRadius: size * 0.3, backgroundColor }}
+    >
+      <Icon path={path} size={size * 0.55} tone={tone} />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { hasArabic } from '@drug-directory/core/text';
+import { useIsRtl } from '@shared/settings';
+import { fontFamily, TYPE_SCALE, useColors } from '@shared/theme';
+import { Platform, Text as NativeText } from 'react-native';
+
+const WEB = Platform.OS === 'web';
+// Arabic letters sit smaller than Poppins' at one size.
+const ARABIC_SIZE_GAIN = 1;
+
+const holdsArabic = (children) =>
+  Array.isArray(children) ? children.some(holdsArabic) : typeof children === 'string' && hasArabic(children);
+
+/** Phones mirror left and right themselves; browsers do not. */
+export function textAlignOf(align, rtl) {
+  if (align === 'center') return 'center';
+  return (align === 'end') === (WEB && rtl) ? 'left' : 'right';
+}
+
+/** Lines up with the interface's direction, while its words keep the order of their own script. */
+export function Text({ variant = 'body', tone, bold, align = 'start', style, children, ...props }) {
+  const colors = useColors();
+  const rtl = useIsRtl();
+  const scale = TYPE_SCALE[variant];
+  const arabic = holdsArabic(children);
+  const direction = arabic ? (rtl ? 'rtl' : 'auto') : 'ltr';
+  const look = {
+    color: colors[tone ?? (scale.bold ? 'heading' : 'ink')],
+    fontFamily: fontFamily({ arabic: arabic || rtl, bold: bold ?? scale.bold }),
+    fontSize: scale.fontSize + (arabic || rtl ? ARABIC_SIZE_GAIN : 0),
+    lineHeight: scale.lineHeight,
+    textAlign: textAlignOf(align, rtl),
+    ...(!WEB && { writingDirection: direction }),
+  };
+  return (
+    <NativeText dir={direction} style={[look, style]} {...props}>
+      {children}
+    </NativeText>
+  );
+}

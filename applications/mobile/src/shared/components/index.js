@@ -1,0 +1,18 @@
+export { AdBanner, SampleNotice } from './Banners';
+export { Button, IconButton } from './Button';
+export { Card, Divider, ListRow, Notice, SectionTitle } from './Card';
+export { Badge, Chip, ChipRow } from './Chip';
+export { confirm, Dialog, DialogHost } from './Dialog';
+export { Choice, ChoiceField, Labelled, Picker, PickerField, TextBox, TextField } from './form/Fields';
+export { FormScreen, SubmitButton } from './form/FormScreen';
+export { submitForm, useSchemaForm } from './form/useSchemaForm';
+export { Icon, IconTile } from './Icon';
+export { SearchBox } from './Input';
+export { goBack, goHome } from './navigation';
+export { PickerSheet } from './PickerSheet';
+export { HeaderButton, Screen } from './Screen';
+export { Sheet } from './Sheet';
+export { Skeleton } from './Skeleton';
+export { CatalogueRequired, EmptyState, errorMessage, ErrorState, QueryState, SignInRequired } from './States';
+export { Text } from './Text';
+export { toast, toastError, ToastHost } from './Toast';

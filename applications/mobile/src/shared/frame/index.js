@@ -1,0 +1,3 @@
+export { AppFrame } from './AppFrame';
+export { CrashScreen, NotFoundScreen } from './FailureScreens';
+export { TabFrame } from './TabFrame';

@@ -1,0 +1,28 @@
+import 'intl-pluralrules';
+import { hasArabic } from '@drug-directory/core/text';
+import { useSettings, useUiLanguage } from '@shared/settings';
+import { createInstance } from 'i18next';
+
+const KEEPS_ITS_ORDER = /^[\d,.]*$/;
+
+/** Keeps a Latin name, a strength or a phone number in its own order inside Arabic text. For display only. */
+export const isolate = (text) => (hasArabic(text) || KEEPS_ITS_ORDER.test(text) ? text : `\u2066${text}\u2069`);
+
+const i18n = createInstance();
+i18n.init({ resources: {}, initAsync: false, fallbackLng: 'en', fallbackNS: 'common', showSupportNotice: false });
+
+const INTERPOLATION = { en: { escapeValue: false }, ar: { escapeValue: true, escape: isolate } };
+
+/** Adds a feature's strings, and returns its `useT` hook and a `t` for code outside components. */
+export function registerStrings(namespace, strings) {
+  const translators = {};
+  for (const lng of Object.keys(INTERPOLATION)) {
+    i18n.addResourceBundle(lng, namespace, strings[lng]);
+    translators[lng] = (key, values) =>
+      i18n.t(key, { ...values, lng, ns: namespace, interpolation: INTERPOLATION[lng] });
+  }
+  return {
+    useT: () => translators[useUiLanguage()],
+    t: (key, values) => translators[useSettings.getState().uiLanguage](key, values),
+  };
+}

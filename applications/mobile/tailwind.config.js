@@ -1,0 +1,21 @@
+const { palettes } = require('./src/shared/theme/palettes');
+
+const variablesOf = (palette) => ({
+  ':root': Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--${name}`, color])),
+});
+
+module.exports = {
+  content: ['./app/**/*.jsx', './src/**/*.{js,jsx}'],
+  presets: [require('nativewind/preset')],
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(Object.keys(palettes.light).map((name) => [name, `var(--${name})`])),
+    },
+    extend: { maxWidth: { page: '720px' } },
+  },
+  plugins: [
+    ({ addBase }) =>
+      addBase({ ...variablesOf(palettes.light), '@media (prefers-color-scheme: dark)': variablesOf(palettes.dark) }),
+  ],
+};
