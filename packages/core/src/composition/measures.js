@@ -1,0 +1,42 @@
+import { oncePer } from '../catalogue/index.js';
+import { FORMS } from './forms.js';
+import { formKindOf } from './labels.js';
+
+/** Drops the noise of binary fractions, so that 0.1 g is 100 mg exactly. */
+export const rounded = (number, digits = 9) => Number(number.toPrecision(digits));
+
+/**
+ * Each substance's amount in a form that is equal for equal strengths: 1% is 10 mg per ml or g. For an injection it is
+ * the amount in one container, and its volume. Null if that is not known.
+ */
+export const doseKeysOf = oncePer(({ amounts, units, per, form, size, sizeUnit }) => {
+  if (!amounts) return null;
+  const whole = form === 'injection';
+  if (whole && per && sizeUnit !== per) return null;
+  return amounts.map((amount, index) => {
+    const percent = units[index] === '%';
+    const value = rounded(amount * (percent ? 10 : 1) * (whole && per ? size : 1), 5);
+    return `${value}${percent ? 'mg' : units[index]}/${(whole ? size : per) ?? ''}`;
+  });
+});
+
+/** Equal for products whose prices per unit can be ranked: the same substances, strength, kind of form and release. */
+export const likeKey = oncePer((product) => {
+  const { composition, scientificNameIds } = product;
+  const doses = composition?.form && doseKeysOf(composition);
+  if (!doses || scientificNameIds.length === 0) return null;
+  const substances = scientificNameIds.map((id, index) => `${id}:${doses[index]}`).sort();
+  return `${substances.join('+')} ${formKindOf(product)} ${composition.release}`;
+});
+
+/** The price of one `per`: a tablet, capsule, sachet, suppository, patch, unit, dose, ml or g. Not rounded. */
+export function unitPriceOf({ composition }, price) {
+  if (!price || !composition?.form || !composition.count) return null;
+  const { form, count, size, sizeUnit } = composition;
+  const { measure } = FORMS[form];
+  if (measure === 'piece' || measure === 'container') {
+    const named = ['tablet', 'capsule', 'sachet', 'suppository', 'patch'].includes(form);
+    return { price: price / count, per: named ? form : 'unit' };
+  }
+  return size ? { price: price / (count * size), per: sizeUnit } : null;
+}

@@ -1,0 +1,68 @@
+import { nameOf } from '../catalogue/index.js';
+import { FORMS } from './forms.js';
+import { perLabel } from './labels.js';
+import { rounded } from './measures.js';
+import { SALT_NAMES } from './saltNames.js';
+
+const SPOONFUL_ML = 5;
+const SMALLEST_IN_MG = 0.25;
+
+const figure = (number) => String(rounded(number, 6)).replace(/^\d{5,}/, (d) => d.replace(/\B(?=(\d{3})+$)/g, ','));
+
+/** How many ml, g or hours pharmacists quote the amount in: a spoonful of syrup, a whole ampoule, a patch's day. */
+function basisOf({ form, route, per, size, sizeUnit, amounts }) {
+  if (per === 'h') return Number.isInteger(rounded(amounts[0] * 1000, 6) * 2) ? 1 : 24;
+  if (form === 'injection') return per === sizeUnit ? size : 1;
+  return per === 'ml' && route === 'oral' && form !== 'drops' ? SPOONFUL_ML : 1;
+}
+
+function massUnitOf(milligrams, form) {
+  if (milligrams.every((amount) => amount >= 1000)) return ['g', 0.001];
+  const smallest = FORMS[form]?.measure === 'dose' ? 1 : SMALLEST_IN_MG;
+  return milligrams.every((amount) => amount < smallest) ? ['mcg', 1000] : ['mg', 1];
+}
+
+/** Each amount with its unit, and the "/5 ml" that they share. Equal strengths get equal words. */
+function wordsOf(composition, language) {
+  const { amounts, units, per, form } = composition;
+  if (units[0] === '%') return { terms: amounts.map((amount) => `${figure(amount)}%`), basis: '' };
+  if (per === 'g' && units.every((unit) => unit === 'mg')) {
+    return { terms: amounts.map((amount) => `${figure(amount / 10)}%`), basis: '' };
+  }
+  const basis = per ? basisOf(composition) : 1;
+  const values = amounts.map((amount) => rounded(amount * basis, 6));
+  const masses = values.filter((_, index) => units[index] === 'mg');
+  const [massUnit, scale] = massUnitOf(masses, form);
+  const terms = values.map((value, index) =>
+    units[index] === 'mg'
+      ? `${figure(value * scale)} ${perLabel(massUnit, language)}`
+      : `${figure(value)} ${perLabel(units[index], language)}`,
+  );
+  return { terms, basis: per ? `/${basis === 1 ? '' : `${basis} `}${perLabel(per, language)}` : '' };
+}
+
+/** "500 mg", "250 mg/5 ml" or "875 mg + 125 mg"; the text as written where the strength is not certain. */
+export function strengthLabel({ composition, strength }, language) {
+  if (!composition?.amounts) return strength ?? null;
+  const { terms, basis } = wordsOf(composition, language);
+  return terms.join(' + ') + basis;
+}
+
+const saltLabel = (salt, language) =>
+  language === 'ar' ? salt.replace(/[a-z]+/g, (word) => SALT_NAMES[word] ?? word) : salt;
+
+/** Each substance's `{ id, name, salt, amount }`. Salt and amount are null where they are not known. */
+export function ingredientsOf(catalogue, { composition, scientificNameIds }, language) {
+  const words = composition?.amounts ? wordsOf(composition, language) : null;
+  return scientificNameIds.flatMap((id, index) => {
+    const record = catalogue.scientificNames.get(id);
+    if (!record) return [];
+    const salt = composition?.salts?.[index];
+    return {
+      id,
+      name: nameOf(record, language),
+      salt: salt ? saltLabel(salt, language) : null,
+      amount: words && words.terms[index] + words.basis,
+    };
+  });
+}

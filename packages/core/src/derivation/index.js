@@ -1,0 +1,5 @@
+export { readProduct } from './product.js';
+export { createSubstanceReader } from './substances.js';
+
+/** Raise it with any change to this folder's rules or tables: the server then derives every product again. */
+export const RULES_VERSION = 1;

@@ -1,0 +1,75 @@
+import { INJECTED_ROUTES } from '../composition/index.js';
+import { valuesOf } from './phrase.js';
+import { routeOf, statedRoutes } from './route.js';
+
+/** Forms whose descriptions may name another: "lozenge tablets", "inhalation capsules with inhaler". */
+const ABSORBS = {
+  lozenge: ['tablet'],
+  gum: ['tablet'],
+  inhaler: ['capsule', 'spray'],
+  mouthwash: ['wash'],
+  shampoo: ['wash'],
+};
+const NEEDLES = ['syringe', 'pen', 'cartridge'];
+const INJECTION_CONTAINERS = ['vial', 'ampoule', ...NEEDLES];
+const ONLY_FOR = {
+  syringe: ['injection'],
+  pen: ['injection'],
+  cartridge: ['injection'],
+  concentrate: ['solution'],
+  soluble: ['tablet'],
+};
+
+const only = (values) => (values.size === 1 ? [...values][0] : null);
+
+function formFromState(states, containers, routes, devices) {
+  if (routes.length > 0 && routes.every((route) => INJECTED_ROUTES.includes(route))) return 'injection';
+  if (routes.length === 0 && INJECTION_CONTAINERS.some((container) => containers.has(container))) return 'injection';
+  if (routes.includes('inhaled') && (devices.size > 0 || states.has('powder'))) return 'inhaler';
+  const liquids = new Set([...states].filter((state) => state !== 'powder' && state !== 'liquid'));
+  if (containers.has('sachet') && (states.has('powder') || states.size === 0)) return 'sachet';
+  if (liquids.size > 0) return only(liquids);
+  return states.has('powder') ? 'powder' : states.has('liquid') ? 'liquid' : null;
+}
+
+function formOf(forms, states, containers, routes, devices) {
+  if (forms.size === 0) return formFromState(states, containers, routes, devices);
+  if (routes.includes('inhaled') && (forms.has('capsule') || forms.has('spray'))) forms.add('inhaler');
+  for (const form of forms) ABSORBS[form]?.forEach((absorbed) => forms.delete(absorbed));
+  const form = only(forms);
+  if (form === 'syrup' && states.has('suspension')) return 'suspension';
+  return form;
+}
+
+function releaseOf(releases) {
+  // Lists file every slow release under "extended", so the narrower word decides.
+  if (releases.has('sustained')) releases.delete('extended');
+  return releases.size === 0 ? 'ordinary' : only(releases);
+}
+
+function traitsOf(form, stated, states, devices) {
+  const traits = [...stated].filter((trait) => ONLY_FOR[trait]?.includes(form) ?? true);
+  if (form === 'injection' || form === 'drops') traits.push(...['suspension', 'emulsion'].filter((s) => states.has(s)));
+  if (form === 'tablet' && (states.has('solution') || states.has('suspension'))) traits.push('soluble');
+  if (form === 'inhaler') traits.push(...devices);
+  return traits.length > 0 ? [...new Set(traits)].sort() : null;
+}
+
+/** The kind of form, route, release and further qualifiers. What the name and the columns disagree on is null. */
+export function readPresentation(phrases) {
+  const { name, form: formColumn, unit, pack, ingredients } = phrases;
+  const routes = statedRoutes(phrases);
+  const states = valuesOf('state', name, formColumn);
+  const devices = valuesOf('device', name, formColumn);
+  const forms = valuesOf('form', name, formColumn);
+  if (forms.size === 0 && states.size === 0) valuesOf('form', unit, pack).forEach((form) => forms.add(form));
+  const containers = valuesOf('container', name, formColumn, unit, pack);
+  const form = formOf(forms, states, containers, routes ?? [], devices);
+  return {
+    form,
+    route: routeOf(routes, form),
+    release: releaseOf(valuesOf('release', name, formColumn, ingredients)),
+    traits: traitsOf(form, valuesOf('trait', name, formColumn, unit, ingredients), states, devices),
+    powder: states.has('powder'),
+  };
+}

@@ -1,0 +1,84 @@
+import { rounded } from '../composition/index.js';
+import { wordSet, wordTable } from './tables.js';
+
+const UNIT_WORDS = wordTable({
+  mg: 'mg mgs milligram ملجم ملغ ملغم مجم مغ مج ملج مليجرام ملليجرام مليغرام',
+  mcg: 'mcg ug μg microgram micrograms مكجم مكغ ميكروجرام ميكروغرام مايكروجرام',
+  g: 'g gm gms gr gram grams جم غم غ جرام غرام',
+  kg: 'kg',
+  IU: 'iu ui u unit units وحدة وحدات',
+  MIU: 'miu mu million مليون',
+  mEq: 'meq',
+  mmol: 'mmol',
+  '%': '%',
+  ml: 'ml mls cc مل ملل مللي',
+  l: 'l lt litre litres liter لتر',
+  dose: 'dose doses df actuation actuations act puff puffs metered جرعة جرعات بخة',
+  h: 'h hr hrs hour hours ساعة',
+});
+const SCALES = { mcg: ['mg', 0.001], g: ['mg', 1000], kg: ['mg', 1e6], MIU: ['IU', 1e6], l: ['ml', 1000] };
+const BASES = { ml: ['ml', 1], l: ['ml', 1000], g: ['g', 1], dose: ['dose', 1], h: ['h', 1] };
+const LIST_SIGNS = wordSet('/ \\ - + , & ; :');
+const PER_SIGNS = wordSet('/ \\ - per in لكل في');
+
+export const isNumber = (token) => token !== undefined && /^\.?\d/.test(token);
+
+/** NaN where the marks could be read two ways: `1,250` mg is 1.25 or 1250. Units come only in whole numbers. */
+function numberOf(text, unit) {
+  const grouped = /^[1-9]\d{0,2}([.,]\d{3})+$/.test(text);
+  if (grouped && (unit === 'IU' || /,000$/.test(text))) return Number(text.replace(/[.,]/g, ''));
+  if (grouped && /,|\.000$/.test(text)) return NaN;
+  return Number(text.replace(',', '.'));
+}
+
+function unitAt(tokens, at) {
+  for (let length = 3; length > 1; length--) {
+    const unit = tokens[at]?.length === 1 && UNIT_WORDS.get(tokens.slice(at, at + length).join(''));
+    if (unit && at + length <= tokens.length) return { unit, end: at + length };
+  }
+  const unit = UNIT_WORDS.get(tokens[at]) ?? null;
+  return { unit, end: unit ? at + 1 : at };
+}
+
+export const hasUnitAt = (tokens, at) => unitAt(tokens, at).unit !== null;
+
+/** The `/5 ml` after an amount. Grams after grams are a second amount, as in `4 g/0.5 g`. */
+function basisAt(tokens, at, amountUnit) {
+  if (!PER_SIGNS.has(tokens[at]) || amountUnit === '%' || amountUnit === 'ml') return null;
+  const counted = isNumber(tokens[at + 1]);
+  const { unit, end } = unitAt(tokens, at + (counted ? 2 : 1));
+  if (!BASES[unit] || (unit === 'g' && counted && (amountUnit === 'g' || amountUnit === null))) return null;
+  const [per, scale] = BASES[unit];
+  return { per, basis: (counted ? numberOf(tokens[at + 1]) : 1) * scale, end };
+}
+
+/**
+ * Reads the numbers that start at `tokens[start]`, such as `5/160 mg` or `250 mg/5 ml`. `numbers` and `written` are
+ * the values and units as written; `amounts` and `units` are the same in mg, IU or ml, in `basis` of `per`.
+ */
+export function quantityAt(tokens, start) {
+  const terms = [];
+  let end = start - 1;
+  let basis;
+  do {
+    const text = tokens[end + 1];
+    const { unit, end: next } = unitAt(tokens, end + 2);
+    // In "100 mg - 20 tablets" and "0.9% - 500 ml" the second number is no part of the strength.
+    const continues = unit ? unit !== 'ml' : LIST_SIGNS.has(tokens[next]) || next === tokens.length;
+    if (terms.at(-1)?.unit && !continues) break;
+    terms.push({ text, unit });
+    basis = basisAt(tokens, (end = next), unit);
+  } while (!basis && LIST_SIGNS.has(tokens[end]) && isNumber(tokens[end + 1]));
+
+  const written = terms.map((_, index) => terms.slice(index).find(({ unit }) => unit)?.unit ?? null);
+  const numbers = terms.map(({ text }, index) => numberOf(text, written[index]));
+  return {
+    numbers,
+    written,
+    amounts: numbers.map((number, index) => rounded(number * (SCALES[written[index]]?.[1] ?? 1))),
+    units: written.map((unit) => SCALES[unit]?.[0] ?? unit),
+    per: basis?.per ?? null,
+    basis: basis?.basis ?? 1,
+    end: basis?.end ?? end,
+  };
+}

@@ -1,0 +1,88 @@
+import { FORMS, rounded } from '../composition/index.js';
+import { countsInName, isSize } from './pack.js';
+
+const UNKNOWN = { amounts: null, units: null, per: null, basis: 1 };
+const STRENGTH_UNITS = ['mg', 'IU', 'mEq', 'mmol', '%'];
+const SPOONFUL_ML = 5;
+/** Names round their totals: 125 mg with 31.25 mg is sold as "156". */
+const TOTAL_TOLERANCE = 0.005;
+const MORE_INGREDIENTS = new Set(['plus', 'extra', 'co', 'comp', 'compound', 'hct', 'بلس', 'بلاس', 'اكسترا']);
+
+const same = (a, b, tolerance = 0.001) => Math.abs(a - b) <= tolerance * Math.max(a, b);
+const sum = (values) => values.reduce((total, value) => total + value, 0);
+const hasUnits = ({ units }) => units.every((unit) => STRENGTH_UNITS.includes(unit));
+const isConcentration = ({ per, units }) => per === 'ml' || per === 'g' || units[0] === '%';
+
+/** In mg (or IU) for each ml or g if it is a concentration, else in all. */
+function plainAmounts(quantity) {
+  const basis = isConcentration(quantity) ? quantity.basis : 1;
+  return quantity.amounts.map((amount, index) => (quantity.units[index] === '%' ? amount * 10 : amount / basis));
+}
+
+/** Whether `named` gives the same values in the same order, their total, or one of them alone. */
+function valuesAgree(named, listed) {
+  if (named.length === listed.length) return named.every((value, index) => same(value, listed[index]));
+  if (named.length > 1) return false;
+  return same(named[0], sum(listed), TOTAL_TOLERANCE) || listed.some((value) => same(value, named[0]));
+}
+
+/** A name may give the amount in a millilitre, a spoonful or the container, and may leave out its unit. */
+function agrees(named, listed, { size, form }) {
+  const values = plainAmounts(listed);
+  const times = (factor) => values.map((value) => value * factor);
+  const spoon = form === 'injection' ? [] : [times(SPOONFUL_ML)];
+  const wholes = isConcentration(listed) ? [values, times(listed.basis), times(size ?? 1), ...spoon] : [values];
+  if (!hasUnits(named)) {
+    const scaled = (scale) => named.numbers.map((number) => number * scale);
+    return (
+      valuesAgree(named.numbers, listed.numbers) ||
+      wholes.some((whole) => [1, 1000, 0.001].some((scale) => valuesAgree(scaled(scale), whole)))
+    );
+  }
+  const kindOf = (unit) => (unit === '%' ? 'mg' : unit);
+  if (!named.units.every((unit) => listed.units.map(kindOf).includes(kindOf(unit)))) return false;
+  if (!isConcentration(named)) return wholes.some((whole) => valuesAgree(named.amounts, whole));
+  if (isConcentration(listed)) return valuesAgree(plainAmounts(named), values);
+  return valuesAgree(named.amounts, values) || (size > 0 && valuesAgree(plainAmounts(named), times(1 / size)));
+}
+
+/** A tablet has no strength "per ml", and a syrup's or cream's "250 mg" does not say in how much. */
+function fitted(quantity, form) {
+  const { amounts, units, basis } = quantity;
+  if (!hasUnits(quantity) || !amounts.every((amount) => amount > 0 && amount < Infinity) || !(basis > 0))
+    return UNKNOWN;
+  const measure = FORMS[form]?.measure;
+  const percent = units.includes('%');
+  if (percent && (quantity.per || units.some((unit) => unit !== '%') || sum(amounts) > 100)) return UNKNOWN;
+  const per = percent ? (measure === 'g' ? 'g' : 'ml') : quantity.per === 'dose' ? null : quantity.per;
+  if (per === 'h' ? form !== 'patch' : per ? measure === 'piece' : measure === 'ml' || measure === 'g') return UNKNOWN;
+  return { amounts: amounts.map((amount) => rounded(amount / basis)), units, per, basis };
+}
+
+function fromNameAlone(named, form) {
+  const [first, ...others] = named.filter(hasUnits);
+  if (!first || first.amounts.length > 1) return UNKNOWN;
+  // The grams of a sachet are as often its weight as its dose.
+  if (form === 'sachet' && first.written[0] === 'g') return UNKNOWN;
+  const chosen = [first, ...others].find(isConcentration) ?? first;
+  const consistent = named.every((other) => (hasUnits(other) ? agrees(other, chosen, { form }) : !other.numbers[1]));
+  return consistent ? fitted(chosen, form) : UNKNOWN;
+}
+
+/** The amount of each of `count` substances, from the parallel strength column, checked against the trade name. */
+export function readStrength(phrases, count, { form, size }) {
+  const { name, strength } = phrases;
+  const counts = countsInName(name, form);
+  const named = name.quantities.filter((quantity) => !isSize(quantity, form) && !counts.includes(quantity));
+  if (count === 1 && name.words.some((word) => MORE_INGREDIENTS.has(word))) return UNKNOWN;
+  if (strength.length === 0) return count === 1 ? fromNameAlone(named, form) : UNKNOWN;
+
+  const [listed] = strength;
+  if (strength.length > 1 || listed.amounts.length !== count) return UNKNOWN;
+  const stated = named.some(hasUnits) ? named.filter((each) => hasUnits(each) || each.numbers.length > 1) : named;
+  // The column often drops the unit or the "/5 ml" that the name keeps.
+  const fuller = stated.find((each) => hasUnits(each) && String(each.numbers) === String(listed.numbers));
+  const completes = fuller && (!hasUnits(listed) || (fuller.per && !isConcentration(listed)));
+  const chosen = completes && (!hasUnits(listed) || agrees(fuller, listed, { form, size })) ? fuller : listed;
+  return stated.every((each) => agrees(each, chosen, { form, size })) ? fitted(chosen, form) : UNKNOWN;
+}

@@ -1,0 +1,127 @@
+import { wordTable } from './tables.js';
+
+/**
+ * What the words of a trade name or a column say, as `topic:value`. Neighbouring words are also looked up joined, so
+ * `iv` covers "I.V." and `softgel` covers "soft gel". A `state` is what a product is made as, which names its form only
+ * where no word does: a solution may be an injection or drops.
+ */
+const FACTS = wordTable({
+  'form:tablet': `tab tabs tablet tablets tables tabl tb tbl caplet caplets cablet fct fctab fctabs lactab lactabs
+    filmtab filmtabs dragee dragees pill pills قرص أقراص حبوب مضغوطات`,
+  'form:capsule': `cap caps capsule capsules capsul softgel softgels softgelcaps softgelcapsules gelcap gelcaps softcap
+    softcaps كبسول كبسولة كبسولات كبسوله محافظ`,
+  'form:capsule release:sustained': 'spansule spansules depocaps',
+  'form:tablet release:sustained': 'repetabs durules',
+  'form:tablet trait:orodispersible': 'odt',
+  'form:lozenge': 'lozenge lozenges loz pastille pastilles استحلاب مص',
+  'form:film': 'films odf oralfilm orodispersiblefilm dissolvingfilm disintegratingfilm sublingualfilm',
+  'form:gum': 'gummy gummies chewinggum chews علكة',
+  'form:syrup': 'syrup syrups syp syrp syurp sypup elixir linctus شراب',
+  'form:drops': 'drop drops dps قطرة قطرات نقط قطارة',
+  'form:spray': 'spray sprays بخاخ رذاذ سبراي',
+  'form:inhaler route:inhaled': 'inhaler inhalers mdi pressurisedinhalation منشقة',
+  'form:injection': 'injection injections inj injectable حقن حقنة إبر إبرة',
+  'form:injection route:intravenous': 'infusion infusions inf infu drip تسريب',
+  'form:cream': 'cream creams crm كريم',
+  'form:cream trait:fatty': 'lipocream fattycream',
+  'form:ointment': 'ointment ointments oint مرهم',
+  'form:gel': 'gel jelly جل جيل هلام',
+  'form:gel trait:emulsion': 'emulgel ايمولجل',
+  'form:lotion': 'lotion لوشن',
+  'form:paste': 'paste toothpaste orabase معجون',
+  'form:foam': 'foam رغوة',
+  'form:shampoo': 'shampoo شامبو',
+  'form:soap': 'soap صابون',
+  'form:wash': 'wash cleanser douche douch scrub غسول',
+  'form:mouthwash route:mouth': 'mouthwash gargle oralrinse مضمضة غرغرة',
+  'form:suppository': 'supp supps suppos suppository suppositories suppositores تحاميل تحميلة لبوس أقماع',
+  'form:suppository route:vaginal': 'pessary pessaries ovule ovules بويضات',
+  'form:enema route:rectal': 'enema enemas حقنةشرجية',
+  'form:patch': 'patch patches plaster plasters tts لصقة لصقات لاصقة',
+  'form:implant': 'implant implants غرسة',
+  'form:insert': 'ring iud deliverysystem intrauterinedevice لولب',
+
+  'state:solution': 'solution solutions sol soln solu solutn solutin محلول',
+  'state:solution route:irrigation': 'irrigation irrigant irrig',
+  'state:liquid': 'liquid سائل',
+  'state:suspension': 'suspension susp suspention معلق',
+  'state:emulsion': 'emulsion مستحلب',
+  'state:oil': 'oil زيت',
+  'state:powder': `powder pd pwd pow pdr lyophilisate lyophilized lyophilised lyoph lyop granules granule gran granul
+    بودرة مسحوق حبيبات`,
+
+  'container:vial': 'vial vials flacon فيال فيالات',
+  'container:ampoule': 'amp amps ampoule ampoules ampule ampules أمبول أمبولة أمبولات',
+  'container:syringe trait:syringe': 'syringe syringes syring pfs سرنجة محقنة',
+  'container:pen trait:pen': 'pen pens pfp flexpen flextouch solostar kwikpen autoinjector قلم أقلام',
+  'container:cartridge trait:cartridge': 'cartridge cartridges penfill penfills carpule carpules خرطوشة',
+  'container:sachet': 'sachet sachets sach sticks أكياس كيس ظرف أظرف مغلفات',
+  'container:strip': 'strip strips blister blisters شريط أشرطة شرائط باكت',
+  'container:bottle': 'bottle bottles زجاجة قارورة قنينة',
+  'container:tube': 'tube tubes أنبوب أنبوبة تيوب',
+  'container:bag': 'bag bags',
+  'container:box': 'box boxes pack packs packet علبة علب عبوة كرتون',
+  'container:piece': 'piece pieces pcs sdu unidose unidoses monodose monodoses حبة قطعة',
+
+  'route:oral': 'oral orally drinkable فم فموي فموية شرب',
+  'route:sublingual': 'sublingual sl تحتاللسان',
+  'route:mouth': 'mouth buccal oromucosal dental gingival throat',
+  'route:topical': 'topical top cutaneous epicutaneous skin scalp dermal موضعي موضعية جلد جلدي',
+  'route:transdermal': 'transdermal عبرالجلد',
+  'route:eye': 'eye eyes ophthalmic opthalmic ophthamic ophth opth oph ocular ophtiole عين عيون عيني عينية',
+  'route:ear': 'ear otic auricular أذن أذنية',
+  'route:nose': 'nasal nose intranasal أنف أنفي أنفية',
+  'route:inhaled': `inhalation inh inhal inhaled nebuliser nebulizer nebules nebulisation nebulization respirator
+    respules استنشاق تبخير`,
+  'route:rectal': 'rectal شرجي شرجية شرج',
+  'route:vaginal': 'vaginal vag gyno gyn مهبلي مهبلية مهبل',
+  'route:injected': 'parenteral',
+  'route:intravenous': 'iv intravenous وريد وريدي وريدية',
+  'route:intramuscular': 'im intramuscular عضل عضلي عضلية',
+  'route:subcutaneous': 'sc subcutaneous تحتالجلد',
+  'route:intradermal': 'intradermal',
+  'route:intrathecal': 'intrathecal spinal epidural',
+  'route:intraarticular': 'intraarticular periarticular',
+  'route:intraocular': 'intravitreal intraocular',
+  'route:intratracheal': 'intratracheal intrapulmonary',
+  'route:intravesical': 'intravesical',
+  'route:intrauterine': 'intrauterine',
+  'route:peritoneal': 'intraperitoneal peritoneal',
+  'route:haemodialysis': 'hemodialysis haemodialysis',
+
+  'release:sustained': 'sr retard slow sustained sustain sust ريتارد اسار',
+  'release:extended': `xr xl er cr mr la pr cd tr lp xc extended extrel prolonged prol modified controlled contrel chrono
+    continus depot lar longacting timerelease timedrelease ممتد ممتدة مديد مديدة طويلالمفعول طويلةالمفعول اكسار اكسال`,
+  'release:delayed': 'ec dr enteric gastro gastroresistant delayed dela معوي معوية معويا',
+
+  'trait:chewable': 'chewable chew chewing مضغ',
+  'trait:effervescent': 'effervescent eff efferv فوار فوارة',
+  'trait:soluble': 'soluble ذوابة ذوبان',
+  'trait:dispersible': 'dispersible dispersable disp dis dt',
+  'trait:orodispersible': `orodispersible orodispersable orodisp oro orodissolvable disintegrating disinteg disint melt
+    melting velotab quicklet orallydispersible`,
+  'trait:rapid': 'rapid fast actifast quick express',
+  'trait:liposomal': 'liposomal liposome liposomes pegylated lipid ليبوزومال',
+  'trait:micronised': 'micronized micronised micro nano supra neoral microemulsion',
+  'trait:hyperbaric': 'heavy hyperbaric',
+  'trait:concentrate': 'concentrate conc مركز',
+  'trait:lacquer': 'lacquer nail',
+  'trait:viscous': 'viscous',
+  'device:aerosol': 'evohaler hfa aerosol pressurised pressurized',
+  'device:diskus': 'diskus accuhaler',
+  'device:turbuhaler': 'turbuhaler turbohaler',
+
+  // Phrases in which a word above means something else.
+  'none:': 'rubbercap eurocap flipcap pharmaceuticalsolution oilfree',
+});
+
+const MEANINGS = new Map(
+  [...new Set(FACTS.values())].map((facts) => [facts, facts.split(' ').map((f) => f.split(':'))]),
+);
+
+/** Each known word's facts, as `[topic, value]` pairs. */
+export const WORDS = new Map([...FACTS].map(([word, facts]) => [word, MEANINGS.get(facts)]));
+
+/** Makers name their own inhalers, and each name is another device. */
+export const DEVICE_NAME =
+  /(?:haler|air)$|^(?:ellipta|respimat|spiromax|forspiro|aerolizer|novolizer|rotacaps|easibreathe?)$/;
