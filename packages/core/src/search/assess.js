@@ -1,44 +1,56 @@
+import { descriptorOf } from './descriptors.js';
 import { EXACT, PARTIAL, SIMILAR } from './hits.js';
 import { measureOf } from './query.js';
-import { FIT, PENALTY } from './weights.js';
+import { BONUS, FIT, PENALTY } from './weights.js';
 
-/** Turns each term's hits into one Map from a listed word to the terms that fit it. */
-export function hitsByWord(terms, hitsOfTerms) {
-  return (word) => {
-    let found = null;
-    for (let at = 0; at < terms.length; at++) {
-      const hit = hitsOfTerms[at].get(word);
-      if (hit !== undefined) (found ??= []).push({ at, term: terms[at], fit: hit.fit, match: hit.match });
-    }
-    return found;
-  };
-}
+const isSolid = (word) => word.descriptor !== null && word.descriptor.akin === descriptorOf('tab').akin;
 
 /** A bare number is taken for a strength. The first one may be a strength even before a form: `16 tablets`. */
-function numberFit(term, words, at) {
-  const listed = measureOf(words[at + 1]?.descriptor) ?? 'amount';
+function numberFit({ term, unit }, next) {
+  if (unit && next?.descriptor !== unit) return 0;
+  const listed = measureOf(next?.descriptor) ?? 'amount';
   if (listed === (term.measure ?? 'amount')) return 1;
   return listed === 'amount' && term.role === 'firstNumber' ? FIT.countAsStrength : FIT.misplacedNumber;
 }
 
-/** Judges candidates word by word. It is made once for a search, and remembers what it learns of each word. */
+/** Small reasons to prefer a candidate that are no part of a match. */
+function hintsOf(terms) {
+  const hints = [];
+  const last = terms[terms.length - 1];
+  if (last.number) {
+    const test = (word) => word.number && word.text.startsWith(last.text);
+    hints.push({ test, bonus: BONUS.startOfNumber });
+  }
+  const narrowed = terms.some((term) => term.number) && !terms.some((term) => term.role === 'form');
+  if (narrowed) hints.push({ test: isSolid, bonus: BONUS.usualForm });
+  return hints;
+}
+
+/** Judges candidates word by word. It is made once for a search, and remembers which terms each word fits. */
 export function createAssessor({ terms }, hitsOfTerms) {
-  const lookUp = hitsByWord(terms, hitsOfTerms);
   const known = new Map();
-  const unfinished = terms.find((term) => term.last && term.number);
+  const hints = hintsOf(terms);
   const gains = terms.map(() => 0);
   const matches = terms.map(() => SIMILAR);
 
-  function take(word, leading, words, at) {
-    let hits = known.get(word);
-    if (hits === undefined) known.set(word, (hits = lookUp(word)));
-    if (hits === null) return 0;
+  function hitsOf(word) {
+    const hits = [];
+    for (let at = 0; at < terms.length; at++) {
+      const hit = hitsOfTerms[at].get(word);
+      if (hit !== undefined) hits.push({ at, term: terms[at], fit: hit.fit, match: hit.match, unit: hit.unit });
+    }
+    known.set(word, hits);
+    return hits;
+  }
+
+  function take(word, leading, next) {
+    const hits = known.get(word) ?? hitsOf(word);
     let total = 0;
     for (let i = 0; i < hits.length; i++) {
-      const { at: index, term, fit, match } = hits[i];
-      const gain = term.worth * fit * (leading ? term.leadFactor : 1) * (word.number ? numberFit(term, words, at) : 1);
-      if (gain > gains[index]) gains[index] = gain;
-      if (match < matches[index]) matches[index] = match;
+      const { at, term, fit, match } = hits[i];
+      const gain = term.worth * fit * (leading ? term.leadFactor : 1) * (word.number ? numberFit(hits[i], next) : 1);
+      if (gain > gains[at]) gains[at] = gain;
+      if (gain > 0 && match < matches[at]) matches[at] = match;
       total += gain;
     }
     return total;
@@ -53,7 +65,7 @@ export function createAssessor({ terms }, hitsOfTerms) {
     let inBrand = true;
     for (let at = 0; at < words.length; at++) {
       const word = words[at];
-      const taken = take(word, at === lead, words, at);
+      const taken = take(word, at <= lead, words[at + 1]);
       const inPair = (at === lead || at === lead + 1) && paired > (at === lead ? taken : gain);
       if (at === lead) led = taken > 0 || inPair;
       if (at > lead && !word.naming) inBrand = false;
@@ -64,16 +76,16 @@ export function createAssessor({ terms }, hitsOfTerms) {
   }
 
   /** `found` and `spelt` hold the bits of the terms that fit at all, and that fit by their letters. */
-  return function assess(names, details) {
+  return function assess(record, names, details) {
     gains.fill(0);
     matches.fill(SIMILAR);
     let best = null;
     for (let at = 0; at < names.length; at++) {
       const name = readName(names[at]);
-      if (best === null || name.gain > best.gain || (name.gain === best.gain && name.untyped < best.untyped))
-        best = name;
+      const better = best === null || name.gain > best.gain || (name.gain === best.gain && name.untyped < best.untyped);
+      if (better) best = name;
     }
-    for (let at = 0; at < details.length; at++) if (!details[at].naming) take(details[at], false, details, at);
+    for (let at = 0; at < details.length; at++) if (!details[at].naming) take(details[at], false, details[at + 1]);
 
     let score = best.untyped === 0 ? 0 : -PENALTY.untypedWord - PENALTY.furtherUntypedWord * (best.untyped - 1);
     let found = 0;
@@ -85,13 +97,12 @@ export function createAssessor({ terms }, hitsOfTerms) {
       found |= terms[at].bit;
       if (matches[at] === SIMILAR) continue;
       spelt |= terms[at].bit;
-      match = Math.max(match, matches[at]);
+      if (matches[at] > match) match = matches[at];
     }
-    if (unfinished && !(found & unfinished.bit)) {
-      const starts = (word) => word.number && word.text.startsWith(unfinished.text);
-      if (details.some(starts) || names.some((name) => name.words.some(starts)))
-        score += unfinished.worth * FIT.startOfNumber;
+    for (let at = 0; at < hints.length; at++) {
+      const { test, bonus } = hints[at];
+      if (details.some(test) || names.some((name) => name.words.some(test))) score += bonus;
     }
-    return { score, found, spelt, match };
+    return { record, score, found, spelt, match };
   };
 }

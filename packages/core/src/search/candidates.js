@@ -6,23 +6,23 @@ import { PENALTY } from './weights.js';
 /** Judged beyond the number asked for, since the rough order is only nearly the final one. */
 const SPARE = 25;
 
-/** Naming terms go first, because only they admit an entry. `spread` maps the entries that hold a word to candidates. */
+/** Naming terms go first, because the others only add to the entries that those brought in. */
 function tallyHits({ terms }, creditTerm) {
   const tally = createTally();
   for (const naming of [true, false]) {
     terms.forEach((term, at) => {
       if (term.naming !== naming) return;
-      tally.nextTerm(term);
+      tally.nextTerm();
       creditTerm(tally.credit, term, at);
     });
   }
   return tally.entries;
 }
 
-function creditHits(credit, term, hits) {
+function creditHits(credit, term, hits, mayLead = true) {
   hits.forEach(({ fit }, word) => {
-    if (word.leads.length > 0) credit(word.leads, roughly(term.worth * fit * term.leadFactor));
-    if (word.others.length > 0) credit(word.others, roughly(term.worth * fit));
+    if (word.leads.length > 0) credit(word.leads, roughly(term.worth * fit * term.leadFactor), mayLead && term.leadFactor > 1);
+    if (word.others.length > 0) credit(word.others, roughly(term.worth * fit), term.naming);
   });
 }
 
@@ -31,10 +31,7 @@ export function namedCandidates(index, query, reach, limit) {
   const hits = findHits(index.lexicon, query, reach);
   const entries = tallyHits(query, (credit, term, at) => creditHits(credit, term, hits[at]));
   const assess = createAssessor(query, hits);
-  return bestEntries(entries, limit + SPARE).map((entry) => ({
-    record: entry.record,
-    ...assess(entry.names, entry.details),
-  }));
+  return bestEntries(entries, limit + SPARE).map(({ record, names, details }) => assess(record, names, details));
 }
 
 /**
@@ -45,11 +42,11 @@ export function linkedCandidates(products, link, query, reach, limit) {
   const hits = findHits(link.index.lexicon, query, reach);
   const ownHits = query.terms.map((term) => (term.naming ? new Map() : wholeHits(products.lexicon, term)));
   const entries = tallyHits(query, (credit, term, at) => {
-    const creditProducts = (linked, gain) => {
-      for (const { record } of linked) credit(link.productsOf(record.id), gain);
+    const creditProducts = (linked, gain, admitting) => {
+      for (const { record } of linked) credit(link.productsOf(record.id), gain, admitting);
     };
     creditHits(creditProducts, term, hits[at]);
-    creditHits(credit, term, ownHits[at]);
+    creditHits(credit, term, ownHits[at], false);
   });
   for (const entry of entries) entry.rough -= roughly(PENALTY.otherSubstance * link.othersOf(entry.record));
 
@@ -59,8 +56,8 @@ export function linkedCandidates(products, link, query, reach, limit) {
   );
   return bestEntries(entries, limit + SPARE).map(({ record, names, details }) => {
     const linkedNames = link.idsOf(record).flatMap((id) => link.index.entries.get(id)?.names ?? []);
-    const verdict = assess(linkedNames, details.concat(...names.map((name) => name.words)));
-    const penalty = PENALTY.linked + PENALTY.otherSubstance * link.othersOf(record);
-    return { record, ...verdict, score: verdict.score - penalty };
+    const verdict = assess(record, linkedNames, details.concat(...names.map((name) => name.words)));
+    verdict.score -= PENALTY.linked + PENALTY.otherSubstance * link.othersOf(record);
+    return verdict;
   });
 }

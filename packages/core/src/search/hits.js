@@ -1,3 +1,4 @@
+import { descriptorOf } from './descriptors.js';
 import { wordsLike } from './pattern.js';
 import { wordsApproximating, wordsSounding } from './similarWords.js';
 import { FIT } from './weights.js';
@@ -22,9 +23,8 @@ function note(hits, word, fit, match) {
 
 function noteSpelling(hits, lexicon, text, atStart) {
   for (const word of lexicon.holding(text, atStart).concat(lexicon.pairsStarting(text))) {
-    const place = word.text.startsWith(text) ? FIT.start : FIT.inside;
     if (word.text === text) note(hits, word, FIT.whole, EXACT);
-    else note(hits, word, place + (FIT.completeness * text.length) / word.text.length, PARTIAL);
+    else note(hits, word, word.text.startsWith(text) ? FIT.start : FIT.inside, PARTIAL);
   }
 }
 
@@ -35,12 +35,22 @@ function noteWhole(hits, lexicon, texts, fit, match) {
   }
 }
 
+/** 1 g is 1000 mg. */
+function inOtherUnit({ text, next }) {
+  const [grams, milligrams] = [descriptorOf('g'), descriptorOf('mg')];
+  if (next === grams) return { text: String(Math.round(text * 1e6) / 1e3), unit: milligrams };
+  return text >= 500 && (next === null || next === milligrams) ? { text: String(text / 1e3), unit: grams } : null;
+}
+
 /** Numbers and descriptors are found only whole, in any of their spellings. */
 export function wholeHits(lexicon, term) {
   const hits = new Map();
   if (term.worth === 0) return hits;
   noteWhole(hits, lexicon, term.descriptor?.spellings ?? [term.text], FIT.whole, EXACT);
   if (term.descriptor && !term.naming) noteWhole(hits, lexicon, term.descriptor.akin, FIT.akinForm, SIMILAR);
+  const converted = term.number && inOtherUnit(term);
+  const word = converted && lexicon.get(converted.text);
+  if (word) hits.set(word, { fit: FIT.start, match: PARTIAL, unit: converted.unit });
   return hits;
 }
 

@@ -82,7 +82,7 @@ export class NameIndex {
     let lead = 0;
     while (lead < words.length - 1 && !words[lead].naming) lead++;
     if (!words[lead]?.naming) lead = 0;
-    for (let at = 0; at < words.length; at++) file(at === lead ? words[at].leads : words[at].others, entry);
+    for (let at = 0; at < words.length; at++) file(at <= lead ? words[at].leads : words[at].others, entry);
     const pair = words[lead + 1]?.naming ? this.lexicon.addPair(words[lead], words[lead + 1]) : null;
     if (pair !== null) file(pair.leads, entry);
     return { words, lead, pair };

@@ -49,6 +49,7 @@ export function parseQuery(query) {
     number: isNumber(text),
     pattern: /[*?]/.test(text),
     descriptor: descriptorOf(text),
+    next: descriptorOf(words[at + 1]),
     measure: measureOf(descriptorOf(words[at + 1])),
     last: at === words.length - 1,
     worth: 0,
@@ -61,7 +62,7 @@ export function parseQuery(query) {
   const brand = names.find((term) => term.text.length > 2) ?? key;
   for (const term of terms) {
     if (term === key || term === brand) term.role = 'firstName';
-    term.naming = term.role in LEAD_FACTOR;
+    term.naming = term.role === 'name' || term.role === 'firstName';
     term.leadFactor = LEAD_FACTOR[term.role] ?? 1;
     term.worth = WORTH[term.role] * (term.naming ? Math.min(1, (term.text.length + 1) / (WORTH.fullLength + 1)) : 1);
   }

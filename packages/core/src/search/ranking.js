@@ -4,7 +4,7 @@ import { PARTIAL, SIMILAR } from './hits.js';
 import { SIMILAR_SHARE } from './weights.js';
 
 /** A product that lacks one of these is not what was asked for, however well its name fits. */
-const BINDING_ROLES = ['firstName', 'firstNumber', 'form'];
+const BINDING_ROLES = ['firstName', 'firstNumber'];
 /** A product may leave these unsaid. */
 const OPTIONAL_ROLES = ['unit', 'pack', 'price', 'count'];
 
@@ -30,11 +30,12 @@ export function judge(candidates, { terms }) {
   const wanted = bitsOf(terms.filter((term) => !OPTIONAL_ROLES.includes(term.role)));
   const binding = bitsOf(terms.filter((term) => BINDING_ROLES.includes(term.role)));
   const top = Math.max(...candidates.map((candidate) => candidate.score));
-  const best = candidates.reduce((bits, { score, found }) => (score === top ? bits | found : bits), 0);
+  const forms = bitsOf(terms.filter((term) => term.role === 'form'));
+  const best = candidates.reduce((bits, { score, found, spelt }) => (score === top ? bits | (found & ~forms) | spelt : bits), 0);
   const needed = binding | (best & wanted);
-  return candidates.map(({ record, score, spelt, match }) => {
+  return candidates.map(({ record, score, found, spelt, match }) => {
     if (holds(spelt, wanted)) return { record, score, match };
-    return { record, score, match: holds(spelt, needed) ? Math.max(match, PARTIAL) : SIMILAR };
+    return { record, score, match: holds(spelt, needed) && (forms === 0 || (found & forms) !== 0) ? Math.max(match, PARTIAL) : SIMILAR };
   });
 }
 

@@ -26,20 +26,16 @@ const byRoughScore = (a, b) =>
   compareKeys(a.record.id, b.record.id);
 
 /**
- * Adds up, for each entry, the best gain of each term. Only naming terms bring an entry in. Sums are kept on the entries,
+ * Adds up, for each entry, the best gain of each term. Sums are kept on the entries,
  * marked with the round that wrote them, which is several times faster on Hermes than a Map.
  */
 export function createTally() {
   const start = ++round;
   const entries = [];
-  let admitting = false;
   return {
     entries,
-    nextTerm(term) {
-      round++;
-      admitting = term.naming;
-    },
-    credit(list, gain) {
+    nextTerm: () => round++,
+    credit(list, gain, admitting) {
       const now = round;
       for (let at = 0; at < list.length; at++) {
         const entry = list[at];

@@ -3,8 +3,8 @@ import { ALPHABET } from './sounds.js';
 /** The cost of one plainly wrong, missing or extra consonant. */
 export const SLIP = 20;
 const SWAP = 12;
-const UNFINISHED = { start: 10, perSound: 2 };
-const TRAILING = { start: 10, perSound: 3 };
+const UNFINISHED = { start: 10, perSound: 1 };
+const TRAILING = { start: 10, perSound: 5 };
 const SHORTEST_PART = 4;
 
 /** The cost of writing one sound for another of the same group. A later line overrides an earlier one. */

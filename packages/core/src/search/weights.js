@@ -1,10 +1,8 @@
 /** How well a typed word fits a listed one, from 0 to 1. */
 export const FIT = {
   whole: 1,
-  start: 0.7,
-  inside: 0.45,
-  /** Added to `start` and `inside`, in proportion to how much of the listed word was typed. */
-  completeness: 0.2,
+  start: 0.8,
+  inside: 0.5,
   pattern: 0.9,
   sameSound: 0.95,
   /** Taken from `sameSound` for a word in which every sound is a slip. */
@@ -17,7 +15,6 @@ export const FIT = {
   /** The same number in another part: `20 tablets` for 20 mg, and any other way round. */
   countAsStrength: 0.95,
   misplacedNumber: 0.3,
-  startOfNumber: 0.1,
 };
 
 /** What a word of the query is worth when it fits perfectly. */
@@ -36,7 +33,14 @@ export const WORTH = {
 };
 
 /** A word that fits the first word of a name is worth this many times more. */
-export const LEAD_FACTOR = { firstName: 4, name: 3 };
+export const LEAD_FACTOR = { firstName: 4, name: 3, form: 4 };
+
+export const BONUS = {
+  /** For 625 while only `62` has been typed. It is never a match. */
+  startOfNumber: 1,
+  /** Whoever gives a strength and no form mostly means tablets or capsules. */
+  usualForm: 0.3,
+};
 
 export const PENALTY = {
   /** For the first word of the brand that the query lacks, such as Plus or Extra, and then for each further one. */

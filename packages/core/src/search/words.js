@@ -1,18 +1,22 @@
 import { fold } from '../text/index.js';
 
 export const LETTERS = 'a-z\\u00c0-\\u024f\\u0370-\\u04ff\\u0621-\\u064a\\u066e-\\u06d3';
-export const NUMBER = '\\d+(?:\\.\\d+)?';
+export const NUMBER = '[1-9]\\d{0,2}(?:[.,]\\d00)?(?:[.,]000)+(?!\\d)|\\d+(?:\\.\\d+)?';
 
 const WORD = new RegExp(`${NUMBER}|[${LETTERS}]+`, 'g');
-const ARTICLE = /^ال(?=...)/;
+const THOUSANDS = /^[1-9].*[.,]000$/;
+const ARTICLE = /^(?:[وب]?ال|لل)(?=...)/;
 
 /** The folded words and numbers of a text. `Augmentin625` is two. */
 export const wordsOf = (text) => fold(text).match(WORD) ?? [];
 
 export const isNumber = (word) => word.charCodeAt(0) >= 48 && word.charCodeAt(0) <= 57;
 
-/** `2.50` and `2.5` are one number. */
-export const canonical = (word) => (isNumber(word) ? String(Number(word)) : word);
+/** `2.50` is 2.5, and both `50,000` and `50.000` are 50000. */
+export function canonical(word) {
+  if (!isNumber(word)) return word;
+  return String(Number(THOUSANDS.test(word) ? word.replace(/[.,]/g, '') : word));
+}
 
 export const isArabic = (word) => word.charCodeAt(0) >= 0x600;
 
