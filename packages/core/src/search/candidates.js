@@ -21,7 +21,8 @@ function tallyHits({ terms }, creditTerm) {
 
 function creditHits(credit, term, hits, mayLead = true) {
   hits.forEach(({ fit }, word) => {
-    if (word.leads.length > 0) credit(word.leads, roughly(term.worth * fit * term.leadFactor), mayLead && term.leadFactor > 1);
+    if (word.leads.length > 0)
+      credit(word.leads, roughly(term.worth * fit * term.leadFactor), mayLead && term.leadFactor > 1);
     if (word.others.length > 0) credit(word.others, roughly(term.worth * fit), term.naming);
   });
 }

@@ -31,11 +31,18 @@ export function judge(candidates, { terms }) {
   const binding = bitsOf(terms.filter((term) => BINDING_ROLES.includes(term.role)));
   const top = Math.max(...candidates.map((candidate) => candidate.score));
   const forms = bitsOf(terms.filter((term) => term.role === 'form'));
-  const best = candidates.reduce((bits, { score, found, spelt }) => (score === top ? bits | (found & ~forms) | spelt : bits), 0);
+  const best = candidates.reduce(
+    (bits, { score, found, spelt }) => (score === top ? bits | (found & ~forms) | spelt : bits),
+    0,
+  );
   const needed = binding | (best & wanted);
   return candidates.map(({ record, score, found, spelt, match }) => {
     if (holds(spelt, wanted)) return { record, score, match };
-    return { record, score, match: holds(spelt, needed) && (forms === 0 || (found & forms) !== 0) ? Math.max(match, PARTIAL) : SIMILAR };
+    return {
+      record,
+      score,
+      match: holds(spelt, needed) && (forms === 0 || (found & forms) !== 0) ? Math.max(match, PARTIAL) : SIMILAR,
+    };
   });
 }
 
