@@ -37,3 +37,9 @@ export function oncePer(build) {
     return built.get(source);
   };
 }
+
+/** Minor units; null if the product has no price; undefined until the price of this very version has arrived. */
+export function priceOf(catalogue, product) {
+  const record = catalogue.prices.get(product.id);
+  return record?.version === product.version ? record.price : undefined;
+}

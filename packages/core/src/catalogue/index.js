@@ -1,4 +1,4 @@
-export { applyChanges, emptyCatalogue, oncePer } from './catalogue.js';
+export { applyChanges, emptyCatalogue, oncePer, priceOf } from './catalogue.js';
 export { decodeChanges, encodeChanges } from './columns.js';
 export * from './links.js';
 export { nameOf, tradeNameOf } from './names.js';

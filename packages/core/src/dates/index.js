@@ -16,3 +16,6 @@ export const dayOf = (instant) => inYemen(instant).format('YYYY-MM-DD');
 
 /** The instant that stands for a day such as `2026-03-05`: its midnight in UTC, which is the same day in Yemen. */
 export const instantOf = (day) => `${day}T00:00:00.000Z`;
+
+/** The last instant of a day such as `2026-03-05` in Yemen. */
+export const endOfDay = (day) => inYemen(instantOf(day)).endOf('day').toISOString();

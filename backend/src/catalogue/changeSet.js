@@ -1,0 +1,66 @@
+import { isDeepStrictEqual } from 'node:util';
+import { insertRows } from '../database/bulk.js';
+import { TABLES, toRow } from './tables.js';
+
+const DERIVED = new Set(['version', 'modifiedAt', 'leafletVersion', 'scientificNameIds', 'composition']);
+
+const same = (a, b) => a === b || (typeof a === 'object' && isDeepStrictEqual(a, b));
+
+/** Whether `fields` would change the record. */
+export const differs = (record, fields) => Object.keys(fields).some((field) => !same(record[field], fields[field]));
+
+/** `{ field: [before, after] }`. A changed price always comes with its dates, since earlier prices are read from here. */
+function auditedChanges(before, after) {
+  const isLogged = (field) =>
+    before[field] !== after[field] || (field === 'priceUpdatedAt' && before.price !== after.price);
+  const fields = Object.keys(after).filter((field) => !DERIVED.has(field) && isLogged(field));
+  return Object.fromEntries(fields.map((field) => [field, [before[field], after[field]]]));
+}
+
+/** Changes to the catalogue, gathered in memory. Each changed record takes the next version. */
+export class ChangeSet {
+  #changes = Object.fromEntries(Object.keys(TABLES).map((table) => [table, new Map()]));
+  #tombstones = [];
+
+  constructor(version) {
+    this.version = version;
+  }
+
+  /** Returns the record as it will be. A new one (`before` is null) gives every column; its first version is its id. */
+  save(table, before, fields) {
+    const pending = before && this.#changes[table].get(before.id);
+    if (pending) return Object.assign(pending.after, fields);
+    if (before && !differs(before, fields)) return before;
+    const version = ++this.version;
+    const after = before ? { ...before, ...fields, version } : { id: String(version), version, ...fields };
+    this.#changes[table].set(after.id, { before, after });
+    return after;
+  }
+
+  remove(table, id) {
+    this.#changes[table].delete(id);
+    this.#tombstones.push({ version: ++this.version, recordTable: table, recordId: id });
+  }
+
+  async write(trx, { source, actorId = null }) {
+    for (const { recordTable, recordId } of this.#tombstones) {
+      await trx.deleteFrom(recordTable).where('id', '=', recordId).execute();
+    }
+    await insertRows(trx, 'tombstones', this.#tombstones);
+
+    const createdAt = new Date().toISOString();
+    const auditEntries = [];
+    for (const [table, changes] of Object.entries(this.#changes)) {
+      const rows = [];
+      for (const { before, after } of changes.values()) {
+        rows.push(toRow(table, after));
+        if (!TABLES[table].audited) continue;
+        const logged = before && JSON.stringify(auditedChanges(before, after));
+        if (logged === '{}') continue;
+        auditEntries.push({ version: after.version, recordId: after.id, source, actorId, createdAt, changes: logged });
+      }
+      await insertRows(trx, table, rows, { replaceBy: 'id' });
+    }
+    await insertRows(trx, 'auditEntries', auditEntries);
+  }
+}

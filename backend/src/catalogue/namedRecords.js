@@ -1,0 +1,32 @@
+import { nameKey } from '@drug-directory/core/text';
+
+/**
+ * Finds agencies, makers or terms by either of their names, and adds those that are new.
+ * Names that differ only in case, punctuation or spacing are one.
+ */
+export function namedRecords(changes, table, records, blank = {}) {
+  const byKey = new Map();
+  const keysOf = ({ nameEn, nameAr }) => [nameEn, nameAr].filter(Boolean).map((name) => nameKey(name) || name);
+  const remember = (record) => {
+    for (const key of keysOf(record)) if ((byKey.get(key)?.id ?? record.id) === record.id) byKey.set(key, record);
+    return record;
+  };
+  records.forEach(remember);
+
+  const find = (names) =>
+    keysOf(names)
+      .map((key) => byKey.get(key))
+      .find(Boolean) ?? null;
+
+  const save = (before, fields) =>
+    remember(changes.save(table, before, before ? fields : { nameEn: null, nameAr: null, ...blank, ...fields }));
+
+  /** The record with either name. It takes from `fields` only what it lacks. */
+  function named(fields) {
+    const found = find(fields);
+    const lacking = Object.entries(fields).filter(([field, value]) => value && !found?.[field]);
+    return found && lacking.length === 0 ? found : save(found, Object.fromEntries(lacking));
+  }
+
+  return { find, named, save };
+}

@@ -1,0 +1,47 @@
+import { differs } from './changeSet.js';
+
+const UNKNOWN_PRODUCT = {
+  code: null,
+  codeScope: null,
+  tradeNameEn: null,
+  tradeNameAr: null,
+  scientificName: null,
+  scientificNameAr: null,
+  strength: null,
+  form: null,
+  route: null,
+  unit: null,
+  pack: null,
+  size: null,
+  agencyId: null,
+  manufacturerId: null,
+  country: null,
+  price: null,
+  priceUpdatedAt: null,
+  modifiedAt: null,
+  active: true,
+  scientificNameIds: null,
+  composition: null,
+  leafletVersion: null,
+  leafletText: null,
+};
+
+const later = (a, b) => (a > b ? a : b);
+
+/**
+ * Adds (`before` is null) or changes a product: stamps its dates, and derives its links and composition from its text.
+ * With `confirmsPrice`, an unchanged price is dated anew. Returns `before` itself when nothing changes.
+ */
+export function saveProduct(changes, substances, before, fields, { date, confirmsPrice = false }) {
+  const stored = before ?? UNKNOWN_PRODUCT;
+  const product = { ...stored, ...fields };
+  if (product.price === null) product.priceUpdatedAt = null;
+  else if (confirmsPrice || product.price !== stored.price) product.priceUpdatedAt = date;
+  if (before && !differs(before, product)) return before;
+
+  product.modifiedAt = before ? later(before.modifiedAt, date) : date;
+  Object.assign(product, substances.derive(product));
+  const saved = changes.save('products', before, product);
+  if (saved.leafletText !== stored.leafletText) saved.leafletVersion = saved.version;
+  return saved;
+}

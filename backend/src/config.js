@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { InputError } from './inputError.js';
+
+const settings = z.object({
+  HOST: z.string().optional(),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, hostname: /.*/ }).optional(),
+  JWT_SECRET: z.string().optional(),
+  // A whole mobile carrier can stand behind one address.
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  CONTACT_PHONE: z.string().optional(),
+  CONTACT_WHATSAPP: z.string().optional(),
+  CONTACT_EMAIL: z.email().optional(),
+});
+
+/** The settings under their names in the environment. An empty variable counts as unset. */
+export function readConfig(environment = process.env) {
+  const result = settings.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+  if (!result.success) throw new InputError(`A setting is wrong.\n${z.prettifyError(result.error)}`);
+  return { ...result.data, demo: false };
+}

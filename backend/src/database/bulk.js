@@ -1,0 +1,30 @@
+import { CompiledQuery } from 'kysely';
+
+// Far below both databases' limits, and large enough that a statement's own cost does not show.
+const PARAMETERS_PER_STATEMENT = 4000;
+
+/**
+ * Inserts many rows with the same columns; with `replaceBy`, a row replaces the one with the same value in that column.
+ * The query builder costs more than the insert, so it runs once for each size of chunk.
+ */
+export async function insertRows(db, table, rows, { replaceBy } = {}) {
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0]);
+  const chunkSize = Math.floor(PARAMETERS_PER_STATEMENT / columns.length);
+  const blankRow = Object.fromEntries(columns.map((column) => [column, null]));
+  const newValues = ({ ref }) => Object.fromEntries(columns.map((column) => [column, ref(`excluded.${column}`)]));
+  const compile = (count) =>
+    db
+      .insertInto(table)
+      .values(new Array(count).fill(blankRow))
+      .$if(Boolean(replaceBy), (insert) => insert.onConflict((on) => on.column(replaceBy).doUpdateSet(newValues)))
+      .compile().sql;
+
+  const statements = {};
+  for (let start = 0; start < rows.length; start += chunkSize) {
+    const chunk = rows.slice(start, start + chunkSize);
+    const parameters = [];
+    for (const row of chunk) for (const column of columns) parameters.push(row[column]);
+    await db.executeQuery(CompiledQuery.raw((statements[chunk.length] ??= compile(chunk.length)), parameters));
+  }
+}
