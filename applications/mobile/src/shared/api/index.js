@@ -1,0 +1,3 @@
+export { api, renewSession } from './client';
+export { onReconnect, useConnection, useOnline, watchNetwork } from './connection';
+export { queryClient, useServerInfo } from './queries';
