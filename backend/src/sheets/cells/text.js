@@ -1,0 +1,36 @@
+import { latinDigits, tidy } from '@drug-directory/core/text';
+import { MAX_LONG_TEXT_LENGTH, MAX_TEXT_LENGTH } from '../limits.js';
+import { quoted, textOf, Unreadable } from './cell.js';
+
+// eslint-disable-next-line no-control-regex -- neither a workbook nor PostgreSQL can hold all of these
+const CONTROLS = /[\0-\x08\x0e-\x1f\x7f]/g;
+const UNTIDY = /[^!-~\u0621-\u0669 ]|^ | $| {2}/;
+const PLACEHOLDER = /^(?:[-–—_]+|n\/a|null|nan)$/i;
+const FORMULA_ERROR = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
+const ROUNDED_BY_SPREADSHEET = /^\d(?:[.,]\d+)?e\+\d+$/i;
+
+export const cleanText = (text) => (UNTIDY.test(text) ? tidy(text.replace(CONTROLS, '')) : text);
+export const cleanLongText = (text) => text.replace(CONTROLS, '').replace(/\r\n?/g, '\n').trim();
+
+const textReader = (clean, maxLength) => (cell) => {
+  if (cell?.isDate) return new Unreadable(`the spreadsheet has made it a date, ${cell.text}; format it as text`);
+  if (textOf(cell).length > maxLength) return new Unreadable(`over the limit of ${maxLength} characters`);
+  const text = clean(textOf(cell));
+  if (text[0] === '#' && FORMULA_ERROR.test(text)) return new Unreadable(`${quoted(cell)} is a formula's error`);
+  return text === '' || PLACEHOLDER.test(text) ? null : text;
+};
+
+export const readText = textReader(cleanText, MAX_TEXT_LENGTH);
+
+/** Keeps the lines of a leaflet or a description. */
+export const readLongText = textReader(cleanLongText, MAX_LONG_TEXT_LENGTH);
+
+/** A code or a phone number. `="007"` and `'007` are how programs and people keep its leading zeros. */
+export function readCode(cell) {
+  const text = readText(cell);
+  if (typeof text !== 'string') return text;
+  if (ROUNDED_BY_SPREADSHEET.test(text)) {
+    return new Unreadable(`a spreadsheet has rounded it to ${quoted(text)}; format the column as text`);
+  }
+  return latinDigits(text.replace(/^="(.+)"$|^'(\d+)$/, '$1$2'));
+}

@@ -1,0 +1,65 @@
+import { dayOf } from '@drug-directory/core/dates';
+import { tidy } from '@drug-directory/core/text';
+import { changeCatalogue } from '../catalogue/changeCatalogue.js';
+import { InputError } from '../inputError.js';
+import { readDayOption } from './cells/days.js';
+import { KINDS } from './kinds/index.js';
+import { readTables } from './readTables.js';
+import { summarize } from './summarize.js';
+import { Tally } from './tally.js';
+
+/** Planning runs again, under the lock, if someone wrote meanwhile. The operator is not asked twice, nor while it is held. */
+function approvalOnce({ dryRun, confirm }) {
+  let approved;
+  return async (count, total) => {
+    if (dryRun) return;
+    const question = `The file lacks ${count} of ${total} active products, and --complete would deactivate them.`;
+    approved ??= (await confirm?.(question)) ? count : 0;
+    if (count > approved) throw new InputError(`${question} Nothing was changed. If that is right, add --yes.`);
+  };
+}
+
+async function planTables(draft, tables, { onProgress, ...options }) {
+  const total = tables.reduce((sum, { rows }) => sum + rows.length, 0);
+  const tallies = new Map();
+  let done = 0;
+  for (const kind of KINDS) {
+    const all = tables.filter((table) => table.kind === kind).flatMap((table) => table.rows);
+    if (all.length === 0) continue;
+    const tally = new Tally(() => onProgress?.(++done, total));
+    const unread = all.filter((row) => row.problem);
+    for (const row of unread) tally.reject(row, row.problem);
+    const rows = all.filter((row) => !row.problem);
+    await kind.plan(draft, rows, { ...options, tally, unread });
+    tallies.set(kind.name, tally);
+  }
+  return tallies;
+}
+
+class NothingTaken extends Error {}
+
+/**
+ * Imports a file in one transaction and returns the report; see summarize.js. A file that cannot be read for certain
+ * is an InputError. The options are those of the command, with `columns` as a list of `{ header, field }`, and:
+ * `confirm(question)`, which says whether to deactivate many products, and `onProgress(rowsDone, rows)`.
+ */
+export async function importFile(db, path, options = {}) {
+  const { dryRun = false, complete, onProgress } = options;
+  const agency = options.agency === undefined ? undefined : tidy(options.agency);
+  if (agency === '') throw new InputError('--agency needs a name.');
+  const asOf = options.asOf === undefined ? undefined : readDayOption('--as-of', options.asOf, options);
+  const dates = { asOf, today: dayOf(Date.now()) };
+  const file = await readTables(path, options);
+  const planning = { ...dates, agency, complete, onProgress, approveDeactivation: approvalOnce(options) };
+
+  let report;
+  try {
+    await changeCatalogue(db, { source: 'import', optimistic: true, dryRun }, async (draft) => {
+      report = summarize(file, await planTables(draft, file.tables, planning), { ...dates, dryRun });
+      if (!report.taken) throw new NothingTaken();
+    });
+  } catch (error) {
+    if (!(error instanceof NothingTaken)) throw error;
+  }
+  return report;
+}

@@ -1,0 +1,3 @@
+export { exportCsv, exportFile } from './exportFile.js';
+export { formatReport } from './formatReport.js';
+export { importFile } from './importFile.js';

@@ -1,0 +1,34 @@
+import { nameKey } from '@drug-directory/core/text';
+import { bothNames } from '../../cells/scripts.js';
+
+/** Resolves cells to agencies or makers. A list names the same few again and again, so each cell is read once. */
+export function companiesOf(records) {
+  const read = new Map();
+
+  function entryOf(main, arabic) {
+    const cell = arabic ? `${main}\n${arabic}` : main;
+    let entry = read.get(cell);
+    if (!entry) {
+      const { en: nameEn, ar: nameAr } = bothNames(main, arabic);
+      const key = records.find({ nameEn, nameAr })?.id ?? `new ${nameKey(nameEn ?? nameAr)}`;
+      read.set(cell, (entry = { names: { nameEn, nameAr }, key }));
+    }
+    return entry;
+  }
+
+  /** A blank gives null, and a column that the sheet lacks undefined. */
+  const ifNamed = (resolve) => (main, arabic, country) => {
+    if (main || arabic) return resolve(entryOf(main, arabic), country);
+    return main === undefined && arabic === undefined ? undefined : null;
+  };
+
+  return {
+    /** The company's id if it is stored, else a key of its name. It adds nothing, since the row may yet be rejected. */
+    keyOf: ifNamed(({ key }) => key),
+    /** The company's id. One that is new is added. */
+    idOf: ifNamed((entry, country) => {
+      if (!entry.record || (country && !entry.record.country)) entry.record = records.named({ ...entry.names, country });
+      return entry.record.id;
+    }),
+  };
+}

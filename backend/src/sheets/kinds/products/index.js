@@ -1,0 +1,39 @@
+import { dayOf } from '@drug-directory/core/dates';
+import { toRials } from '@drug-directory/core/money';
+import { readRecords } from '../../../catalogue/tables.js';
+import { joinScripts } from '../../cells/scripts.js';
+import { fields } from './fields.js';
+import { plan } from './plan.js';
+
+const namesById = async (db, table) => new Map((await readRecords(db, table)).map((record) => [record.id, joinScripts(record)]));
+
+async function records(db) {
+  const agencies = await namesById(db, 'agencies');
+  const makers = await namesById(db, 'manufacturers');
+  const days = new Map([[null, null]]);
+  const day = (instant) => (days.has(instant) ? days : days.set(instant, dayOf(instant))).get(instant);
+  const products = await readRecords(db, 'products');
+  return products
+    .sort((a, b) => a.id - b.id)
+    .map((product) => ({
+      ...product,
+      tradeName: product.tradeNameEn,
+      agent: agencies.get(product.agencyId),
+      manufacturer: makers.get(product.manufacturerId),
+      price: product.price && toRials(product.price),
+      priceDate: day(product.priceUpdatedAt),
+      leaflet: product.leafletText,
+      active: product.active ? 'yes' : 'no',
+      modified: day(product.modifiedAt),
+      codeScope: agencies.get(product.codeScope),
+    }));
+}
+
+export const productsSheet = {
+  name: 'products',
+  fields,
+  needs: [['tradeName'], ['tradeNameAr'], ['code', 'price']],
+  sureBy: ['tradeName', 'tradeNameAr', 'price', 'strength'],
+  plan,
+  records,
+};

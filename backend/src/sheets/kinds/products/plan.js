@@ -1,0 +1,46 @@
+import { instantOf } from '@drug-directory/core/dates';
+import { readRecords } from '../../../catalogue/tables.js';
+import { companiesOf } from './companies.js';
+import { listingOf } from './listing.js';
+import { matchListings } from './match.js';
+import { saveListing } from './save.js';
+
+const ASK_OVER_SHARE = 1 / 5;
+
+async function deactivateMissing(draft, products, mentioned, scope, { tally, asOf, today, approveDeactivation }) {
+  const onSale = products.filter(({ active, agencyId, codeScope }) => active && (!scope || [agencyId, codeScope].includes(scope)));
+  const missing = onSale.filter(({ id }) => !mentioned.has(id));
+  if (missing.length > onSale.length * ASK_OVER_SHARE) await approveDeactivation(missing.length, onSale.length);
+  for (const product of missing) {
+    draft.saveProduct(product, { active: false, unlisted: true }, { date: instantOf(asOf ?? today) });
+    tally.count('deactivated');
+  }
+}
+
+export async function plan(draft, rows, options) {
+  const { tally, unread, agency, complete } = options;
+  const products = await readRecords(draft.db, 'products');
+  const agencies = companiesOf(draft.agencies);
+  const makers = companiesOf(draft.manufacturers);
+  if (agency && agencies.keyOf(agency).startsWith('new ')) tally.note(`No agency was named "${agency}", so it is added.`);
+  const agencyId = agencies.idOf(agency) ?? null;
+
+  function listing(row) {
+    const { code, codeScope, manufacturer, manufacturerAr } = row.values;
+    const scope = agencies.keyOf(codeScope) ?? agencyId;
+    return Object.assign(listingOf(row), { code, scope, makerKey: makers.keyOf(manufacturer, manufacturerAr), stored: undefined });
+  }
+
+  const { taken, mentioned } = matchListings(products, rows.map(listing), unread.map(listing), tally);
+  for (const listed of taken) {
+    const { text: fields, code, stored } = listed;
+    const { agent, agentAr, manufacturer, manufacturerAr, codeScope } = listed.row.values;
+    const agentId = agencies.idOf(agent, agentAr);
+    const makerId = makers.idOf(manufacturer, manufacturerAr, fields.country);
+    if (agencyId || agentId !== undefined) fields.agencyId = agentId ?? agencyId;
+    if (makerId !== undefined) fields.manufacturerId = makerId;
+    if (code && !stored?.code) Object.assign(fields, { code, codeScope: agencies.idOf(codeScope) ?? agencyId });
+    saveListing(draft, listed, fields, options);
+  }
+  if (complete && taken.length > 0) await deactivateMissing(draft, products, mentioned, agencyId, options);
+}
