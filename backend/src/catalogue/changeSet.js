@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { insertRows } from '../database/bulk.js';
 import { TABLES, toRow } from './tables.js';
 
-const DERIVED = new Set(['version', 'modifiedAt', 'leafletVersion', 'scientificNameIds', 'composition']);
+const DERIVED = new Set(['version', 'modifiedAt', 'leafletVersion', 'unlisted', 'scientificNameIds', 'composition']);
 
 const same = (a, b) => a === b || (typeof a === 'object' && isDeepStrictEqual(a, b));
 

@@ -20,6 +20,8 @@ const UNKNOWN_PRODUCT = {
   priceUpdatedAt: null,
   modifiedAt: null,
   active: true,
+  // Inactive only because a complete list lacked it, so that a list which has it brings it back.
+  unlisted: false,
   scientificNameIds: null,
   composition: null,
   leafletVersion: null,
@@ -30,16 +32,18 @@ const later = (a, b) => (a > b ? a : b);
 
 /**
  * Adds (`before` is null) or changes a product: stamps its dates, and derives its links and composition from its text.
- * With `confirmsPrice`, an unchanged price is dated anew. Returns `before` itself when nothing changes.
+ * With `confirmsPrice`, an unchanged price is dated anew. A new product from an export keeps its
+ * date of change as `addedAt`. Returns `before` itself when nothing changes.
  */
-export function saveProduct(changes, substances, before, fields, { date, confirmsPrice = false }) {
+export function saveProduct(changes, substances, before, fields, { date, confirmsPrice = false, addedAt }) {
   const stored = before ?? UNKNOWN_PRODUCT;
   const product = { ...stored, ...fields };
+  if (product.active) product.unlisted = false;
   if (product.price === null) product.priceUpdatedAt = null;
   else if (confirmsPrice || product.price !== stored.price) product.priceUpdatedAt = date;
   if (before && !differs(before, product)) return before;
 
-  product.modifiedAt = before ? later(before.modifiedAt, date) : date;
+  product.modifiedAt = before ? later(before.modifiedAt, date) : (addedAt ?? date);
   Object.assign(product, substances.derive(product));
   const saved = changes.save('products', before, product);
   if (saved.leafletText !== stored.leafletText) saved.leafletVersion = saved.version;

@@ -16,7 +16,7 @@ export const TABLES = {
       ...['size', 'agencyId', 'manufacturerId', 'country', 'modifiedAt', 'priceUpdatedAt', 'active', 'composition'],
     ],
     json: ['scientificNameIds', 'composition'],
-    flags: ['active'],
+    flags: ['active', 'unlisted'],
     audited: true,
   },
   terms: { shown: ['kind', 'nameEn', 'nameAr'] },

@@ -21,5 +21,8 @@ export default (program) =>
     .command('export')
     .description('export the directory in the form that import reads')
     .argument('[file]', 'a .xlsx or .csv file (default: CSV on standard output)')
-    .option('--sheet <kind>', 'products, scientific-names, agencies or interactions (default: all in .xlsx, products in CSV)')
+    .option(
+      '--sheet <kind>',
+      'products, scientific-names, agencies or interactions (default: all in .xlsx, products in CSV)',
+    )
     .action(runExport);

@@ -1,6 +1,10 @@
 import { formatRials } from '@drug-directory/core/money';
 
-const DATE_SOURCES = { column: 'from its price-date column', option: 'from --as-of', today: 'today, as it states none' };
+const DATE_SOURCES = {
+  column: 'from its price-date column',
+  option: 'from --as-of',
+  today: 'today, as it states none',
+};
 
 const number = (count) => count.toLocaleString('en');
 const indented = (lines) => lines.map((line) => `  ${line}`);
@@ -16,7 +20,10 @@ function sheetLines({ sheet, kind, columns, ignored }) {
 }
 
 function countLines([kind, counts]) {
-  const names = kind === 'products' ? ['added', 'changed', 'confirmed', 'unchanged', 'deactivated'] : ['added', 'changed', 'unchanged'];
+  const names =
+    kind === 'products'
+      ? ['added', 'changed', 'confirmed', 'unchanged', 'deactivated']
+      : ['added', 'changed', 'unchanged'];
   const details = {
     priceChanged: 'Prices changed',
     olderPrices: 'Prices not taken, because the stored ones are newer',
@@ -24,7 +31,9 @@ function countLines([kind, counts]) {
   };
   return [
     `${kind[0].toUpperCase()}${kind.slice(1)}: ${[...names, 'rejected'].map((name) => `${number(counts[name])} ${name}`).join(', ')}`,
-    ...indented(Object.entries(details).flatMap(([name, label]) => (counts[name] ? [`${label}: ${number(counts[name])}`] : []))),
+    ...indented(
+      Object.entries(details).flatMap(([name, label]) => (counts[name] ? [`${label}: ${number(counts[name])}`] : [])),
+    ),
   ];
 }
 
@@ -42,7 +51,10 @@ export function formatReport({ date, sheets, kinds, rejected, largestPriceChange
   const sections = [
     kinds.products ? [`List date: ${days} (${DATE_SOURCES[date.source]})`] : [],
     ...sheets.map(sheetLines),
-    section('Rejected rows', rejected.map((rejection) => `${place(rejection)}: ${rejection.reason}`)),
+    section(
+      'Rejected rows',
+      rejected.map((rejection) => `${place(rejection)}: ${rejection.reason}`),
+    ),
     section('Largest price changes, in rials', dryRun ? largestPriceChanges.map(priceLine) : []),
     section('Notes', notes),
     Object.entries(kinds).flatMap(countLines),

@@ -9,7 +9,11 @@ const HEADERS_SHOWN = 12;
 
 function whyUnknown({ rows }, header) {
   const cells = header?.headers ?? rows.find((row) => !row.every(isBlank));
-  const shown = cells.filter((cell) => !isBlank(cell)).slice(0, HEADERS_SHOWN).map(quoted).join(', ');
+  const shown = cells
+    .filter((cell) => !isBlank(cell))
+    .slice(0, HEADERS_SHOWN)
+    .map(quoted)
+    .join(', ');
   if (!header) return `none of its first ${HEADER_WITHIN_ROWS} rows is a known header (the first has ${shown})`;
   const needed = header.kind.needs[0].map((field) => `"${header.kind.fields[field].header}"`).join(' and ');
   return `a sheet of ${header.kind.name} needs ${needed}, and row ${header.index + 1} has only ${shown}`;
@@ -34,7 +38,9 @@ export async function readTables(path, options) {
   });
   if (tables.length === 0) {
     const why = faults.map(([name, fault]) => (name === undefined ? fault : `in the sheet "${name}", ${fault}`));
-    throw new InputError(`The file has no list to import: ${why.join('; ')}. Name a column with --column "Header=tradeName".`);
+    throw new InputError(
+      `The file has no list to import: ${why.join('; ')}. Name a column with --column "Header=tradeName".`,
+    );
   }
   if (tables.every(({ rows }) => rows.length === 0)) throw new InputError('The file has a header and no rows.');
   return { tables, notes: [...notes, ...faults.map(([name, fault]) => `The sheet "${name}" is left out: ${fault}.`)] };

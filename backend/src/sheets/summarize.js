@@ -22,7 +22,9 @@ export function summarize({ tables, notes }, tallies, { dryRun, ...dates }) {
     dryRun,
     date: listDate(tables, dates),
     sheets: tables.map(({ sheet, kind, columns, ignored }) => ({ sheet, kind: kind.name, columns, ignored })),
-    kinds: Object.fromEntries([...tallies].map(([name, { counts, rejected }]) => [name, { ...counts, rejected: rejected.length }])),
+    kinds: Object.fromEntries(
+      [...tallies].map(([name, { counts, rejected }]) => [name, { ...counts, rejected: rejected.length }]),
+    ),
     largestPriceChanges: main.largestPriceChanges,
     notes: [...notes, ...all.flatMap((tally) => tally.notes)],
   };

@@ -32,6 +32,7 @@ export async function up(db) {
       .addColumn('priceUpdatedAt', 'text')
       .addColumn('modifiedAt', 'text', required)
       .addColumn('active', 'integer', required)
+      .addColumn('unlisted', 'integer', required)
       .addColumn('scientificNameIds', 'text', required)
       .addColumn('composition', 'text', required)
       .addColumn('leafletVersion', 'bigint')

@@ -4,7 +4,8 @@
  */
 export const textOf = (cell = '') => (typeof cell === 'string' ? cell : cell.text);
 
-export const isBlank = (cell) => cell === '' || !/[^\s\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/.test(textOf(cell));
+export const isBlank = (cell) =>
+  cell === '' || !/[^\s\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/.test(textOf(cell));
 
 const QUOTED_LENGTH = 60;
 
@@ -15,7 +16,8 @@ export function quoted(cell) {
 }
 
 /** What people type for "unknown", folded. */
-export const NO_VALUE = /^(?:[-–—_?؟./]*|n\/?a|n\.a\.?|null|nan|nil|none|unknown|tb[ad]|لا ?يوجد|غير (?:متوفر|محدد|معروف))$/;
+export const NO_VALUE =
+  /^(?:[-–—_?؟./]*|n\/?a|n\.a\.?|null|nan|nil|none|unknown|tb[ad]|لا ?يوجد|غير (?:متوفر|محدد|معروف))$/;
 
 /** What a reader returns in place of a value. It rejects one row, and the others go on. */
 export class Unreadable {

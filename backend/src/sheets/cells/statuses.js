@@ -6,7 +6,9 @@ const ON_SALE = 'active|valid|marketed|registered|approved|authori[sz]ed|(?:نش
 const word = (pattern) => new RegExp(`(?<!\\p{L})(?:${pattern})(?!\\p{L})`, 'u');
 
 const NEGATION = '(?:not|non|غير)';
-const SAYS_INACTIVE = word(`(?<!${NEGATION}[ -])(?:${ENDED}|inactive|invalid|expired|stopped)|${NEGATION}[ -](?:${ON_SALE})`);
+const SAYS_INACTIVE = word(
+  `(?<!${NEGATION}[ -])(?:${ENDED}|inactive|invalid|expired|stopped)|${NEGATION}[ -](?:${ON_SALE})`,
+);
 const SAYS_ACTIVE = word(`${ON_SALE}|available|on sale|متوفره?|متاحه?`);
 const BRACKETED_END = new RegExp(`[(\\[] ?(?:${ENDED})(?!\\p{L})[^()[\\]]*(?:[)\\]]|$)`, 'u');
 const YES = /^(?:y|yes|true|1|x|✓|✔|نعم|صواب)$/;

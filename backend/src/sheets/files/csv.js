@@ -34,7 +34,11 @@ function delimiterOf(text, choices) {
 export function readCsv(bytes, { encoding, columns: choices = [] }) {
   const text = decode(bytes, encoding).replace(/\r+\n?/g, '\n');
   const limit = MAX_ROWS + HEADER_WITHIN_ROWS;
-  const { data, errors } = Papa.parse(text, { delimiter: delimiterOf(text, choices), newline: '\n', preview: limit + 1 });
+  const { data, errors } = Papa.parse(text, {
+    delimiter: delimiterOf(text, choices),
+    newline: '\n',
+    preview: limit + 1,
+  });
   if (data.length > limit) throw overLimit('rows', MAX_ROWS);
   if (errors.length > 0) {
     throw new InputError(

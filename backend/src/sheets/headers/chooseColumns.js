@@ -33,7 +33,9 @@ function mostUnique(columns) {
 }
 
 const withoutRepeats = (columns, keyOf) =>
-  columns.length < 2 ? columns : columns.filter((a, index) => columns.findIndex((b) => keyOf(a) === keyOf(b)) === index);
+  columns.length < 2
+    ? columns
+    : columns.filter((a, index) => columns.findIndex((b) => keyOf(a) === keyOf(b)) === index);
 
 function winnersOf(field, { many, unique }, candidates) {
   let columns = best(candidates, ({ rank }) => (rank === RANK.vague ? RANK.known : rank));

@@ -8,7 +8,9 @@ import { matchHeader, RANK } from './wordings.js';
 const IGNORE = 'ignore';
 
 const fieldNamed = (kind, name) =>
-  Object.keys(kind.fields).find((field) => [field, kind.fields[field].header ?? field].map(nameKey).includes(nameKey(name)));
+  Object.keys(kind.fields).find((field) =>
+    [field, kind.fields[field].header ?? field].map(nameKey).includes(nameKey(name)),
+  );
 
 /** The operator's `--column` choices come before any wording. */
 function matchesOf(header, choices) {

@@ -43,7 +43,9 @@ function matchWords(kind, words) {
   const [whole, arabic, latin] = halves.map(named);
   if (whole || (arabic && arabic.field === latin?.field)) return whole ?? (arabic.rank > latin.rank ? arabic : latin);
   const text = ` ${words.join(' ')} `;
-  const found = contained.find(({ phrase, excluded }) => text.includes(phrase) && !excluded.some((word) => words.includes(word)));
+  const found = contained.find(
+    ({ phrase, excluded }) => text.includes(phrase) && !excluded.some((word) => words.includes(word)),
+  );
   return found && { field: found.field, rank: RANK.contains };
 }
 

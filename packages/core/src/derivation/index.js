@@ -1,3 +1,4 @@
+export { splitIngredients } from './ingredients.js';
 export { readProduct } from './product.js';
 export { createSubstanceReader } from './substances.js';
 

@@ -6,7 +6,7 @@ import { AMOUNT } from './substances.js';
 const SEPARATOR = /[+،;؛&]|,(?!\d)|(?<!\d),|\s(?:and|with|و|-)\s|(?<=[^\d\s/]{4}\s?)\/(?=\s?[^\d\s/]{5})|[()[\]]/gi;
 
 /** Splits a list of ingredients, never inside brackets. */
-function splitIngredients(text) {
+export function splitIngredients(text) {
   const parts = [];
   let depth = 0;
   let start = 0;

@@ -27,7 +27,8 @@ export function companiesOf(records) {
     keyOf: ifNamed(({ key }) => key),
     /** The company's id. One that is new is added. */
     idOf: ifNamed((entry, country) => {
-      if (!entry.record || (country && !entry.record.country)) entry.record = records.named({ ...entry.names, country });
+      if (!entry.record || (country && !entry.record.country))
+        entry.record = records.named({ ...entry.names, country });
       return entry.record.id;
     }),
   };

@@ -4,8 +4,10 @@ export const AGENT_WORDINGS = `agency, agent name, agency name, main agent, firs
 export const SCIENTIFIC_NAME_WORDINGS = `generic name, active ingredient, active substance, ingredient, inn, composition,
   molecule, substance, الاسم العلمي, المادة الفعالة, المواد الفعالة, التركيب, التركيبة, التركيب العلمي, المكونات`;
 
-const NOT_THE_FIRST = '2, 3, 2nd, 3rd, second, secondary, third, other, old, previous, former, الثاني, الثالث, السابق, القديم';
-const ABOUT_A_COMPANY = 'code, id, no, number, phone, tel, address, city, country, price, كود, رقم, رمز, هاتف, عنوان, بلد, سعر';
+const NOT_THE_FIRST =
+  '2, 3, 2nd, 3rd, second, secondary, third, other, old, previous, former, الثاني, الثالث, السابق, القديم';
+const ABOUT_A_COMPANY =
+  'code, id, no, number, phone, tel, address, city, country, price, كود, رقم, رمز, هاتف, عنوان, بلد, سعر';
 
 /** In the order of export's columns. */
 export const fields = {
@@ -45,7 +47,8 @@ export const fields = {
   strengthUnit: { wordings: 'strength unit, concentration unit, وحدة التركيز', beside: 'strength' },
   form: {
     header: 'Form',
-    wordings: 'dosage form, dose form, pharmaceutical form, drug form, الشكل, الشكل الصيدلاني, الشكل الصيدلي, الشكل الدوائي',
+    wordings:
+      'dosage form, dose form, pharmaceutical form, drug form, الشكل, الشكل الصيدلاني, الشكل الصيدلي, الشكل الدوائي',
     vague: 'formulation',
     unless: 'code, id',
   },

@@ -3,9 +3,11 @@ import { toRials } from '@drug-directory/core/money';
 import { readRecords } from '../../../catalogue/tables.js';
 import { joinScripts } from '../../cells/scripts.js';
 import { fields } from './fields.js';
+import { joinedByPlus } from './keys.js';
 import { plan } from './plan.js';
 
-const namesById = async (db, table) => new Map((await readRecords(db, table)).map((record) => [record.id, joinScripts(record)]));
+const namesById = async (db, table) =>
+  new Map((await readRecords(db, table)).map((record) => [record.id, joinScripts(record)]));
 
 async function records(db) {
   const agencies = await namesById(db, 'agencies');
@@ -18,6 +20,8 @@ async function records(db) {
     .map((product) => ({
       ...product,
       tradeName: product.tradeNameEn,
+      scientificName: joinedByPlus(product.scientificName),
+      scientificNameAr: joinedByPlus(product.scientificNameAr),
       agent: agencies.get(product.agencyId),
       manufacturer: makers.get(product.manufacturerId),
       price: product.price && toRials(product.price),

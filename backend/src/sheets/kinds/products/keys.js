@@ -1,3 +1,4 @@
+import { splitIngredients } from '@drug-directory/core/derivation';
 import { fold, nameKey } from '@drug-directory/core/text';
 import { withoutEndMark } from '../../cells/statuses.js';
 
@@ -11,7 +12,10 @@ const SHARED_LETTERS = 0.7;
 export const textKey = (text) =>
   text ? withoutEndMark(fold(text)).replace(NOISE, '').replace(BETWEEN_DIGITS, '/') || text : '';
 
-export const codeKey = (code) => code.toLowerCase().replaceAll(' ', '');
+/** Ingredients as export writes them. */
+export const joinedByPlus = (text) => text && (splitIngredients(text).join(' + ') || text);
+
+export const codeKey = (code) => code.toLowerCase();
 
 /** A spreadsheet drops a code's leading zeros when it opens a text file. */
 export const unpadded = (code) => codeKey(code).replace(/^0+(?=.)/, '');
@@ -21,7 +25,8 @@ function sharedLetters(a, b) {
   let lengths = new Array(b.length + 1).fill(0);
   for (const letter of a) {
     const next = [0];
-    for (let at = 0; at < b.length; at++) next.push(letter === b[at] ? lengths[at] + 1 : Math.max(next[at], lengths[at + 1]));
+    for (let at = 0; at < b.length; at++)
+      next.push(letter === b[at] ? lengths[at] + 1 : Math.max(next[at], lengths[at + 1]));
     lengths = next;
   }
   return lengths[b.length];

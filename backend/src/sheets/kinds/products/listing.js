@@ -55,7 +55,9 @@ export function layoutFault({ row: { values }, text }) {
   const name = text.tradeNameEn ?? text.tradeNameAr;
   if (name.length <= MAX_TOTAL_LENGTH && TOTAL.test(fold(name))) return 'It is a total, not a product.';
   if (values.price || values.manufacturer) return undefined;
-  const cells = Object.values(values).flatMap((value) => (Array.isArray(value) ? value.map((part) => part.value) : [value]));
+  const cells = Object.values(values).flatMap((value) =>
+    Array.isArray(value) ? value.map((part) => part.value) : [value],
+  );
   const isHeading = cells.length >= HEADING_FROM_COLUMNS && cells.filter((value) => value !== null).length === 1;
   return isHeading ? 'It has a name and nothing else, like a heading or a note.' : undefined;
 }

@@ -34,8 +34,10 @@ export function matchListings(products, listings, unread, tally) {
     const uncoded = free.filter((product) => !product.code);
     const [stored = null, another] = uncoded.length === 1 ? uncoded : free;
     if (another) return tally.reject(row, `It fits ${free.length} stored products. Add a code, or the ${DESCRIPTION}.`);
-    if (!stored && !code && candidates.length > 0) return tally.rejectRepeat(row, rowOfProduct.get(candidates[0].id), 'product');
-    if (!stored && !nameOf(text)) return tally.reject(row, `It has no trade name, and no product has the code ${code}.`);
+    if (!stored && !code && candidates.length > 0)
+      return tally.rejectRepeat(row, rowOfProduct.get(candidates[0].id), 'product');
+    if (!stored && !nameOf(text))
+      return tally.reject(row, `It has no trade name, and no product has the code ${code}.`);
     if (stored && whollyDifferent(stored, text)) {
       return tally.reject(row, `The code ${code} belongs to "${nameOf(stored)}", a wholly different name.`);
     }

@@ -8,7 +8,9 @@ import { saveListing } from './save.js';
 const ASK_OVER_SHARE = 1 / 5;
 
 async function deactivateMissing(draft, products, mentioned, scope, { tally, asOf, today, approveDeactivation }) {
-  const onSale = products.filter(({ active, agencyId, codeScope }) => active && (!scope || [agencyId, codeScope].includes(scope)));
+  const onSale = products.filter(
+    ({ active, agencyId, codeScope }) => active && (!scope || [agencyId, codeScope].includes(scope)),
+  );
   const missing = onSale.filter(({ id }) => !mentioned.has(id));
   if (missing.length > onSale.length * ASK_OVER_SHARE) await approveDeactivation(missing.length, onSale.length);
   for (const product of missing) {
@@ -22,13 +24,19 @@ export async function plan(draft, rows, options) {
   const products = await readRecords(draft.db, 'products');
   const agencies = companiesOf(draft.agencies);
   const makers = companiesOf(draft.manufacturers);
-  if (agency && agencies.keyOf(agency).startsWith('new ')) tally.note(`No agency was named "${agency}", so it is added.`);
+  if (agency && agencies.keyOf(agency).startsWith('new '))
+    tally.note(`No agency was named "${agency}", so it is added.`);
   const agencyId = agencies.idOf(agency) ?? null;
 
   function listing(row) {
     const { code, codeScope, manufacturer, manufacturerAr } = row.values;
     const scope = agencies.keyOf(codeScope) ?? agencyId;
-    return Object.assign(listingOf(row), { code, scope, makerKey: makers.keyOf(manufacturer, manufacturerAr), stored: undefined });
+    return Object.assign(listingOf(row), {
+      code,
+      scope,
+      makerKey: makers.keyOf(manufacturer, manufacturerAr),
+      stored: undefined,
+    });
   }
 
   const { taken, mentioned } = matchListings(products, rows.map(listing), unread.map(listing), tally);

@@ -2,24 +2,31 @@ import { dayOf, instantOf } from '@drug-directory/core/dates';
 import { differs } from '../../../catalogue/changeSet.js';
 import { hasEndMark } from '../../cells/statuses.js';
 import { cleanLongText, cleanText } from '../../cells/text.js';
-import { textKey } from './keys.js';
+import { joinedByPlus, textKey } from './keys.js';
 
-const cleaned = (field, text) => (field === 'leafletText' ? cleanLongText(text) : cleanText(text));
+const AFTER_EXPORT = { leafletText: cleanLongText, scientificName: joinedByPlus, scientificNameAr: joinedByPlus };
+
 const isMarked = ({ tradeNameEn, tradeNameAr }) => hasEndMark(tradeNameEn) || hasEndMark(tradeNameAr);
 const dayOfInstant = (instant) => (instant.endsWith('T00:00:00.000Z') ? instant.slice(0, 10) : dayOf(instant));
 
-/** Text that was typed in the app may hold spacing that no sheet carries. Its export is no change to it. */
+/** Export joins ingredients its own way, and no sheet carries the stray spacing of text typed in the app. Neither is a change. */
 function dropEchoes(stored, fields) {
   for (const field in fields) {
     const text = stored[field];
-    if (typeof text === 'string' && text !== fields[field] && cleaned(field, text) === fields[field]) delete fields[field];
+    if (
+      typeof text === 'string' &&
+      text !== fields[field] &&
+      (AFTER_EXPORT[field] ?? cleanText)(text) === fields[field]
+    )
+      delete fields[field];
   }
 }
 
 function reviseText(stored, fields) {
   dropEchoes(stored, fields);
   // An Arabic scientific name must not outlive the English one that it translates.
-  const replaced = stored.scientificName && 'scientificName' in fields && stored.scientificName !== fields.scientificName;
+  const replaced =
+    stored.scientificName && 'scientificName' in fields && stored.scientificName !== fields.scientificName;
   if (replaced && textKey(stored.scientificName) !== textKey(fields.scientificName)) fields.scientificNameAr ??= null;
 }
 
@@ -55,8 +62,10 @@ export function saveListing(draft, listing, fields, { tally, asOf, today }) {
   const confirmsPrice = price === stored.price && Boolean(price && statedDay) && day > pricedOn;
   const changed = differs(stored, fields);
   if (fields.price && fields.price !== stored.price) tally.priceChange(row, stored, price);
-  if (changed && Object.keys(fields).some((field) => fields[field] === null && stored[field] !== null)) tally.count('emptied');
+  if (changed && Object.keys(fields).some((field) => fields[field] === null && stored[field] !== null))
+    tally.count('emptied');
   tally.count(changed ? 'changed' : confirmsPrice ? 'confirmed' : 'unchanged');
+  if (active === false && stored.unlisted && changed) fields.unlisted = false;
   if (!changed && !confirmsPrice) return;
   const date = day === pricedOn ? stored.priceUpdatedAt : instantOf(day);
   draft.saveProduct(stored, fields, { date, confirmsPrice });

@@ -38,7 +38,8 @@ export function storedProducts(products) {
   function described({ text, makerKey, scope }) {
     const given = KEY_FIELDS.filter((field) => text[field] !== undefined);
     const lacking = KEY_FIELDS.filter((field) => text[field] === undefined);
-    const isWhole = (product) => (makerKey !== undefined || !product.manufacturerId) && lacking.every((field) => !product[field]);
+    const isWhole = (product) =>
+      (makerKey !== undefined || !product.manufacturerId) && lacking.every((field) => !product[field]);
     const found = named(text).filter(
       (product) =>
         (makerKey === undefined || makerKey === product.manufacturerId) &&
