@@ -9,6 +9,7 @@ export { submitForm, useSchemaForm } from './form/useSchemaForm';
 export { Icon, IconTile } from './Icon';
 export { SearchBox } from './Input';
 export { goBack, goHome } from './navigation';
+export { PagedList } from './PagedList';
 export { PickerSheet } from './PickerSheet';
 export { HeaderButton, Screen } from './Screen';
 export { Sheet } from './Sheet';
