@@ -4,6 +4,8 @@ import { AMOUNT } from './substances.js';
 
 // A comma between digits, and a slash beside a digit or a unit, belong to a number or a name.
 const SEPARATOR = /[+،;؛&]|,(?!\d)|(?<!\d),|\s(?:and|with|و|-)\s|(?<=[^\d\s/]{4}\s?)\/(?=\s?[^\d\s/]{5})|[()[\]]/gi;
+// What is left of "A, B, and C" after the comma has split it.
+const LOOSE_JOINT = /^(?:(?:and|with|و|-)(?:\s+|$))+|(?:\s(?:and|with|و|-))+$/gi;
 
 /** Splits a list of ingredients, never inside brackets. */
 export function splitIngredients(text) {
@@ -18,7 +20,7 @@ export function splitIngredients(text) {
       start = index + sign.length;
     }
   }
-  return [...parts, text.slice(start)].map((part) => part.trim()).filter(Boolean);
+  return [...parts, text.slice(start)].map((part) => part.trim().replace(LOOSE_JOINT, '')).filter(Boolean);
 }
 
 /** Amounts that stand beside their substances, rewritten as a strength column. All must have one, in the same volume. */
