@@ -76,7 +76,7 @@ export function createAssessor({ terms }, hitsOfTerms) {
   }
 
   /** `found` and `spelt` hold the bits of the terms that fit at all, and that fit by their letters. */
-  return function assess(record, names, details) {
+  return function assess(record, { names, details }) {
     gains.fill(0);
     matches.fill(SIMILAR);
     let best = null;
@@ -85,7 +85,7 @@ export function createAssessor({ terms }, hitsOfTerms) {
       const better = best === null || name.gain > best.gain || (name.gain === best.gain && name.untyped < best.untyped);
       if (better) best = name;
     }
-    for (let at = 0; at < details.length; at++) if (!details[at].naming) take(details[at], false, details[at + 1]);
+    for (let at = 0; at < details.length; at++) take(details[at], false, details[at + 1]);
 
     let score = best.untyped === 0 ? 0 : -PENALTY.untypedWord - PENALTY.furtherUntypedWord * (best.untyped - 1);
     let found = 0;

@@ -19,11 +19,10 @@ function tallyHits({ terms }, creditTerm) {
   return tally.entries;
 }
 
-function creditHits(credit, term, hits, mayLead = true) {
-  hits.forEach(({ fit }, word) => {
-    if (word.leads.length > 0)
-      credit(word.leads, roughly(term.worth * fit * term.leadFactor), mayLead && term.leadFactor > 1);
-    if (word.others.length > 0) credit(word.others, roughly(term.worth * fit), term.naming);
+function creditHits(credit, term, hits, mayAdmit = true) {
+  hits.forEach(({ fit }, { leads, others }) => {
+    if (leads.length > 0) credit(leads, roughly(term.worth * fit * term.leadFactor), mayAdmit && term.leadFactor > 1);
+    if (others.length > 0) credit(others, roughly(term.worth * fit), mayAdmit && term.naming);
   });
 }
 
@@ -32,33 +31,35 @@ export function namedCandidates(index, query, reach, limit) {
   const hits = findHits(index.lexicon, query, reach);
   const entries = tallyHits(query, (credit, term, at) => creditHits(credit, term, hits[at]));
   const assess = createAssessor(query, hits);
-  return bestEntries(entries, limit + SPARE).map(({ record, names, details }) => assess(record, names, details));
+  return bestEntries(entries, limit + SPARE).map((entry) => assess(entry.record, index.wording(entry)));
 }
 
 /**
  * The best products by the names of the records linked to them. Their own strengths, forms and packs narrow the result.
- * `link` is `{ index, productsOf(id), idsOf(product), othersOf(product) }`.
+ * `link` is `{ index, entriesOf(id), idsOf(product), othersOf(product) }`.
  */
 export function linkedCandidates(products, link, query, reach, limit) {
   const hits = findHits(link.index.lexicon, query, reach);
   const ownHits = query.terms.map((term) => (term.naming ? new Map() : wholeHits(products.lexicon, term)));
   const entries = tallyHits(query, (credit, term, at) => {
     const creditProducts = (linked, gain, admitting) => {
-      for (const { record } of linked) credit(link.productsOf(record.id), gain, admitting);
+      for (const { record } of linked) credit(link.entriesOf(record.id), gain, admitting);
     };
     creditHits(creditProducts, term, hits[at]);
     creditHits(credit, term, ownHits[at], false);
   });
   for (const entry of entries) entry.rough -= roughly(PENALTY.otherSubstance * link.othersOf(entry.record));
 
-  const assess = createAssessor(
-    query,
-    hits.map((linkedHits, at) => (ownHits[at].size === 0 ? linkedHits : new Map([...linkedHits, ...ownHits[at]]))),
-  );
-  return bestEntries(entries, limit + SPARE).map(({ record, names, details }) => {
-    const linkedNames = link.idsOf(record).flatMap((id) => link.index.entries.get(id)?.names ?? []);
-    const verdict = assess(record, linkedNames, details.concat(...names.map((name) => name.words)));
-    verdict.score -= PENALTY.linked + PENALTY.otherSubstance * link.othersOf(record);
+  const allHits = hits.map((linked, at) => (ownHits[at].size === 0 ? linked : new Map([...linked, ...ownHits[at]])));
+  const assess = createAssessor(query, allHits);
+  return bestEntries(entries, limit + SPARE).map((entry) => {
+    const linked = link.idsOf(entry.record).flatMap((id) => link.index.entries.get(id) ?? []);
+    const own = products.wording(entry);
+    const verdict = assess(entry.record, {
+      names: linked.flatMap((each) => link.index.wording(each).names),
+      details: own.details.concat(...own.names.map((name) => name.words)),
+    });
+    verdict.score -= PENALTY.linked + PENALTY.otherSubstance * link.othersOf(entry.record);
     return verdict;
   });
 }

@@ -47,7 +47,7 @@ export function createSearch() {
     const { table, productsOf, idsOf, othersOf } = LINKS[mode];
     const link = {
       index: indexes[table],
-      productsOf: (id) => productsOf(catalogue, id).map((product) => indexes.products.entries.get(product.id)),
+      entriesOf: (id) => productsOf(catalogue, id).map((product) => indexes.products.entries.get(product.id)),
       idsOf: (product) => idsOf(catalogue, product),
       othersOf,
     };

@@ -2,7 +2,7 @@ import { descriptorOf } from './descriptors.js';
 import { wordsLike } from './pattern.js';
 import { wordsApproximating, wordsSounding } from './similarWords.js';
 import { FIT } from './weights.js';
-import { isArabic, withoutArticle } from './words.js';
+import { withoutArticle } from './words.js';
 
 /** The kinds of match, best first. Code passes their places in this list. */
 export const MATCHES = ['exact', 'partial', 'pattern', 'similar'];
@@ -63,8 +63,8 @@ function termHits(lexicon, term, reach, early) {
     return hits;
   }
   const thorough = early && hits.size === 0;
-  if (text.length > 1 || term.last) noteSpelling(hits, lexicon, text, text.length < SHORTEST_INSIDE);
-  if (isArabic(text)) noteWhole(hits, lexicon, [withoutArticle(text)], FIT.start, PARTIAL);
+  if (text.length > 1) noteSpelling(hits, lexicon, text, text.length < SHORTEST_INSIDE);
+  noteWhole(hits, lexicon, [withoutArticle(text)], FIT.start, PARTIAL);
   if (reach === REACH.letters) return hits;
   const similar = wordsSounding(lexicon, text, thorough);
   if (reach === REACH.anything && term.role === 'firstName') similar.push(...wordsApproximating(lexicon, text));
@@ -84,7 +84,13 @@ function noteJoined(lexicon, first, second, [firstHits, secondHits], reach) {
   joined.forEach((hit, word) => {
     if (hit.match === SIMILAR && Math.max(firstHits.get(word)?.fit ?? 0, secondHits.get(word)?.fit ?? 0) >= hit.fit)
       return;
-    if (word.seam === first.text.length && hit.match !== SIMILAR) return;
+    // The two terms find such a pair's words by themselves, unless the second is a single letter.
+    if (
+      word.second?.text.length === word.text.length - first.text.length &&
+      hit.match !== SIMILAR &&
+      (second.text.length > 1 || !second.last)
+    )
+      return;
     firstHits.set(word, hit);
     secondHits.set(word, hit);
   });

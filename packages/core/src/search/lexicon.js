@@ -1,56 +1,52 @@
 import { descriptorOf } from './descriptors.js';
-import { createNode, fileWord } from './skeletonTree.js';
-import { skeletonOf, soundsOf } from './sounds.js';
-import { isArabic, isNumber } from './words.js';
+import { appended, NONE } from './lists.js';
+import { createTree, nodeFor } from './skeletonTree.js';
+import { soundsOf } from './sounds.js';
+import { WordBlocks } from './wordBlocks.js';
+import { canonical, isNumber } from './words.js';
 
+/** A word stays in the lexicon after the last name that held it has gone. */
 export const isInUse = (word) => word.leads.length > 0 || word.others.length > 0;
 
 /** A word lists the entries whose names it `leads`, and the `others` that hold it. */
-function createWord(text, seam) {
-  const number = isNumber(text);
-  const descriptor = seam === 0 ? descriptorOf(text) : null;
+function createWord(text, number, descriptor, second) {
   const naming = !number && descriptor === null;
-  return { text, seam, number, descriptor, naming, sounds: null, pairs: null, leads: [], others: [] };
+  return { text, number, descriptor, naming, second, node: null, sounds: null, pairs: NONE, leads: NONE, others: NONE };
+}
+
+export const soundsOfWord = (word) => (word.sounds ??= soundsOf(word.text));
+
+function fileUnder(node, word) {
+  node.words = appended(node.words, word);
+  word.node = node;
 }
 
 /** The distinct words of one table, to be found by their letters or their sound. */
 export class Lexicon {
   words = new Map();
-  skeletons = createNode();
-  // Each script's words in one text, a word a line: the engine's own indexOf is the fastest scan that Hermes has.
-  texts = ['\n', '\n'];
-  unlisted = [[], []];
+  blocks = new WordBlocks();
+  skeletons = createTree();
 
   add(text) {
     let word = this.words.get(text);
-    if (word === undefined) {
-      word = createWord(text, 0);
-      this.words.set(text, word);
-      if (!word.number) {
-        this.unlisted[Number(isArabic(text))].push(text);
-        fileWord(this.skeletons, skeletonOf(soundsOf(text)), word);
-      }
+    if (word !== undefined) return word;
+    word =
+      canonical(text) === text ? createWord(text, isNumber(text), descriptorOf(text), null) : this.add(canonical(text));
+    this.words.set(text, word);
+    if (!word.number) {
+      this.blocks.add(word);
+      fileUnder(nodeFor(this.skeletons, soundsOf(text)), word);
     }
     return word;
   }
 
-  /** Two words as one, for those who type `polytears`. Its `seam` is where the second starts. */
+  /** Two words as one, for those who type `polytears`. */
   addPair(first, second) {
-    const text = first.text + second.text;
-    first.pairs ??= [];
-    let pair = first.pairs.find((word) => word.text === text);
-    if (pair === undefined) {
-      pair = createWord(text, first.text.length);
-      first.pairs.push(pair);
-      fileWord(this.skeletons, skeletonOf(soundsOf(text)), pair);
-    }
+    for (let at = 0; at < first.pairs.length; at++) if (first.pairs[at].second === second) return first.pairs[at];
+    const pair = createWord(first.text + second.text, false, null, second);
+    first.pairs = appended(first.pairs, pair);
+    fileUnder(nodeFor(first.node, soundsOfWord(second)), pair);
     return pair;
-  }
-
-  /** Makes the words added since the last call visible to `holding`. */
-  publish() {
-    this.texts = this.texts.map((text, script) => [text.slice(0, -1)].concat(this.unlisted[script], '').join('\n'));
-    this.unlisted = [[], []];
   }
 
   get(text) {
@@ -60,16 +56,7 @@ export class Lexicon {
 
   /** The words that hold `part`, or only those that start with it. */
   holding(part, atStart) {
-    const text = this.texts[Number(isArabic(part))];
-    const needle = atStart ? `\n${part}` : part;
-    const found = [];
-    for (let at = text.indexOf(needle); at >= 0;) {
-      const end = text.indexOf('\n', at + 1);
-      const word = this.get(text.slice(text.lastIndexOf('\n', at) + 1, end));
-      if (word !== null) found.push(word);
-      at = text.indexOf(needle, end);
-    }
-    return found;
+    return this.blocks.holding(part, atStart).filter(isInUse);
   }
 
   /** The pairs that start with `text`, which runs over their seam. */

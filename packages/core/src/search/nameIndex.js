@@ -1,18 +1,17 @@
 import { Lexicon } from './lexicon.js';
-import { canonical, wordsOf } from './words.js';
+import { appended, NONE } from './lists.js';
+import { createWordReader } from './wordReader.js';
 
 const RECORDS_PER_STEP = 50;
-const NONE = [];
 
-function file(list, entry) {
-  if (list[list.length - 1] !== entry) list.push(entry);
-}
-
+const withEntry = (list, entry) => (list.length > 0 && list[list.length - 1] === entry ? list : appended(list, entry));
 const sameTexts = (a, b) => a.length === b.length && a.every((text, at) => text === b[at]);
+const isCurrent = (entry) => entry.record !== null;
 
 /** The names of one table's records, word by word. `detailsOf` gives further texts that narrow a search. */
 export class NameIndex {
   lexicon = new Lexicon();
+  readWords = createWordReader((text) => this.lexicon.add(text));
   entries = new Map();
   rows = null;
 
@@ -23,8 +22,6 @@ export class NameIndex {
 
   /** Brings the index up to `rows`, pausing often. Records that kept their identity or their texts cost little. */
   *follow(rows) {
-    if (rows === this.rows) return;
-    const known = new Map();
     const stale = new Set();
     let count = 0;
     for (const record of rows.values()) {
@@ -32,71 +29,71 @@ export class NameIndex {
       if (entry !== undefined && this.readsAlike(entry.record, record)) entry.record = record;
       else {
         if (entry !== undefined) this.retire(entry, stale);
-        this.entries.set(record.id, this.createEntry(record, known));
+        this.file(record);
       }
       if (++count % RECORDS_PER_STEP === 0) yield;
     }
-    if (this.entries.size > rows.size) {
-      for (const entry of this.entries.values()) {
-        if (!rows.has(entry.record.id)) this.retire(entry, stale);
-        if (++count % RECORDS_PER_STEP === 0) yield;
-      }
+    for (const entry of this.entries.size > rows.size ? this.entries.values() : NONE) {
+      if (!rows.has(entry.record.id)) this.retire(entry, stale);
+      if (++count % RECORDS_PER_STEP === 0) yield;
     }
     for (const word of stale) {
-      word.leads = word.leads.filter((entry) => entry.record !== null);
-      word.others = word.others.filter((entry) => entry.record !== null);
+      word.leads = word.leads.filter(isCurrent);
+      word.others = word.others.filter(isCurrent);
       yield;
     }
-    this.lexicon.publish();
     this.rows = rows;
+  }
+
+  /** An entry's `{ names, details }` as words. Keeping them for every entry would double the index's memory. */
+  wording(entry) {
+    return (entry.wording ??= this.read(entry.record));
   }
 
   readsAlike(a, b) {
     return a === b || (sameTexts(this.namesOf(a), this.namesOf(b)) && sameTexts(this.detailsOf(a), this.detailsOf(b)));
   }
 
+  file(record) {
+    // The last three fields are a search's scratch space; see shortlist.js.
+    const entry = { record, wording: null, round: 0, gain: 0, rough: 0 };
+    const { names, details } = this.read(record);
+    for (let index = 0; index < names.length; index++) {
+      const { words, lead, pair } = names[index];
+      for (let at = 0; at < words.length; at++) {
+        const word = words[at];
+        if (at <= lead) word.leads = withEntry(word.leads, entry);
+        else word.others = withEntry(word.others, entry);
+      }
+      if (pair !== null) pair.leads = withEntry(pair.leads, entry);
+    }
+    for (let at = 0; at < details.length; at++) details[at].others = withEntry(details[at].others, entry);
+    this.entries.set(record.id, entry);
+  }
+
   retire(entry, stale) {
-    for (const { words, pair } of entry.names) for (const word of pair ? [pair, ...words] : words) stale.add(word);
-    for (const word of entry.details) stale.add(word);
+    const { names, details } = this.wording(entry);
+    for (const { words, pair } of names) for (const word of pair ? [pair, ...words] : words) stale.add(word);
+    for (const word of details) stale.add(word);
     this.entries.delete(entry.record.id);
     entry.record = null;
   }
 
-  /** Most of a catalogue's text is the same few pieces (`500MG`, `TAB.`), so `known` saves folding them again. */
-  read(text, known, words) {
-    const pieces = text.split(' ');
-    for (let at = 0; at < pieces.length; at++) {
-      let piece = known.get(pieces[at]);
-      if (piece === undefined) {
-        piece = wordsOf(pieces[at]);
-        for (let i = 0; i < piece.length; i++) piece[i] = this.lexicon.add(canonical(piece[i]));
-        known.set(pieces[at], piece);
-      }
-      for (let i = 0; i < piece.length; i++) words.push(piece[i]);
-    }
-    return words;
+  read(record) {
+    const names = [];
+    const texts = this.namesOf(record);
+    for (let at = 0; at < texts.length; at++) if (texts[at]) names.push(this.readName(texts[at]));
+    const details = this.detailsOf(record);
+    return { names, details: details.some(Boolean) ? this.readWords(details.join(' ')) : NONE };
   }
 
-  createName(text, known, entry) {
-    const words = this.read(text, known, []).slice();
+  /** A name's `lead` is its first word that is no number or descriptor; `pair` is that word glued to the next. */
+  readName(text) {
+    const words = this.readWords(text);
     let lead = 0;
-    while (lead < words.length - 1 && !words[lead].naming) lead++;
-    if (!words[lead]?.naming) lead = 0;
-    for (let at = 0; at < words.length; at++) file(at <= lead ? words[at].leads : words[at].others, entry);
-    const pair = words[lead + 1]?.naming ? this.lexicon.addPair(words[lead], words[lead + 1]) : null;
-    if (pair !== null) file(pair.leads, entry);
-    return { words, lead, pair };
-  }
-
-  createEntry(record, known) {
-    // The last three fields are a search's scratch space; see shortlist.js.
-    const entry = { record, names: NONE, details: NONE, round: 0, gain: 0, rough: 0 };
-    entry.names = this.namesOf(record)
-      .filter(Boolean)
-      .map((text) => this.createName(text, known, entry));
-    const details = this.detailsOf(record).filter(Boolean).join(' ');
-    if (details !== '') entry.details = this.read(details, known, []).filter((word) => !word.naming);
-    for (let at = 0; at < entry.details.length; at++) file(entry.details[at].others, entry);
-    return entry;
+    while (lead < words.length && !words[lead].naming) lead++;
+    if (lead === words.length) lead = 0;
+    const paired = lead + 1 < words.length && words[lead + 1].naming;
+    return { words, lead, pair: paired ? this.lexicon.addPair(words[lead], words[lead + 1]) : null };
   }
 }

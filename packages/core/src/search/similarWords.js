@@ -1,8 +1,8 @@
 import Fuse from 'fuse.js/basic';
-import { isInUse } from './lexicon.js';
-import { wordsNear } from './skeletonTree.js';
+import { isInUse, soundsOfWord } from './lexicon.js';
+import { nodesNear } from './skeletonTree.js';
 import { SLIP, soundDistance } from './soundDistance.js';
-import { skeletonOf, soundsOf } from './sounds.js';
+import { soundsOf } from './sounds.js';
 import { FIT } from './weights.js';
 
 const SHORTEST = 3;
@@ -21,24 +21,25 @@ const FUSE = { shortlist: 200, options: { threshold: 0.34, ignoreLocation: true,
 export function wordsSounding(lexicon, text, thorough) {
   if (text.length < SHORTEST) return [];
   const sounds = soundsOf(text);
-  const skeleton = skeletonOf(sounds);
   const costs = new Map();
   let limit = sounds.length * SLIP * TOLERANCE;
   let best = Infinity;
   const compare = (word) => {
     if (costs.has(word) || !isInUse(word)) return;
-    const cost = soundDistance(sounds, (word.sounds ??= soundsOf(word.text)), limit, thorough);
+    const cost = soundDistance(sounds, soundsOfWord(word), limit, thorough);
     costs.set(word, cost);
     best = Math.min(best, cost);
     limit = Math.min(limit, best + MARGIN);
   };
-  wordsNear(lexicon.skeletons, skeleton, 0, false).forEach(compare);
-  if (thorough && best > CLOSE) wordsNear(lexicon.skeletons, skeleton, 1, true).forEach(compare);
+  const compareNear = (wide) =>
+    nodesNear(lexicon.skeletons, sounds, wide).forEach((node) => node.words.forEach(compare));
+  compareNear(false);
+  if (thorough && best > CLOSE) compareNear(true);
 
   const found = [];
   costs.forEach((cost, word) => {
     if (cost > limit) return;
-    const loss = (FIT.soundLoss * cost) / (SLIP * sounds.length) + (word.seam > 0 ? FIT.pairLoss : 0);
+    const loss = (FIT.soundLoss * cost) / (SLIP * sounds.length) + (word.second ? FIT.pairLoss : 0);
     found.push({ word, fit: FIT.sameSound - loss });
   });
   return found;

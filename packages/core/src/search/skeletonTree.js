@@ -1,8 +1,24 @@
-/** Words filed by their skeletons (see sounds.js), so that those that may sound alike are found without a scan. */
+import { NONE } from './lists.js';
+import { ALPHABET } from './sounds.js';
+
+/**
+ * A word's skeleton is its consonants alone, with those that are mistaken for each other made one family. Most
+ * misspellings keep it, so a tree of skeletons finds the words that may sound alike without a scan.
+ */
+const FAMILIES = ['bp', 'fv', 'tT', 'd', 'szS', 'kC', 'gj', 'l', 'm', 'n', 'r'];
+const FAMILY_OF = [...ALPHABET].map((sound) => FAMILIES.findIndex((family) => family.includes(sound)));
 const DEPTH = 6;
 const SHORTEST_STEM = 3;
 
-export const createNode = (family = -1, sibling = null) => ({ family, sibling, child: null, words: null });
+const createNode = (family, depth, sibling) => ({ family, depth, sibling, child: null, words: NONE });
+
+export const createTree = () => createNode(-1, 0, null);
+
+const skeletonOf = (sounds) =>
+  sounds
+    .map((sound) => FAMILY_OF[sound])
+    .filter((family) => family >= 0)
+    .filter((family, at, all) => family !== all[at - 1]);
 
 function childOf(node, family) {
   let child = node.child;
@@ -10,13 +26,15 @@ function childOf(node, family) {
   return child;
 }
 
-export function fileWord(root, skeleton, word) {
-  let node = root;
-  for (let at = 0; at < skeleton.length && at < DEPTH; at++) {
-    node = childOf(node, skeleton[at]) ?? (node.child = createNode(skeleton[at], node.child));
+/** The node that these sounds lead to from `start`, which is made if need be. */
+export function nodeFor(start, sounds) {
+  let node = start;
+  for (let at = 0; at < sounds.length && node.depth < DEPTH; at++) {
+    const family = FAMILY_OF[sounds[at]];
+    if (family < 0 || family === node.family) continue;
+    node = childOf(node, family) ?? (node.child = createNode(family, node.depth + 1, node.child));
   }
-  if (node.words === null) node.words = [word];
-  else node.words.push(word);
+  return node;
 }
 
 function collectBelow(node, nodes) {
@@ -27,35 +45,29 @@ function collectBelow(node, nodes) {
 }
 
 /**
- * The words whose skeleton is within `slips` edits of this one. With `loose`, also those whose skeleton starts it or is
- * started by it.
+ * The nodes whose skeleton is that of `sounds`. With `wide`, also those that are one edit from it, that start it or that
+ * it starts.
  */
-export function wordsNear(root, skeleton, slips, loose) {
+export function nodesNear(root, sounds, wide) {
+  const skeleton = skeletonOf(sounds);
   const nodes = new Set();
-  const walk = (node, depth, at, left) => {
-    if (node === null) return;
-    const stem = loose && left === slips && depth >= SHORTEST_STEM;
-    if (stem || at === skeleton.length || depth === DEPTH) nodes.add(node);
-    if (stem && at === skeleton.length) collectBelow(node, nodes);
-    if (at < skeleton.length) walk(childOf(node, skeleton[at]), depth + 1, at + 1, left);
-    if (left === 0) return;
-    for (let child = node.child; child !== null; child = child.sibling) {
-      walk(child, depth + 1, at, left - 1);
-      if (at < skeleton.length && child.family !== skeleton[at]) walk(child, depth + 1, at + 1, left - 1);
-    }
-    if (at < skeleton.length) walk(node, depth, at + 1, left - 1);
-    const swapped = at + 1 < skeleton.length ? childOf(node, skeleton[at + 1]) : null;
-    if (swapped !== null)
-      walk(
-        depth + 1 === DEPTH ? swapped : childOf(swapped, skeleton[at]),
-        Math.min(depth + 2, DEPTH),
-        at + 2,
-        left - 1,
-      );
-  };
-  walk(root, 0, 0, slips);
+  const step = (node, at) => (node === null || node.depth === DEPTH ? node : childOf(node, skeleton[at]));
+  function finish(start, from) {
+    let node = start;
+    for (let at = from; at < skeleton.length; at++) node = step(node, at);
+    if (node !== null) nodes.add(node);
+  }
 
-  const words = [];
-  nodes.forEach((node) => node.words !== null && words.push(...node.words));
-  return words;
+  finish(root, 0);
+  for (let node = root, at = 0; wide && node !== null && at <= skeleton.length; node = step(node, at++)) {
+    if (node.depth >= SHORTEST_STEM) nodes.add(node);
+    if (node.depth >= SHORTEST_STEM && at === skeleton.length) collectBelow(node, nodes);
+    for (let child = node.child; child !== null; child = child.sibling) {
+      finish(child, at); // one was left out
+      finish(child, at + 1); // one is wrong
+    }
+    finish(node, at + 1); // one too many
+    if (at + 1 < skeleton.length) finish(step(step(node, at + 1), at), at + 2); // two changed places
+  }
+  return nodes;
 }

@@ -1,4 +1,4 @@
-import { ALPHABET } from './sounds.js';
+import { ALPHABET, codesOf } from './sounds.js';
 
 /** The cost of one plainly wrong, missing or extra consonant. */
 export const SLIP = 20;
@@ -29,7 +29,6 @@ const OMISSIONS = [
 const SIZE = ALPHABET.length;
 const OMIT = new Array(SIZE).fill(SLIP);
 const REPLACE = Array.from(ALPHABET, () => new Array(SIZE).fill(SLIP));
-const codesOf = (group) => [...group].map((sound) => ALPHABET.indexOf(sound));
 for (const [cost, sounds] of OMISSIONS) for (const code of codesOf(sounds)) OMIT[code] = cost;
 for (const [cost, groups] of CONFUSIONS) {
   for (const codes of groups.split(' ').map(codesOf))

@@ -7,45 +7,47 @@
  */
 export const ALPHABET = 'aeiouywAIUEHYhbpfvtTdszSCkgjlmnr';
 
-const table = (pairs) => Object.fromEntries(pairs.split(' ').map((pair) => pair.split(':')));
-const LETTER_SOUNDS = table(
-  'c:k q:k x:ks ا:A ب:b ت:t ث:T ج:j ح:h خ:k د:d ذ:z ر:r ز:z س:s ش:S ص:s ض:d ط:t ظ:z ع:A غ:g ف:f ق:k ك:k گ:g ڨ:v ل:l م:m ن:n ه:h و:U ي:I',
-);
-const GROUP_SOUNDS = table('ph:f sh:S th:T ch:C gh:g kh:k c:s x:z t:S ee:i oo:u ا:E ه:H تش:C اي:Y');
-const GROUPS = /[pstcgk]h|c(?=[eiy])|^x|t(?=ion)|ee|oo|^ا|اي|ه$|تش/g;
+/** Each is `letters:sounds`. The first that fits is taken; ^ and $ are the ends of the word. */
+const SPELLINGS = [
+  'tion:Sion ph:f sh:S th:T ch:C gh:g kh:k ce:se ci:si cy:si ^x:z ee:i oo:u c:k q:k x:ks',
+  '^ا:E ه$:H تش:C اي:Y',
+  'ا:A ب:b ت:t ث:T ج:j ح:h خ:k د:d ذ:z ر:r ز:z س:s ش:S ص:s ض:d ط:t ظ:z ع:A غ:g ف:f ڨ:v ق:k ك:k گ:g',
+  'ل:l م:m ن:n ه:h و:U ي:I',
+  ...[...ALPHABET].map((sound) => `${sound}:${sound}`),
+];
 
-const CODES = [];
-for (const [code, sound] of [...ALPHABET].entries()) CODES[sound.charCodeAt(0)] = [code];
-for (const [letter, sounds] of Object.entries(LETTER_SOUNDS)) {
-  CODES[letter.charCodeAt(0)] = [...sounds].map((sound) => ALPHABET.indexOf(sound));
+export const codesOf = (sounds) => [...sounds].map((sound) => ALPHABET.indexOf(sound));
+
+const RULES_BY_LETTER = new Array(0x700).fill(null);
+for (const [pattern, sounds] of SPELLINGS.flatMap((line) => line.split(' ')).map((rule) => rule.split(':'))) {
+  const letters = pattern.replace(/[$^]/, '');
+  (RULES_BY_LETTER[letters.charCodeAt(0)] ??= []).push({
+    letters,
+    second: letters.length > 1 ? letters.charCodeAt(1) : 0,
+    opening: pattern.startsWith('^'),
+    closing: pattern.endsWith('$'),
+    codes: codesOf(sounds),
+  });
 }
-
-const groupSound = (group) => GROUP_SOUNDS[group];
 
 /** A folded word's sounds, as places in ALPHABET. A repeated sound counts once. */
 export function soundsOf(word) {
-  const spelt = word.replace(GROUPS, groupSound);
   const sounds = [];
   let last = -1;
-  for (let at = 0; at < spelt.length; at++) {
-    const codes = CODES[spelt.charCodeAt(at)];
-    if (codes === undefined) continue;
-    if (codes[0] !== last) sounds.push((last = codes[0]));
-    if (codes.length > 1) sounds.push((last = codes[1]));
+  for (let at = 0; at < word.length; at++) {
+    const rules = RULES_BY_LETTER[word.charCodeAt(at)];
+    for (let index = 0; rules && index < rules.length; index++) {
+      const { letters, second, opening, closing, codes } = rules[index];
+      if ((opening && at > 0) || (closing && at < word.length - 1)) continue;
+      if (
+        second !== 0 &&
+        (at + 1 === word.length || second !== word.charCodeAt(at + 1) || !word.startsWith(letters, at))
+      )
+        continue;
+      for (let i = 0; i < codes.length; i++) if (codes[i] !== last) sounds.push((last = codes[i]));
+      at += letters.length - 1;
+      break;
+    }
   }
   return sounds;
-}
-
-const FAMILIES = ['bp', 'fv', 'tT', 'd', 'szS', 'kC', 'gj', 'l', 'm', 'n', 'r'];
-const FAMILY_OF = [...ALPHABET].map((sound) => FAMILIES.findIndex((family) => family.includes(sound)));
-
-/** The consonants alone, with those that are mistaken for each other made one. Most misspellings keep it. */
-export function skeletonOf(sounds) {
-  const skeleton = [];
-  let last = -1;
-  for (let at = 0; at < sounds.length; at++) {
-    const family = FAMILY_OF[sounds[at]];
-    if (family >= 0 && family !== last) skeleton.push((last = family));
-  }
-  return skeleton;
 }

@@ -4,7 +4,7 @@ export const LETTERS = 'a-z\\u00c0-\\u024f\\u0370-\\u04ff\\u0621-\\u064a\\u066e-
 export const NUMBER = '[1-9]\\d{0,2}(?:[.,]\\d00)?(?:[.,]000)+(?!\\d)|\\d+(?:\\.\\d+)?';
 
 const WORD = new RegExp(`${NUMBER}|[${LETTERS}]+`, 'g');
-const THOUSANDS = /^[1-9].*[.,]000$/;
+const THOUSANDS = /^[1-9]\d{0,2}(?:[.,]\d{3})*[.,]000$/;
 const ARTICLE = /^(?:[وب]?ال|لل)(?=...)/;
 
 /** The folded words and numbers of a text. `Augmentin625` is two. */
@@ -15,9 +15,8 @@ export const isNumber = (word) => word.charCodeAt(0) >= 48 && word.charCodeAt(0)
 /** `2.50` is 2.5, and both `50,000` and `50.000` are 50000. */
 export function canonical(word) {
   if (!isNumber(word)) return word;
-  return String(Number(THOUSANDS.test(word) ? word.replace(/[.,]/g, '') : word));
+  if (THOUSANDS.test(word)) return word.replace(/[.,]/g, '');
+  return word.replace(/^0+(?=\d)/, '').replace(/\.0+$|(\.\d*[1-9])0+$/, '$1');
 }
-
-export const isArabic = (word) => word.charCodeAt(0) >= 0x600;
 
 export const withoutArticle = (word) => word.replace(ARTICLE, '');

@@ -1,4 +1,5 @@
-const NOT_ASCII = /[^ -~]/;
+// Printable ASCII and the Arabic letters that have no other form: text of these alone needs no normalising.
+const NEEDS_FOLDING = /[^ -~\u0627\u0628\u062a-\u063a\u0641-\u0648\u064a]/;
 const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 // Accents, Arabic vowel marks, the hamza that NFKD splits off its seat, and tatweel.
 // eslint-disable-next-line no-misleading-character-class -- the marks are matched one by one on purpose
@@ -34,7 +35,7 @@ export const tidy = (text) => text.replace(INVISIBLE, '').replace(/\s+/g, ' ').t
 
 /** The form in which two spellings of one text are equal. Punctuation stays. */
 export function fold(text) {
-  if (!NOT_ASCII.test(text)) return text.toLowerCase();
+  if (!NEEDS_FOLDING.test(text)) return text.toLowerCase();
   return latinDigits(text.normalize('NFKD').replace(MARKS, '').replace(INVISIBLE, ''))
     .replace(ANY_LETTER_VARIANT, (letter) => LETTER_VARIANTS[letter])
     .toLowerCase();
