@@ -56,7 +56,7 @@ export class ChangeSet {
         rows.push(toRow(table, after));
         if (!TABLES[table].audited) continue;
         const logged = before && JSON.stringify(auditedChanges(before, after));
-        if (logged === '{}') continue;
+        if (logged === '{}' && before.modifiedAt === after.modifiedAt) continue;
         auditEntries.push({ version: after.version, recordId: after.id, source, actorId, createdAt, changes: logged });
       }
       await insertRows(trx, table, rows, { replaceBy: 'id' });

@@ -17,7 +17,8 @@ test('each route answers each kind of user as its row says, and shows paid data 
       for (const kind of KINDS) {
         const { status, body } = await send(route, await prepare(row, kind));
         statuses.push(status);
-        if (kind !== 'paid' && !row.showsPricesTo?.includes(kind)) assert.doesNotMatch(textOf(body), PAID_DATA, kind);
+        if (kind === 'paid' || row.showsPricesTo?.includes(kind)) continue;
+        assert.deepEqual({ kind, leaked: PAID_DATA.exec(textOf(body))?.[0] }, { kind, leaked: undefined });
       }
       assert.deepEqual(byKind(statuses), byKind(row.statuses));
     });

@@ -6,9 +6,6 @@ export const MAX_FILE_BYTES = 200 * MEGABYTE;
 export const MAX_UNPACKED_BYTES = 400 * MEGABYTE;
 export const MAX_ROWS = 500_000;
 export const MAX_COLUMNS = 256;
-export const MAX_TEXT_LENGTH = 2000;
-/** The most that a cell of a workbook holds. */
-export const MAX_LONG_TEXT_LENGTH = 32_767;
 /** Title rows and blank rows count. */
 export const HEADER_WITHIN_ROWS = 100;
 

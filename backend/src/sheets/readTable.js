@@ -1,6 +1,6 @@
+import { cleanText } from '@drug-directory/core/text';
 import { isBlank, textOf, Unreadable } from './cells/cell.js';
 import { CELL_READERS } from './cells/index.js';
-import { cleanText } from './cells/text.js';
 import { chooseColumns } from './headers/chooseColumns.js';
 import { MAX_COLUMNS, overLimit } from './limits.js';
 

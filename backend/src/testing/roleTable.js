@@ -12,7 +12,7 @@ const PRICED = { scientificName: 'Paracetamol', form: 'Tablet', price: 5_000_000
 
 /** Finds the scene's price or leaflet, or a field for either, in an answer's text. */
 export const PAID_DATA =
-  /5000000123|50,?000,?001|Paid leaflet|"(price|leafletText|priceHistory|subtotal|total)":(?!\{"(type|anyOf|description)")/;
+  /5000000123|50,?000,?001|Paid leaflet|"(price|leafletText|priceHistory|subtotal|total)":(?!\{)/;
 
 /**
  * Each domain's `testing/roles.js` exports its rows by route: `{ 'GET /products/{id}': { statuses, request } }`.

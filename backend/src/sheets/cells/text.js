@@ -1,16 +1,15 @@
-import { latinDigits, tidy } from '@drug-directory/core/text';
-import { MAX_LONG_TEXT_LENGTH, MAX_TEXT_LENGTH } from '../limits.js';
+import {
+  cleanLongText,
+  cleanText,
+  latinDigits,
+  MAX_LONG_TEXT_LENGTH,
+  MAX_TEXT_LENGTH,
+} from '@drug-directory/core/text';
 import { quoted, textOf, Unreadable } from './cell.js';
 
-// eslint-disable-next-line no-control-regex -- neither a workbook nor PostgreSQL can hold all of these
-const CONTROLS = /[\0-\x08\x0e-\x1f\x7f]/g;
-const UNTIDY = /[^!-~\u0621-\u0669 ]|^ | $| {2}/;
 const PLACEHOLDER = /^(?:[-–—_]+|n\/a|null|nan)$/i;
 const FORMULA_ERROR = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
 const ROUNDED_BY_SPREADSHEET = /^\d(?:[.,]\d+)?e\+\d+$/i;
-
-export const cleanText = (text) => (UNTIDY.test(text) ? tidy(text.replace(CONTROLS, '')) : text);
-export const cleanLongText = (text) => text.replace(CONTROLS, '').replace(/\r\n?/g, '\n').trim();
 
 const textReader = (clean, maxLength) => (cell) => {
   if (cell?.isDate) return new Unreadable(`the spreadsheet has made it a date, ${cell.text}; format it as text`);

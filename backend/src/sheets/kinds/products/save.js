@@ -1,7 +1,7 @@
+import { cleanLongText, cleanText } from '@drug-directory/core/text';
 import { dayOf, instantOf } from '@drug-directory/core/dates';
 import { differs } from '../../../catalogue/changeSet.js';
 import { hasEndMark } from '../../cells/statuses.js';
-import { cleanLongText, cleanText } from '../../cells/text.js';
 import { joinedByPlus, textKey } from './keys.js';
 
 const AFTER_EXPORT = { leafletText: cleanLongText, scientificName: joinedByPlus, scientificNameAr: joinedByPlus };

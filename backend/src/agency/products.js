@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { productSchema } from '../catalogue/schemas.js';
+
+const text = z.string().nullable();
+
+/** How products are shown to, and saved by, those who edit them. */
+export const editedProducts = {
+  table: 'products',
+  shown: productSchema
+    .omit({ composition: true })
+    .extend({ scientificName: text, scientificNameAr: text, price: z.int().nullable(), leafletText: text }),
+
+  /** Every save is dated, even one that changes no text. A price that is sent again counts as confirmed. */
+  save(draft, product, fields) {
+    const date = new Date().toISOString();
+    return draft.saveProduct(product, { ...fields, modifiedAt: date }, { date, confirmsPrice: 'price' in fields });
+  },
+};
