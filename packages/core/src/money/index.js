@@ -19,9 +19,10 @@ export function parseRials(typed) {
   return TYPED_RIALS.test(text) ? toMinorUnits(Number(text.replace(/,/g, ''))) : null;
 }
 
-/** Rials with grouped thousands, and decimals only where there are some. */
+/** Rials with grouped thousands, and decimals only where there are some. A sum too large for a number comes as its digits. */
 export function formatRials(minorUnits) {
-  const [whole, decimals] = toRials(minorUnits).toFixed(2).split('.');
+  const digits = (typeof minorUnits === 'string' ? minorUnits : minorUnits.toFixed(0)).padStart(3, '0');
+  const [whole, decimals] = [digits.slice(0, -2), digits.slice(-2)];
   const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');
   return decimals === '00' ? grouped : `${grouped}.${decimals}`;
 }

@@ -1,0 +1,3 @@
+export { groupLines, nextPosition, withLine } from './lines.js';
+export * from './schemas.js';
+export { amountOf, totalsOf } from './totals.js';
