@@ -7,15 +7,7 @@ export function CredentialFields({ form, passwordKind }) {
   const t = useT();
   return (
     <>
-      <TextField
-        form={form}
-        name="login"
-        label={t('login')}
-        invalid={t('loginInvalid')}
-        inputMode="email"
-        autoComplete="username"
-        {...AS_TYPED}
-      />
+      <TextField form={form} name="login" label={t('login')} inputMode="email" autoComplete="username" {...AS_TYPED} />
       <TextField
         form={form}
         name="password"

@@ -1,25 +1,38 @@
-import { AdBanner, Card, ListRow, SampleNotice, Screen } from '@shared/components';
+import { mdiMagnify } from '@mdi/js';
+import { syncNow } from '@shared/catalogue';
+import { AdBanner, Icon, SampleNotice, Screen, Text } from '@shared/components';
 import { router } from 'expo-router';
-import { MAIN_TILES, OTHER_TILES } from './tiles';
+import { Pressable } from 'react-native';
+import { Logo } from './Logo';
+import { Shelf } from './Shelf';
+import { Tiles } from './Tiles';
 import { useT } from './translations';
+
+function SearchPrompt() {
+  const t = useT();
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.navigate('/search')}
+      className="min-h-11 flex-row items-center gap-2 rounded-xl bg-card px-3 active:opacity-80"
+    >
+      <Icon path={mdiMagnify} size={20} tone="primary" />
+      <Text tone="muted" className="flex-1">
+        {t('searchPrompt')}
+      </Text>
+    </Pressable>
+  );
+}
 
 export function HomeScreen() {
   const t = useT();
   return (
     <>
-      <Screen tab title={t('appName')}>
+      <Screen tab start={<Logo />} title={t('appName')} header={<SearchPrompt />} onRefresh={syncNow}>
         <SampleNotice />
-        <Card flush>
-          {[...MAIN_TILES, ...OTHER_TILES].map(({ name, href, icon, tone }) => (
-            <ListRow
-              key={name}
-              title={t(`tiles.${name}`)}
-              icon={icon}
-              tone={tone}
-              onPress={() => router.navigate(href)}
-            />
-          ))}
-        </Card>
+        <Shelf kind="favourites" />
+        <Tiles />
+        <Shelf kind="recent" />
       </Screen>
       <AdBanner />
     </>

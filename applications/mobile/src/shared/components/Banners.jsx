@@ -1,4 +1,4 @@
-import { mdiCloudDownloadOutline, mdiCloudOffOutline, mdiTestTube } from '@mdi/js';
+import { mdiAlertOutline, mdiCloudDownloadOutline, mdiCloudOffOutline, mdiTestTube } from '@mdi/js';
 import { useServerInfo } from '@shared/api';
 import { useSyncStatus } from '@shared/catalogue';
 import { useFormat } from '@shared/format';
@@ -14,11 +14,12 @@ const Strip = (props) => <Notice className="py-1" {...props} />;
 export function StatusBanners() {
   const t = useCommonT();
   const format = useFormat();
-  const { loaded, complete, syncing, progress, offline, syncedAt } = useSyncStatus();
+  const { loaded, complete, syncing, progress, offline, syncedAt, storeFailed } = useSyncStatus();
   if (offline) {
     const message = syncedAt ? t('offlineAsOf', { date: format.date(syncedAt) }) : t('offline');
     return <Strip role="status" icon={mdiCloudOffOutline} tone="warning" message={message} />;
   }
+  if (storeFailed) return <Strip role="status" icon={mdiAlertOutline} tone="warning" message={t('storeFailed')} />;
   if (!loaded || complete || !syncing) return null;
   const message = t('downloading', { percent: `${Math.floor((progress ?? 0) * 100)}%` });
   return (
@@ -29,6 +30,15 @@ export function StatusBanners() {
       </View>
     </View>
   );
+}
+
+/** Says that what stands beside it may lack records, until the first download of `stream` has ended. */
+export function IncompleteNotice({ stream, ...props }) {
+  const t = useCommonT();
+  const { loaded, complete } = useSyncStatus(stream);
+  return loaded && !complete ? (
+    <Notice icon={mdiAlertOutline} tone="warning" message={t('incomplete')} {...props} />
+  ) : null;
 }
 
 /** Shows on the demo alone. */

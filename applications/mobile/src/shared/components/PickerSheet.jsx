@@ -13,6 +13,13 @@ const MOST_SHOWN = 50;
 
 const namesOf = ({ label, detail, keywords = [] }) => [label, detail, ...keywords];
 
+const OptionEnd = ({ count, chosen }) => (
+  <>
+    {chosen && <Icon path={mdiCheck} tone="primary" />}
+    {count !== undefined && <Text tone="muted">{count}</Text>}
+  </>
+);
+
 function OpenPicker({ title, options, value, onSelect, onClose }) {
   const t = useCommonT();
   const [query, setQuery] = useState('');
@@ -27,7 +34,7 @@ function OpenPicker({ title, options, value, onSelect, onClose }) {
           key={option.value}
           title={option.label}
           subtitle={option.detail}
-          end={option.value === value ? <Icon path={mdiCheck} tone="primary" /> : null}
+          end={<OptionEnd count={option.count} chosen={option.value === value} />}
           onPress={() => {
             onSelect(option.value);
             onClose();
@@ -43,5 +50,5 @@ function OpenPicker({ title, options, value, onSelect, onClose }) {
   );
 }
 
-/** `options` are `{ value, label, detail, keywords }`. A long list gets a filter that takes either script. */
+/** `options` are `{ value, label, detail, keywords, count }`. A long list gets a filter that takes either script. */
 export const PickerSheet = ({ visible, ...props }) => (visible ? <OpenPicker {...props} /> : null);

@@ -1,16 +1,22 @@
-import { mdiArrowLeft } from '@mdi/js';
+import { mdiArrowLeft, mdiHomeOutline } from '@mdi/js';
 import { useColors } from '@shared/theme';
 import { useCommonT } from '@shared/translations';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StatusBanners } from './Banners';
 import { IconButton } from './Button';
-import { goBack } from './navigation';
+import { goBack, goHome } from './navigation';
 import { Text } from './Text';
 
 const COLUMN = 'w-full max-w-page self-center';
 
 export const HeaderButton = (props) => <IconButton tone="on-header" {...props} />;
+
+/** The way out of a long trail of links. */
+export function HomeButton() {
+  const t = useCommonT();
+  return <HeaderButton icon={mdiHomeOutline} label={t('goHome')} onPress={goHome} />;
+}
 
 function Header({ title, subtitle, tab, start, actions, children }) {
   const t = useCommonT();

@@ -1,3 +1,4 @@
+import { STREAMS } from '@drug-directory/core/catalogue';
 import { mdiAccountLockOutline, mdiAlertCircleOutline, mdiCloudOffOutline, mdiTrayRemove } from '@mdi/js';
 import { syncNow, useCatalogue, useSyncStatus } from '@shared/catalogue';
 import { useSession } from '@shared/session';
@@ -68,12 +69,12 @@ export function QueryState({ query, empty, isEmpty = isEmptyList, children }) {
   return <Skeleton />;
 }
 
-/** Shows its children once the device holds any of the directory. */
-export function CatalogueRequired({ children }) {
+/** Shows its children once the device holds any of `stream`. */
+export function CatalogueRequired({ stream = 'directory', children }) {
   const t = useCommonT();
-  const { products, scientificNames } = useCatalogue();
-  const { loaded, complete, syncing, offline } = useSyncStatus();
-  if (complete || products.size > 0 || scientificNames.size > 0) return children;
+  const catalogue = useCatalogue();
+  const { loaded, complete, syncing, offline } = useSyncStatus(stream);
+  if (complete || STREAMS[stream].tables.some((table) => catalogue[table].size > 0)) return children;
   if (!loaded || (syncing && !offline)) return <Skeleton />;
   return (
     <EmptyState

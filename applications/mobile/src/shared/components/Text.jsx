@@ -10,8 +10,9 @@ const ARABIC_SIZE_GAIN = 1;
 const holdsArabic = (children) =>
   Array.isArray(children) ? children.some(holdsArabic) : typeof children === 'string' && hasArabic(children);
 
-/** Phones mirror left and right themselves; browsers do not. */
-export function textAlignOf(align, rtl) {
+/** `script` aligns a paragraph as its own language does. Phones mirror left and right themselves; browsers do not. */
+function textAlignOf(align, rtl, arabic) {
+  if (align === 'script') return textAlignOf(arabic === rtl ? 'start' : 'end', rtl);
   if (align === 'center') return 'center';
   return (align === 'end') === (WEB && rtl) ? 'left' : 'right';
 }
@@ -28,7 +29,7 @@ export function Text({ variant = 'body', tone, bold, align = 'start', style, chi
     fontFamily: fontFamily({ arabic: arabic || rtl, bold: bold ?? scale.bold }),
     fontSize: scale.fontSize + (arabic || rtl ? ARABIC_SIZE_GAIN : 0),
     lineHeight: scale.lineHeight,
-    textAlign: textAlignOf(align, rtl),
+    textAlign: textAlignOf(align, rtl, arabic),
     ...(!WEB && { writingDirection: direction }),
   };
   return (

@@ -1,4 +1,4 @@
-export { AdBanner, SampleNotice } from './Banners';
+export { AdBanner, IncompleteNotice, SampleNotice } from './Banners';
 export { Button, IconButton } from './Button';
 export { Card, Divider, ListRow, Notice, SectionTitle } from './Card';
 export { Badge, Chip, ChipRow } from './Chip';
@@ -10,8 +10,9 @@ export { Icon, IconTile } from './Icon';
 export { SearchBox } from './Input';
 export { goBack, goHome } from './navigation';
 export { PagedList } from './PagedList';
+export { openLink, PhoneButtons } from './PhoneButtons';
 export { PickerSheet } from './PickerSheet';
-export { HeaderButton, Screen } from './Screen';
+export { HeaderButton, HomeButton, Screen } from './Screen';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { CatalogueRequired, EmptyState, errorMessage, ErrorState, QueryState, SignInRequired } from './States';

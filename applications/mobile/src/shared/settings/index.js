@@ -19,6 +19,8 @@ export const useUiLanguage = () => useSettings((settings) => settings.uiLanguage
 
 export const useNameLanguage = () => useSettings((settings) => settings.nameLanguage);
 
+export const otherLanguage = (language) => (language === 'ar' ? 'en' : 'ar');
+
 export const useIsRtl = () => useUiLanguage() === 'ar';
 
 export const setNameLanguage = (nameLanguage) => useSettings.setState({ nameLanguage });

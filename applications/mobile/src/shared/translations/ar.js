@@ -1,13 +1,5 @@
 import { arabicPlural } from './arabicPlural';
 
-const letters = (start) => [
-  `${start} حرف واحد`,
-  `${start} حرفين`,
-  `${start} {{count}} أحرف`,
-  `${start} {{count}} حرفًا`,
-  `${start} {{count}} حرف`,
-];
-
 export default {
   appName: 'دليل الأدوية',
   tabs: { home: 'الرئيسية', scientificNames: 'العلمية', search: 'البحث', orders: 'الطلبيات', settings: 'الإعدادات' },
@@ -29,6 +21,12 @@ export default {
   nothingHere: 'لا يوجد شيء هنا بعد',
   signIn: 'تسجيل الدخول',
   signInRequired: 'سجّل الدخول للمتابعة',
+  call: 'اتصال',
+  whatsApp: 'واتساب',
+  copied: 'تم النسخ',
+  cannotOpen: 'لا يوجد تطبيق على هذا الجهاز يفتح ذلك',
+  cannotShare: 'لا يدعم هذا المتصفح المشاركة أو النسخ',
+  storeFailed: 'تعذّر حفظ الدليل على هذا الجهاز. وفّر مساحة لاستخدامه دون اتصال.',
   upgrade: 'ترقية',
   advertisement: 'إعلان',
   showPassword: 'إظهار كلمة المرور',
@@ -57,14 +55,5 @@ export default {
       'قبل {{count}} شهر',
     ]),
     ...arabicPlural('years', ['قبل سنة', 'قبل سنتين', 'قبل {{count}} سنوات', 'قبل {{count}} سنة', 'قبل {{count}} سنة']),
-  },
-  invalid: {
-    required: 'هذا الحقل مطلوب',
-    value: 'تحقق من هذه القيمة',
-    ...arabicPlural('tooShort', letters('اكتب ما لا يقل عن')),
-    ...arabicPlural('tooLong', letters('اكتب ما لا يزيد على')),
-    atLeast: 'يجب ألا تقل القيمة عن {{limit}}',
-    above: 'يجب أن تكون القيمة أكبر من {{limit}}',
-    atMost: 'يجب ألا تزيد القيمة على {{limit}}',
   },
 };

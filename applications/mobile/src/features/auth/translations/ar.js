@@ -1,7 +1,6 @@
 export default {
   signUp: 'إنشاء حساب',
   login: 'رقم الهاتف أو البريد الإلكتروني',
-  loginInvalid: 'اكتب رقم هاتف أو بريدًا إلكترونيًا',
   password: 'كلمة المرور',
   displayName: 'اسمك',
   displayNameHint: 'يظهر بجانب ما تنشره.',

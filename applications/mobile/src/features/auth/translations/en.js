@@ -1,7 +1,6 @@
 export default {
   signUp: 'Create account',
   login: 'Phone number or e-mail',
-  loginInvalid: 'Enter a phone number or an e-mail address',
   password: 'Password',
   displayName: 'Your name',
   displayNameHint: 'Shown beside what you post.',

@@ -1,7 +1,5 @@
 export default {
   searchPrompt: 'ابحث باسم تجاري أو علمي',
-  directory: 'الدليل',
-  more: 'العمل والمجتمع',
   favourites: 'المفضلة',
   recent: 'فُتحت مؤخرًا',
   tiles: {

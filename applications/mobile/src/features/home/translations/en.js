@@ -1,7 +1,5 @@
 export default {
   searchPrompt: 'Search a trade or scientific name',
-  directory: 'Directory',
-  more: 'Work and community',
   favourites: 'Favourites',
   recent: 'Recently opened',
   tiles: {

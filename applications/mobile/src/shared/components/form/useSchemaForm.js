@@ -1,27 +1,14 @@
+import { describeIssue } from '@drug-directory/core/validation';
 import { useSettings } from '@shared/settings';
-import { commonT } from '@shared/translations';
 import { revalidateLogic, useForm } from '@tanstack/react-form';
-import { z } from 'zod';
 import { errorMessage } from '../States';
 
-const ZOD_WORDING = { en: z.locales.en().localeError, ar: z.locales.ar().localeError };
-
-function describeIssue(issue) {
-  const { code, origin, input, minimum, maximum, inclusive } = issue;
-  if (input === '' || input === null || input === undefined) return commonT('invalid.required');
-  if (code === 'too_small' && origin === 'string') return commonT('invalid.tooShort', { count: minimum });
-  if (code === 'too_big' && origin === 'string') return commonT('invalid.tooLong', { count: maximum });
-  if (origin === 'array') return ZOD_WORDING[useSettings.getState().uiLanguage](issue);
-  if (code === 'too_small') return commonT(inclusive ? 'invalid.atLeast' : 'invalid.above', { limit: minimum });
-  if (code === 'too_big') return commonT('invalid.atMost', { limit: maximum });
-  return commonT('invalid.value');
-}
-
 function fieldErrors(schema, values) {
-  const { error } = schema.safeParse(values, { error: describeIssue });
+  const { error } = schema.safeParse(values);
   if (!error) return undefined;
+  const { uiLanguage } = useSettings.getState();
   const firstIssues = [...error.issues].reverse();
-  return { fields: Object.fromEntries(firstIssues.map(({ path, message }) => [path[0], message])) };
+  return { fields: Object.fromEntries(firstIssues.map((issue) => [issue.path[0], describeIssue(issue, uiLanguage)])) };
 }
 
 /**

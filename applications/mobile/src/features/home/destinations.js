@@ -16,8 +16,14 @@ import {
 } from '@mdi/js';
 
 export const MAIN_TILES = [
-  { name: 'tradeNames', href: '/products', icon: mdiPill, tone: 'primary' },
-  { name: 'scientificNames', href: '/scientific-names', icon: mdiFlaskOutline, tone: 'violet' },
+  { name: 'tradeNames', href: '/products', icon: mdiPill, tone: 'primary', table: 'products' },
+  {
+    name: 'scientificNames',
+    href: '/scientific-names',
+    icon: mdiFlaskOutline,
+    tone: 'violet',
+    table: 'scientificNames',
+  },
 ];
 
 export const OTHER_TILES = [

@@ -1,0 +1,1 @@
+export { ScientificNamesScreen as default } from '@features/directory';

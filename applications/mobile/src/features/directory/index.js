@@ -1,0 +1,2 @@
+export { LinkedScreen } from './linked/LinkedScreen';
+export { ListScreen, ScientificNamesScreen } from './list/ListScreen';

@@ -1,0 +1,20 @@
+import { oncePer } from '@drug-directory/core/catalogue';
+import { letterStarts, sortByName } from '@drug-directory/core/listing';
+import { useCatalogue } from '@shared/catalogue';
+import { useSettings } from '@shared/settings';
+import { languageOf } from '../lists';
+
+// Kept for as long as the records are, so that a list of 25,000 names is sorted once and not on every visit.
+const alphabetsOf = oncePer(() => ({}));
+
+function alphabetise(source, order, language) {
+  const records = sortByName([...source.values()], order, language);
+  return { records, letters: letterStarts(records, order, language) };
+}
+
+export function useAlphabet(list) {
+  const source = list.source(useCatalogue());
+  const language = languageOf(list, useSettings());
+  const alphabets = alphabetsOf(source);
+  return (alphabets[language] ??= alphabetise(source, list.order, language));
+}

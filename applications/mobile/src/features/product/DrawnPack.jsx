@@ -1,0 +1,46 @@
+import { formFamilyOf } from '@drug-directory/core/composition';
+import {
+  mdiBottleTonicOutline,
+  mdiLotionOutline,
+  mdiNeedle,
+  mdiPackageVariantClosed,
+  mdiPill,
+  mdiSpray,
+  mdiWaterOutline,
+} from '@mdi/js';
+import { tintOf, useColors } from '@shared/theme';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+const SCORED_TABLET =
+  'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18zm4.2 3.4L6.4 16.2a7 7 0 0 1 9.8-9.8zm1.4 1.4a7 7 0 0 1-9.8 9.8z';
+
+const FAMILIES = {
+  tablet: { tone: 'primary', glyph: SCORED_TABLET },
+  capsule: { tone: 'success', glyph: mdiPill },
+  liquid: { tone: 'warning', glyph: mdiBottleTonicOutline },
+  drops: { tone: 'teal', glyph: mdiWaterOutline },
+  inhaled: { tone: 'teal', glyph: mdiSpray },
+  injection: { tone: 'rose', glyph: mdiNeedle },
+  topical: { tone: 'violet', glyph: mdiLotionOutline },
+  other: { tone: 'muted', glyph: mdiPackageVariantClosed },
+};
+
+const CARTON = 'M1 1h26a12 12 0 0 1 12 12v34H13A12 12 0 0 1 1 35z';
+const BAND = 'M1.7 39H39v8H13a12 12 0 0 1-11.3-8z';
+
+/** A carton in the colour of the product's kind of form. `size` is its width. */
+export function DrawnPack({ product, size = 40 }) {
+  const colors = useColors();
+  const family = FAMILIES[formFamilyOf(product)];
+  const tone = product.active ? family.tone : 'muted';
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size * 1.2} viewBox="0 0 40 48">
+        <Path d={CARTON} fill={tintOf(colors, tone)} stroke={colors[tone]} strokeWidth={1.2} />
+        <Path d={BAND} fill={colors[tone]} />
+        <Path d={family.glyph} fill={colors[tone]} transform="translate(8 8.5)" />
+      </Svg>
+    </View>
+  );
+}

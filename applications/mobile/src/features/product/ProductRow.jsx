@@ -1,0 +1,116 @@
+import { nameOf, tradeNameOf } from '@drug-directory/core/catalogue';
+import { countryLabel } from '@drug-directory/core/composition';
+import { isStale } from '@drug-directory/core/dates';
+import { updateDateOf } from '@drug-directory/core/listing';
+import { mdiFactory, mdiTruckOutline } from '@mdi/js';
+import { useCatalogue, usePriceOf } from '@shared/catalogue';
+import { Icon, Text } from '@shared/components';
+import { useFormat } from '@shared/format';
+import { useNameLanguage, useUiLanguage } from '@shared/settings';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { DrawnPack } from './DrawnPack';
+import { DiscontinuedBadge, StaleBadge, useUnitPriceText } from './marks';
+import { useT } from './translations';
+import { factsOf, substancesOf } from './wording';
+
+function Price({ product }) {
+  const t = useT();
+  const format = useFormat();
+  const price = usePriceOf()(product);
+  const unitPrice = useUnitPriceText(product, price);
+  if (price === undefined) return null;
+  return (
+    <View className="max-w-[45%]">
+      <Text variant={price ? 'label' : 'micro'} tone={price ? 'heading' : 'muted'} align="end">
+        {price ? format.price(price) : t('priceUnknown')}
+      </Text>
+      {unitPrice && (
+        <Text variant="micro" tone="muted" align="end">
+          {unitPrice}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const Source = ({ icon, name, children }) => (
+  <View className="flex-row items-center gap-1">
+    <Icon path={icon} size={13} tone="outline" />
+    <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+      {name}
+    </Text>
+    {children}
+  </View>
+);
+
+const Aside = ({ children }) => (
+  <Text variant="micro" tone="muted" className="ms-auto shrink-0 ps-1">
+    {children}
+  </Text>
+);
+
+/** Under its own scientific name, a product repeats that name only to add a salt or another substance. */
+const addsToName = ({ scientificNameIds, composition }) =>
+  scientificNameIds.length > 1 || Boolean(composition?.salts?.[0]);
+
+/** `brief` leaves out the maker and the date. A press opens the product, unless `onPress` is given. */
+export const ProductRow = memo(function ProductRow({ product, brief = false, underName = false, onPress }) {
+  const t = useT();
+  const format = useFormat();
+  const catalogue = useCatalogue();
+  const [language, nameLanguage] = [useUiLanguage(), useNameLanguage()];
+  const substances = (!underName || addsToName(product)) && substancesOf(catalogue, product, nameLanguage);
+  const facts = factsOf(product, language);
+  const agency = catalogue.agencies.get(product.agencyId);
+  const maker = catalogue.manufacturers.get(product.manufacturerId);
+  const date = updateDateOf(product);
+  const stale = isStale(product);
+  return (
+    <Pressable
+      role="link"
+      onPress={onPress ?? (() => router.push(`/products/${product.id}`))}
+      className="flex-row gap-3 border-b border-line bg-card px-3 py-2.5 active:bg-tint"
+    >
+      <DrawnPack product={product} size={36} />
+      <View className="flex-1">
+        <View className="flex-row gap-2">
+          <View className="flex-1">
+            <Text bold tone={product.active ? 'heading' : 'muted'}>
+              {tradeNameOf(product, nameLanguage)}
+            </Text>
+            {facts !== '' && <Text variant="caption">{facts}</Text>}
+          </View>
+          <Price product={product} />
+        </View>
+        {Boolean(substances) && (
+          <Text variant="caption" tone="primary" numberOfLines={2}>
+            {substances}
+          </Text>
+        )}
+        {agency && (
+          <Source icon={mdiTruckOutline} name={nameOf(agency, language)}>
+            {!brief && date && <Aside>{format.date(date)}</Aside>}
+          </Source>
+        )}
+        {!brief && (
+          <Source icon={mdiFactory} name={maker ? nameOf(maker, language) : t('unknown')}>
+            {product.country && (
+              <Text variant="caption" numberOfLines={1} className="max-w-[50%] shrink-0">
+                {countryLabel(product.country, language)}
+              </Text>
+            )}
+            {!agency && date && <Aside>{format.date(date)}</Aside>}
+          </Source>
+        )}
+        {(stale || !product.active) && (
+          <View className="mt-1 flex-row flex-wrap gap-1">
+            {!product.active && <DiscontinuedBadge />}
+            {stale && <StaleBadge />}
+          </View>
+        )}
+      </View>
+    </Pressable>
+  );
+});

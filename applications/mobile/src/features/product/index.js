@@ -1,0 +1,6 @@
+export { AgentContact } from './detail/AgentContact';
+export { ProductScreen } from './detail/ProductScreen';
+export { DrawnPack } from './DrawnPack';
+export { ProductRow } from './ProductRow';
+export { useSavedProducts } from './savedProducts';
+export { factsOf, substancesOf } from './wording';

@@ -1,0 +1,5 @@
+export { leadingFirst, letterStarts, sortByName } from './alphabet.js';
+export { choicesOf, FACETS, narrow, productsOfCountry } from './facets.js';
+export { FREE_SORTS, PAID_SORTS, sortProducts, updateDateOf } from './productOrder.js';
+export { newestDateOf, sortScientificNames } from './scientificNameOrder.js';
+export { sectionsOf } from './sections.js';

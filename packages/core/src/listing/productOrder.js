@@ -1,0 +1,46 @@
+import { unitPriceOf } from '../composition/index.js';
+import { compareKeys } from '../text/index.js';
+import { byId, ORDERS, sortedByKey } from './alphabet.js';
+
+export const FREE_SORTS = ['name', 'date'];
+export const PAID_SORTS = [...FREE_SORTS, 'price', 'unitPrice'];
+
+/** The date that a list shows: the price's, which is what goes out of date, or else the last change's. */
+export const updateDateOf = (product) => product.priceUpdatedAt ?? product.modifiedAt;
+
+const VALUES = {
+  date: updateDateOf,
+  price: (product, priceOf) => priceOf(product),
+  unitPrice: (product, priceOf) => unitPriceOf(product, priceOf(product))?.price,
+};
+
+const measuresOf = ({ composition }) => [composition?.amounts?.[0], composition?.count, composition?.size];
+
+/** Products of one name stand by strength, then by the size of the pack. */
+function byStrengthAndPack(a, b) {
+  const [first, second] = [measuresOf(a), measuresOf(b)];
+  const orders = first.map((measure, index) => compareKeys(measure ?? Infinity, second[index] ?? Infinity));
+  return orders.find(Boolean) ?? byId(a, b);
+}
+
+/** Stable, so that equal values stay in the order of their names. Unknown values go last either way. */
+export function sortedByValue(records, valueOf, descending) {
+  const known = [];
+  const unknown = [];
+  records.forEach((record, place) => {
+    const value = valueOf(record) ?? null;
+    if (value === null) unknown.push(record);
+    else known.push({ record, value, place });
+  });
+  const sign = descending ? -1 : 1;
+  known.sort((a, b) => sign * compareKeys(a.value, b.value) || a.place - b.place);
+  return known.map(({ record }) => record).concat(unknown);
+}
+
+/** `by` is one of PAID_SORTS. Discontinued products go last. */
+export function sortProducts(products, { by, descending = false, language, priceOf }) {
+  let sorted = sortedByKey(products, ORDERS.tradeName[language], byStrengthAndPack);
+  if (by !== 'name') sorted = sortedByValue(sorted, (product) => VALUES[by](product, priceOf), descending);
+  else if (descending) sorted.reverse();
+  return sorted.filter(({ active }) => active).concat(sorted.filter(({ active }) => !active));
+}
