@@ -13,6 +13,14 @@ const settings = z.object({
   CONTACT_PHONE: z.string().optional(),
   CONTACT_WHATSAPP: z.string().optional(),
   CONTACT_EMAIL: z.email().optional(),
+  APPLE_BUNDLE_ID: z.string().optional(),
+  APPLE_APP_ID: z.coerce.number().int().positive().optional(),
+  // Apple Root CA - G3.
+  APPLE_ROOT_SHA256: z.hash('sha256').default('63343abfb89a6a03ebb57e9b3f5fa7be7c4f5c756f3017b3a8c488c3653e9179'),
+  GOOGLE_PLAY_PACKAGE: z.string().optional(),
+  GOOGLE_PLAY_KEY_FILE: z.string().optional(),
+  GOOGLE_PLAY_API_URL: z.url().default('https://androidpublisher.googleapis.com'),
+  ACCEPT_TEST_PURCHASES: z.stringbool().default(false),
 });
 
 /** The settings under their names in the environment. An empty variable counts as unset. */

@@ -1,6 +1,9 @@
 import { isPaid } from '@drug-directory/core/accounts';
 import jwt from '@fastify/jwt';
+import { z } from 'zod';
 import { signInRequired } from '../http/refusals.js';
+
+export const tokenResponse = { 200: z.object({ token: z.string() }) };
 
 export async function registerTokens(app) {
   const stored = await app.db.selectFrom('secrets').select('value').where('name', '=', 'jwt').executeTakeFirstOrThrow();

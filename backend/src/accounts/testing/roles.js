@@ -12,4 +12,17 @@ export default {
     request: ({ owner }) => ({ body: { login: owner.login, password } }),
   },
   'POST /auth/renew': { statuses: [401, 200, 200, 200, 200, 200, 200] },
+  'GET /account': { statuses: [401, 200, 200, 200, 200, 200, 200] },
+  'PATCH /account': {
+    statuses: [401, 200, 200, 200, 200, 200, 200],
+    request: () => ({ body: { displayName: 'New name' } }),
+  },
+  'POST /account/password': {
+    statuses: [401, 200, 200, 200, 200, 200, 200],
+    request: () => ({ body: { currentPassword: password, password: 'another password' } }),
+  },
+  'POST /account/deletion': {
+    statuses: [401, 204, 204, 204, 204, 204, 204],
+    request: () => ({ body: { currentPassword: password } }),
+  },
 };

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mentions, primary, required } from '../columns.js';
+import { createIndex, mentions, primary, required } from '../columns.js';
 
 export async function up(db) {
   await db.schema
@@ -14,6 +14,14 @@ export async function up(db) {
     .addColumn('tokenGeneration', 'integer', (column) => column.notNull().defaultTo(0))
     .addColumn('createdAt', 'text', required)
     .execute();
+
+  await db.schema
+    .createTable('attempts')
+    .addColumn('id', 'text', primary)
+    .addColumn('count', 'integer', required)
+    .addColumn('forgetAt', 'text', required)
+    .execute();
+  await createIndex(db, 'attempts', ['forgetAt']);
 
   await db.schema
     .createTable('secrets')

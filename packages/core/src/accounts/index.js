@@ -42,7 +42,12 @@ export const loginSchema = normalised(normaliseLogin, {
 export const passwordSchema = z.string().min(8).max(200);
 export const displayNameSchema = z.string().trim().min(1).max(80);
 
-export const signInSchema = z.object({ login: loginSchema, password: z.string().min(1).max(200) });
+const typedPassword = z.string().min(1).max(200);
+
+export const signInSchema = z.object({ login: loginSchema, password: typedPassword });
+export const renameSchema = z.object({ displayName: displayNameSchema });
+export const passwordChangeSchema = z.object({ currentPassword: typedPassword, password: passwordSchema });
+export const accountDeletionSchema = z.object({ currentPassword: typedPassword });
 export const signUpSchema = z.object({ login: loginSchema, password: passwordSchema, displayName: displayNameSchema });
 
 export const isPaid = (entitlementExpires, now = Date.now()) =>
