@@ -81,7 +81,9 @@ export function createReplica({ store, fetchPage, onChange }) {
     }
     const { identity, version, more } = page;
     const syncedAt = more && asked.syncedAt ? asked.syncedAt : new Date().toISOString();
-    const cursor = { identity, version, complete: asked.complete || !more, syncedAt };
+    // A pair that is still to come would read as "no recorded interaction", so that stream is whole only at its end.
+    const complete = !more || (asked.complete && stream !== 'interactions');
+    const cursor = { identity, version, complete, syncedAt };
     const changes = unshown[stream] && decodeChanges(page);
     const kept = await tryStore((transaction) => stored.appendPage(transaction, stream, asked.version, page, cursor));
     if (!kept && !changes) return false;

@@ -20,6 +20,7 @@ export function useSyncStatus(stream = 'directory') {
     useShallow(({ streams, progress, syncing, error, storeFailed }) => ({
       loaded: stream in streams,
       complete: streams[stream]?.complete ?? false,
+      version: streams[stream]?.version ?? 0,
       syncedAt: streams[stream]?.syncedAt ?? null,
       progress: progress?.stream === stream ? progress.fraction : null,
       syncing,

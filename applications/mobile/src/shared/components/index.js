@@ -3,7 +3,7 @@ export { Button, IconButton } from './Button';
 export { Card, Divider, ListRow, Notice, SectionTitle } from './Card';
 export { Badge, Chip, ChipRow } from './Chip';
 export { confirm, Dialog, DialogHost } from './Dialog';
-export { Choice, ChoiceField, Labelled, Picker, PickerField, TextBox, TextField } from './form/Fields';
+export { Choice, ChoiceField, Labelled, Picker, PickerBox, PickerField, TextBox, TextField } from './form/Fields';
 export { FormScreen, SubmitButton } from './form/FormScreen';
 export { submitForm, useSchemaForm } from './form/useSchemaForm';
 export { Icon, IconTile } from './Icon';

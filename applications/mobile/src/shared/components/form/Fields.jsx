@@ -72,17 +72,16 @@ export function Choice({ options, value, onChange, ...labels }) {
   );
 }
 
-export function Picker({ options, value, onChange, placeholder, ...labels }) {
+/** The box that shows what is `chosen`, and opens a sheet to choose from. */
+export function PickerBox({ chosen, placeholder, onPress, ...labels }) {
   const t = useCommonT();
-  const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value);
-  const shown = chosen?.label ?? placeholder ?? t('choose');
+  const shown = chosen ?? placeholder ?? t('choose');
   return (
     <Labelled {...labels}>
       <Pressable
         role="button"
         aria-label={`${labels.label}: ${shown}`}
-        onPress={() => setOpen(true)}
+        onPress={onPress}
         className={`${BOX} pe-3 active:opacity-70 ${labels.error ? 'border-danger' : 'border-outline'}`}
       >
         <Text tone={chosen ? 'heading' : 'muted'} className="flex-1 py-2">
@@ -90,15 +89,25 @@ export function Picker({ options, value, onChange, placeholder, ...labels }) {
         </Text>
         <Icon path={mdiChevronDown} tone="muted" />
       </Pressable>
+    </Labelled>
+  );
+}
+
+export function Picker({ options, value, onChange, ...box }) {
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  return (
+    <>
+      <PickerBox chosen={chosen?.label} onPress={() => setOpen(true)} {...box} />
       <PickerSheet
         visible={open}
-        title={labels.label}
+        title={box.label}
         options={options}
         value={value}
         onSelect={onChange}
         onClose={() => setOpen(false)}
       />
-    </Labelled>
+    </>
   );
 }
 
