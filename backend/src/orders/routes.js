@@ -1,5 +1,5 @@
 import { lineChangeSchema, newLineSchema, newOrderSchema, orderChangeSchema } from '@drug-directory/core/orders';
-import { idParams } from '../http/schemas.js';
+import { idParams, NO_CONTENT } from '../http/schemas.js';
 import { addLine, changeLine, lineOf, removeLine } from './lines.js';
 import { changeOrder, createOrder, deleteOrder, describeOrder, duplicateOrder } from './orders.js';
 import { findOrder, listOrders } from './repository.js';
@@ -37,10 +37,14 @@ export default async function orderRoutes(app) {
     async (request) => describe(await changeOrder(db, owned(request), request.body)),
   );
 
-  app.delete('/orders/:id', writing('Delete an order', { params: idParams }), async (request, reply) => {
-    await deleteOrder(db, owned(request));
-    return reply.code(204).send();
-  });
+  app.delete(
+    '/orders/:id',
+    writing('Delete an order', { params: idParams, response: NO_CONTENT }),
+    async (request, reply) => {
+      await deleteOrder(db, owned(request));
+      return reply.code(204).send();
+    },
+  );
 
   app.post(
     '/orders/:id/duplicate',
@@ -70,8 +74,12 @@ export default async function orderRoutes(app) {
     (request) => changeLine(db, owned(request), request.params.lineId, request.body),
   );
 
-  app.delete('/orders/:id/lines/:lineId', writing('Remove a line', { params: lineParams }), async (request, reply) => {
-    await removeLine(db, owned(request), request.params.lineId);
-    return reply.code(204).send();
-  });
+  app.delete(
+    '/orders/:id/lines/:lineId',
+    writing('Remove a line', { params: lineParams, response: NO_CONTENT }),
+    async (request, reply) => {
+      await removeLine(db, owned(request), request.params.lineId);
+      return reply.code(204).send();
+    },
+  );
 }

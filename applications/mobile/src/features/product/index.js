@@ -1,6 +1,7 @@
 export { AgentContact } from './detail/AgentContact';
 export { ProductScreen } from './detail/ProductScreen';
 export { DrawnPack } from './DrawnPack';
+export { DiscontinuedBadge, StaleBadge } from './marks';
 export { ProductRow } from './ProductRow';
 export { useSavedProducts } from './savedProducts';
-export { factsOf, substancesOf } from './wording';
+export { factsOf, joined, substancesOf } from './wording';

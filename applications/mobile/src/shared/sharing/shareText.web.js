@@ -3,7 +3,7 @@ import { commonT } from '@shared/translations';
 
 /** Desktop browsers have no share sheet, so there the text is copied. */
 export async function shareText(text, path) {
-  const message = `${text}\n${location.origin}${path}`;
+  const message = path ? `${text}\n${location.origin}${path}` : text;
   try {
     if (navigator.share) return await navigator.share({ text: message });
     await navigator.clipboard.writeText(message);
