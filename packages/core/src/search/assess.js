@@ -10,6 +10,7 @@ function numberFit({ term, unit }, next) {
   if (unit && next?.descriptor !== unit) return 0;
   const listed = measureOf(next?.descriptor) ?? 'amount';
   if (listed === (term.measure ?? 'amount')) return 1;
+  if (term.measure === 'amount') return 0;
   return listed === 'amount' && term.role === 'firstNumber' ? FIT.countAsStrength : FIT.misplacedNumber;
 }
 
@@ -48,9 +49,10 @@ export function createAssessor({ terms }, hitsOfTerms) {
     let total = 0;
     for (let i = 0; i < hits.length; i++) {
       const { at, term, fit, match } = hits[i];
-      const gain = term.worth * fit * (leading ? term.leadFactor : 1) * (word.number ? numberFit(hits[i], next) : 1);
+      const placed = word.number ? numberFit(hits[i], next) : 1;
+      const gain = term.worth * fit * placed * (leading ? term.leadFactor : 1);
       if (gain > gains[at]) gains[at] = gain;
-      if (gain > 0 && match < matches[at]) matches[at] = match;
+      if (placed > FIT.misplacedNumber && match < matches[at]) matches[at] = match;
       total += gain;
     }
     return total;

@@ -1,11 +1,12 @@
 import { linkedCandidates, namedCandidates } from './candidates.js';
 import { LINKS } from './links.js';
 import { NameIndex } from './nameIndex.js';
-import { answer } from './readings.js';
+import { answer, isMatch } from './readings.js';
 
 export const SEARCH_MODES = ['trade', ...Object.keys(LINKS)];
 const DEFAULT_MODES = ['trade', 'scientific'];
 const DEFAULT_LIMIT = 30;
+const NAMES_BESIDE_PRODUCTS = 3;
 
 const bothNames = (record) => [record.nameEn, record.nameAr];
 
@@ -54,23 +55,24 @@ export function createSearch() {
     return linkedCandidates(indexes.products, link, ...request);
   }
 
-  return {
-    isReady,
-    prepare,
+  /** The scientific names themselves, including those that no product has, as `[{ record, match }]`, best first. */
+  function scientificNames(catalogue, text, limit) {
+    prepare(catalogue);
+    return answer(text, limit, (query, reach) => namedCandidates(indexes.scientificNames, query, reach, limit));
+  }
 
-    /** `[{ record, match }]`, best first. Without a mode, trade and scientific names are searched together. */
-    products(catalogue, text, { mode, limit = DEFAULT_LIMIT } = {}) {
-      prepare(catalogue);
-      const modes = mode ? [mode] : DEFAULT_MODES;
-      return answer(text, limit, (query, reach) =>
-        modes.flatMap((each) => productCandidates(catalogue, each, query, reach, limit)),
-      );
-    },
+  /** `{ products, scientificNames }`. Without a mode, trade and scientific names are searched together. */
+  function find(catalogue, text, { mode, limit = DEFAULT_LIMIT } = {}) {
+    prepare(catalogue);
+    const modes = mode ? [mode] : DEFAULT_MODES;
+    const products = answer(text, limit, (query, reach) =>
+      modes.flatMap((each) => productCandidates(catalogue, each, query, reach, limit)),
+    );
+    const names = modes.includes('scientific') ? scientificNames(catalogue, text, NAMES_BESIDE_PRODUCTS) : [];
+    // A guess at a name is worth offering only if it explains the first product, or there is none.
+    const explains = ({ record }) => products[0]?.record.scientificNameIds.includes(record.id) ?? true;
+    return { products, scientificNames: names.filter((name) => isMatch(name) || explains(name)) };
+  }
 
-    /** The same for the scientific names themselves, including those that no product has. */
-    scientificNames(catalogue, text, { limit = DEFAULT_LIMIT } = {}) {
-      prepare(catalogue);
-      return answer(text, limit, (query, reach) => namedCandidates(indexes.scientificNames, query, reach, limit));
-    },
-  };
+  return { isReady, prepare, find, scientificNames };
 }

@@ -1,5 +1,6 @@
 import { descriptorOf } from './descriptors.js';
 import { wordsLike } from './pattern.js';
+import { SHORTEST_INSIDE } from './query.js';
 import { wordsApproximating, wordsSounding } from './similarWords.js';
 import { FIT } from './weights.js';
 import { withoutArticle } from './words.js';
@@ -11,7 +12,6 @@ export const [EXACT, PARTIAL, PATTERN, SIMILAR] = MATCHES.keys();
 /** How far a search looks beyond the letters typed. */
 export const REACH = { letters: 0, sounds: 1, anything: 2 };
 
-const SHORTEST_INSIDE = 3;
 const THOROUGH_TERMS = 2;
 
 /** For each term, the listed words that fit it: a Map from word to `{ fit, match }`. */

@@ -4,6 +4,8 @@ import { LEAD_FACTOR, WORTH } from './weights.js';
 import { canonical, isNumber, LETTERS, NUMBER } from './words.js';
 
 export const QUERY_LENGTH = { min: 2, max: 200 };
+/** Fewer letters than this are looked for only at the start of a word. */
+export const SHORTEST_INSIDE = 3;
 const MOST_TERMS = 12;
 const TERM = new RegExp(`${NUMBER}|[*?]*[${LETTERS}][${LETTERS}*?]*`, 'g');
 const GLUED = { shortestName: 4, shortestForm: 3 };

@@ -3,12 +3,6 @@ import { compareKeys, sortKey } from '../text/index.js';
 import { PARTIAL, SIMILAR } from './hits.js';
 import { SIMILAR_SHARE } from './weights.js';
 
-/** A product that lacks one of these is not what was asked for, however well its name fits. */
-const BINDING_ROLES = ['firstName', 'firstNumber'];
-/** A product may leave these unsaid. */
-const OPTIONAL_ROLES = ['unit', 'pack', 'price', 'count'];
-
-const bitsOf = (terms) => terms.reduce((bits, term) => bits | term.bit, 0);
 const holds = (bits, wanted) => (bits & wanted) === wanted;
 
 const orderKeyOf = oncePer((record) =>
@@ -23,27 +17,29 @@ const byRank = (a, b) =>
   compareKeys(a.record.id, b.record.id);
 
 /**
- * Says which candidates are matches. A match has, letter for letter, every word of the query, or else all that the best
- * candidate has: the words that even that one lacks are strays.
+ * Says which candidates are matches. A match has every word of the query letter for letter, or else all that the best
+ * candidate has: the words that even that one lacks are strays. The brand, the strength and the form are never strays.
  */
 export function judge(candidates, { terms }) {
-  const wanted = bitsOf(terms.filter((term) => !OPTIONAL_ROLES.includes(term.role)));
-  const binding = bitsOf(terms.filter((term) => BINDING_ROLES.includes(term.role)));
+  const bitsOf = (...roles) => terms.reduce((bits, term) => (roles.includes(term.role) ? bits | term.bit : bits), 0);
+  const names = bitsOf('firstName', 'name');
+  const [strength, forms] = [bitsOf('firstNumber'), bitsOf('form')];
+  const wanted = names | strength | forms | bitsOf('number');
   const top = Math.max(...candidates.map((candidate) => candidate.score));
-  const forms = bitsOf(terms.filter((term) => term.role === 'form'));
-  const best = candidates.reduce(
-    (bits, { score, found, spelt }) => (score === top ? bits | (found & ~forms) | spelt : bits),
-    0,
-  );
-  const needed = binding | (best & wanted);
-  return candidates.map(({ record, score, found, spelt, match }) => {
-    if (holds(spelt, wanted)) return { record, score, match };
-    return {
-      record,
-      score,
-      match: holds(spelt, needed) && (forms === 0 || (found & forms) !== 0) ? Math.max(match, PARTIAL) : SIMILAR,
-    };
-  });
+  const needed = candidates
+    .filter((candidate) => candidate.score === top)
+    .reduce((bits, { found, spelt }) => bits | (found & names) | (spelt & wanted), bitsOf('firstName'));
+
+  function matchOf({ found, spelt, match }) {
+    if (holds(spelt, wanted)) return match;
+    const described = holds(found, strength) && (forms === 0 || (found & forms) !== 0);
+    return described && holds(spelt, needed) ? Math.max(match, PARTIAL) : SIMILAR;
+  }
+
+  const judged = candidates.map((candidate) => ({ ...candidate, match: matchOf(candidate) }));
+  if (judged.every(({ match }) => match === SIMILAR)) return judged;
+  // Beside real matches, a guess must differ in its spelling alone.
+  return judged.filter(({ found, spelt, match }) => match !== SIMILAR || holds((found & names) | spelt, needed));
 }
 
 /** The best `limit` results, each record once, without the similar ones that are far behind. */

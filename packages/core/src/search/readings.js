@@ -5,6 +5,9 @@ import { judge, rank } from './ranking.js';
 
 const SHORTEST_RETYPED = 4;
 
+/** Whether a result is a real match rather than a similar spelling. */
+export const isMatch = (result) => result.match !== MATCHES[SIMILAR];
+
 const hasMatch = (results) => results.some((result) => result.match !== SIMILAR);
 const asGuess = (result) => ({ ...result, match: SIMILAR });
 

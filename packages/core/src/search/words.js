@@ -10,6 +10,10 @@ const ARTICLE = /^(?:[وب]?ال|لل)(?=...)/;
 /** The folded words and numbers of a text. `Augmentin625` is two. */
 export const wordsOf = (text) => fold(text).match(WORD) ?? [];
 
+/** The words of a folded text, each with its place. */
+export const placedWords = (folded) =>
+  [...folded.matchAll(WORD)].map(({ 0: text, index }) => ({ text, start: index, end: index + text.length }));
+
 export const isNumber = (word) => word.charCodeAt(0) >= 48 && word.charCodeAt(0) <= 57;
 
 /** `2.50` is 2.5, and both `50,000` and `50.000` are 50000. */
