@@ -3,7 +3,7 @@ import { FORMS } from './forms.js';
 import { formKindOf } from './labels.js';
 
 /** Drops the noise of binary fractions, so that 0.1 g is 100 mg exactly. */
-export const rounded = (number, digits = 9) => Number(number.toPrecision(digits));
+export const rounded = (number, digits = 9) => (Number.isInteger(number) ? number : Number(number.toPrecision(digits)));
 
 /**
  * Each substance's amount in a form that is equal for equal strengths: 1% is 10 mg per ml or g. For an injection it is
@@ -25,7 +25,9 @@ export const likeKey = oncePer((product) => {
   const { composition, scientificNameIds } = product;
   const doses = composition?.form && doseKeysOf(composition);
   if (!doses || scientificNameIds.length === 0) return null;
-  const substances = scientificNameIds.map((id, index) => `${id}:${doses[index]}`).sort();
+  const substances = scientificNameIds
+    .map((id, index) => `${id}:${doses[index]}:${composition.qualifiers?.[index] ?? ''}`)
+    .sort();
   return `${substances.join('+')} ${formKindOf(product)} ${composition.release}`;
 });
 

@@ -58,10 +58,11 @@ export function ingredientsOf(catalogue, { composition, scientificNameIds }, lan
     const record = catalogue.scientificNames.get(id);
     if (!record) return [];
     const salt = composition?.salts?.[index];
+    const qualifier = composition?.qualifiers?.[index];
     return {
       id,
       name: nameOf(record, language),
-      salt: salt ? saltLabel(salt, language) : null,
+      salt: [salt && saltLabel(salt, language), qualifier && `(${qualifier})`].filter(Boolean).join(' ') || null,
       amount: words && words.terms[index] + words.basis,
     };
   });

@@ -48,6 +48,7 @@ export const TRAITS = {
   concentrate: named('concentrated', 'مركز'),
   lacquer: named('nail', 'للأظافر'),
   viscous: named('viscous', '(لزج)'),
+  sprinkle: named('sprinkle', '(تُنثر على الطعام)'),
   fatty: named('fatty', 'دهني'),
   suspension: named('suspension', '(معلق)'),
   emulsion: named('emulsion', '(مستحلب)'),

@@ -1,6 +1,8 @@
 import { FORMS } from '../composition/index.js';
 
 const MAX_COUNT = 10000;
+const NO_SIZE = { size: null, sizeUnit: null };
+const MOST_IN_A_NAME = 120;
 const CONTAINERS_OF_MANY = ['strip', 'box'];
 
 const isSingle = ({ numbers, per }) => numbers.length === 1 && numbers[0] > 0 && per === null;
@@ -15,11 +17,8 @@ export function isSize(quantity, form) {
   return quantity.units[0] === 'ml' || unit === 'dose';
 }
 
-/** The one value that all statements give: undefined if there is none, null if they disagree. */
-const agreed = (values) => (values.every((value) => value === values[0]) ? values[0] : null);
-
 /** "3 x 10", "2 strips of 10" and "20 tablets" give a count; "2 strips" does not say how many tablets. */
-function countInPack({ quantities }) {
+function countOf(quantities) {
   const factors = quantities.filter(isBare);
   if (factors.length === 0) return undefined;
   const holdsMany = ({ counts }) => CONTAINERS_OF_MANY.includes(counts?.[1]);
@@ -36,29 +35,36 @@ export function countsInName({ quantities }, form) {
     const next = quantities[index + 1];
     if (next?.multiplied || quantity.multiplied) return true;
     if (!quantity.counts || (quantity.counts[0] === 'form' && FORMS[form]?.measure !== 'piece')) return false;
-    return (first >= 0 && first < index) || quantity.numbers[0] <= 120;
+    return (first >= 0 && first < index) || quantity.numbers[0] <= MOST_IN_A_NAME;
   });
 }
 
 function sizeOf(quantities, form) {
-  const sizes = quantities.filter((quantity) => isSize(quantity, form));
-  const unitOf = ({ units }) => (units[0] === 'mg' ? 'g' : units[0]);
-  const wanted = FORMS[form]?.measure === 'dose' && sizes.some((size) => unitOf(size) === 'dose') ? 'dose' : null;
-  const chosen = sizes.filter((size) => (unitOf(size) === 'dose') === (wanted === 'dose'));
-  const size = agreed(chosen.map((each) => each.amounts[0] / (unitOf(each) === 'g' ? 1000 : 1)));
-  return { size, sizeUnit: size ? unitOf(chosen[0]) : null };
+  const sizes = [];
+  for (const quantity of quantities) {
+    const { amounts, units, volume } = quantity;
+    if (form === 'injection' && volume) sizes.push({ size: volume, sizeUnit: 'ml' });
+    else if (isSize(quantity, form)) {
+      sizes.push(
+        units[0] === 'mg' ? { size: amounts[0] / 1000, sizeUnit: 'g' } : { size: amounts[0], sizeUnit: units[0] },
+      );
+    }
+  }
+  const doses = sizes.filter(({ sizeUnit }) => sizeUnit === 'dose');
+  const chosen =
+    doses.length > 0 && FORMS[form]?.measure === 'dose' ? doses : sizes.filter((each) => !doses.includes(each));
+  return chosen.length > 0 && chosen.every(({ size }) => size === chosen[0].size) ? chosen[0] : NO_SIZE;
 }
 
 /** How many tablets or containers the pack holds, and how much each container holds. */
-export function readPack({ name, form: formColumn, pack, size: sizeColumn }, form) {
-  const { size, sizeUnit } = sizeOf(
-    [sizeColumn, pack, formColumn, name].flatMap((p) => p.quantities),
-    form,
-  );
-  let count = countInPack(pack);
-  if (count === undefined) count = countInPack({ quantities: countsInName(formColumn, form) });
-  if (count === undefined) count = countInPack({ quantities: countsInName(name, form) });
-  // A name that counts nothing describes one bottle, tube or vial.
-  if (count === undefined && (FORMS[form]?.measure === 'piece' ? false : size)) count = 1;
+export function readPack(name, listed, { form: formColumn, pack, size: sizeColumn }, form) {
+  const volumes = listed.filter(({ volume }) => volume);
+  const quantities = sizeColumn.quantities.concat(pack.quantities, formColumn.quantities, name.quantities, volumes);
+  const { size, sizeUnit } = sizeOf(quantities, form);
+  let count = countOf(pack.quantities);
+  if (count === undefined) count = countOf(countsInName(formColumn, form));
+  if (count === undefined) count = countOf(countsInName(name, form));
+  // Where nothing is counted, a size describes one bottle, tube or vial.
+  if (count === undefined && size && FORMS[form]?.measure !== 'piece' && !pack.quantities.some(isBare)) count = 1;
   return { count: count > 0 && count <= MAX_COUNT ? count : null, size, sizeUnit };
 }

@@ -1,55 +1,45 @@
 import { fold } from '../text/index.js';
-import { hasUnitAt, isNumber, quantityAt } from './quantities.js';
+import { isNumber, quantityAt } from './quantities.js';
 import { lookUp } from './tables.js';
-import { DEVICE_NAME, WORDS } from './words.js';
+import { factsByStem, OPENINGS, WORDS } from './words.js';
 
-const TOKEN = /[a-z]\d+(?![\d.,])|\d+(?:[.,]\d+)*|(?<![a-z.])\.\d+|[a-zμ]+|[\u0621-\u064a]+|[%/\\+,&;:*×-]/g;
-const JOINED_NUMBER = /(?<=[a-z])(?=\d)/;
-const TIMES = new Set(['x', '*', '×']);
-const LONGEST_PHRASE = 3;
+const TOKEN = /[a-zμ]+|\d+(?:[.,]\d+)*|(?<![a-z.])\.\d+|[\u0621-\u064a]+|[%/\\+,&;:*×-]/g;
+/** Numbers that are no amounts: the "B12" of a vitamin, a formula's "F-9", a concentrate's "35X". */
+const CODE = /\b[a-wyz]-?\d+\b(?![.,/]\d|\s*(?:[mµμu]c?g|gm?\b|i\.?u|ml|%))|\b\d+x\b(?!\s*\d)/g;
 
-/** The digits of "B12" and "Q10" belong to the letter, unless a unit follows them or the letter is "times". */
-function tokensOf(text) {
-  const tokens = fold(text).match(TOKEN) ?? [];
-  return tokens.flatMap((token, at) =>
-    JOINED_NUMBER.test(token) && (token[0] === 'x' || hasUnitAt(tokens, at + 1)) ? token.split(JOINED_NUMBER) : token,
-  );
-}
+const tokensOf = (text) => fold(text).replace(CODE, ' code ').match(TOKEN) ?? [];
 
+/** The longest known run of words that starts at `start`, or else that one word. */
 function wordAt(tokens, start) {
-  let found = { facts: null, end: start + 1 };
-  let joined = '';
-  for (let at = start, words = 0; at < tokens.length && words < LONGEST_PHRASE; at++) {
-    if (tokens[at] === '-' && at > start) continue;
+  let word = tokens[start];
+  let end = start + 1;
+  for (let at = end, joined = word; at < tokens.length && OPENINGS.has(joined); at++) {
+    if (tokens[at] === '-') continue;
     joined += tokens[at];
-    words++;
-    const facts = lookUp(WORDS, joined);
-    if (facts) found = { facts, end: at + 1 };
+    if (WORDS.has(joined)) [word, end] = [joined, at + 1];
   }
-  if (!found.facts && DEVICE_NAME.test(tokens[start])) found.facts = [['device', tokens[start]]];
-  return found;
+  return { word, facts: lookUp(WORDS, word) ?? factsByStem(word), end };
 }
 
 /**
  * What one cell, or a trade name after its brand, says: its `facts` as `[topic, value]`, its other `words`, and its
  * `quantities`. A quantity knows whether it is `multiplied` with the one before, and the fact that it `counts`: the
- * 20 of "20 F.C. tabs" counts `['form', 'tablet']`.
+ * 20 of "20 F.C. tabs" counts `['form', 'tablet']`. Texts with one `gist` have the same facts.
  */
 export function readPhrase(text) {
   const tokens = tokensOf(text ?? '');
-  const phrase = { facts: [], words: [], quantities: [] };
+  const phrase = { facts: [], words: [], quantities: [], gist: '' };
   for (let at = 0; at < tokens.length;) {
     if (isNumber(tokens[at])) {
       const quantity = quantityAt(tokens, at);
-      quantity.multiplied = TIMES.has(tokens[at - 1]);
-      quantity.counts = null;
       phrase.quantities.push(quantity);
       at = quantity.end;
       continue;
     }
-    const { facts, end } = wordAt(tokens, at);
+    const { word, facts, end } = wordAt(tokens, at);
     if (facts) {
       phrase.facts.push(...facts);
+      phrase.gist += `${word} `;
       const last = phrase.quantities.at(-1);
       if (last) last.counts ??= facts.find(([topic]) => topic === 'form' || topic === 'container') ?? null;
     } else phrase.words.push(tokens[at]);

@@ -44,7 +44,10 @@ function formOf(forms, states, containers, routes, devices) {
 function releaseOf(releases) {
   // Lists file every slow release under "extended", so the narrower word decides.
   if (releases.has('sustained')) releases.delete('extended');
-  return releases.size === 0 ? 'ordinary' : only(releases);
+  // "Release" after a word that is not known, or "OD", says that it is special but not how.
+  if (releases.delete('unnamed') && releases.size === 0) return null;
+  const release = releases.size === 0 ? 'immediate' : only(releases);
+  return release === 'immediate' ? 'ordinary' : release;
 }
 
 function traitsOf(form, stated, states, devices) {
@@ -56,11 +59,11 @@ function traitsOf(form, stated, states, devices) {
 }
 
 /** The kind of form, route, release and further qualifiers. What the name and the columns disagree on is null. */
-export function readPresentation(phrases) {
-  const { name, form: formColumn, unit, pack, ingredients } = phrases;
-  const routes = statedRoutes(phrases);
+export function readPresentation(name, columns) {
+  const { form: formColumn, unit, pack } = columns;
+  const routes = statedRoutes(name, columns);
   const states = valuesOf('state', name, formColumn);
-  const devices = valuesOf('device', name, formColumn);
+  const devices = valuesOf('device', name, formColumn, unit);
   const forms = valuesOf('form', name, formColumn);
   if (forms.size === 0 && states.size === 0) valuesOf('form', unit, pack).forEach((form) => forms.add(form));
   const containers = valuesOf('container', name, formColumn, unit, pack);
@@ -68,8 +71,8 @@ export function readPresentation(phrases) {
   return {
     form,
     route: routeOf(routes, form),
-    release: releaseOf(valuesOf('release', name, formColumn, ingredients)),
-    traits: traitsOf(form, valuesOf('trait', name, formColumn, unit, ingredients), states, devices),
+    release: releaseOf(valuesOf('release', name, formColumn)),
+    traits: traitsOf(form, valuesOf('trait', name, formColumn, unit), states, devices),
     powder: states.has('powder'),
   };
 }

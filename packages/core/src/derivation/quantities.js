@@ -19,42 +19,44 @@ const UNIT_WORDS = wordTable({
 const SCALES = { mcg: ['mg', 0.001], g: ['mg', 1000], kg: ['mg', 1e6], MIU: ['IU', 1e6], l: ['ml', 1000] };
 const BASES = { ml: ['ml', 1], l: ['ml', 1000], g: ['g', 1], dose: ['dose', 1], h: ['h', 1] };
 const LIST_SIGNS = wordSet('/ \\ - + , & ; :');
+const TIMES = wordSet('x * ×');
 const PER_SIGNS = wordSet('/ \\ - per in لكل في');
 
-export const isNumber = (token) => token !== undefined && /^\.?\d/.test(token);
+export const isNumber = (token) => token !== undefined && (token[0] === '.' || (token[0] >= '0' && token[0] <= '9'));
 
 /** NaN where the marks could be read two ways: `1,250` mg is 1.25 or 1250. Units come only in whole numbers. */
 function numberOf(text, unit) {
+  if (text.length < 4 && !text.includes(',')) return Number(text);
   const grouped = /^[1-9]\d{0,2}([.,]\d{3})+$/.test(text);
   if (grouped && (unit === 'IU' || /,000$/.test(text))) return Number(text.replace(/[.,]/g, ''));
   if (grouped && /,|\.000$/.test(text)) return NaN;
   return Number(text.replace(',', '.'));
 }
 
+/** A unit may be spelt with dots, as in "I.U." and "M.I.U.". */
 function unitAt(tokens, at) {
-  for (let length = 3; length > 1; length--) {
-    const unit = tokens[at]?.length === 1 && UNIT_WORDS.get(tokens.slice(at, at + length).join(''));
-    if (unit && at + length <= tokens.length) return { unit, end: at + length };
-  }
+  let end = at + 1;
+  if (tokens[at] === 'm' && tokens[end] === 'i') end++;
+  if (tokens[end - 1] === 'i' && tokens[end] === 'u') return { unit: end > at + 1 ? 'MIU' : 'IU', end: end + 1 };
   const unit = UNIT_WORDS.get(tokens[at]) ?? null;
   return { unit, end: unit ? at + 1 : at };
 }
-
-export const hasUnitAt = (tokens, at) => unitAt(tokens, at).unit !== null;
 
 /** The `/5 ml` after an amount. Grams after grams are a second amount, as in `4 g/0.5 g`. */
 function basisAt(tokens, at, amountUnit) {
   if (!PER_SIGNS.has(tokens[at]) || amountUnit === '%' || amountUnit === 'ml') return null;
   const counted = isNumber(tokens[at + 1]);
   const { unit, end } = unitAt(tokens, at + (counted ? 2 : 1));
-  if (!BASES[unit] || (unit === 'g' && counted && (amountUnit === 'g' || amountUnit === null))) return null;
+  const secondAmount = unit === 'g' && counted && tokens[at + 1] !== '100' && (amountUnit ?? 'g') === 'g';
+  if (!BASES[unit] || secondAmount) return null;
   const [per, scale] = BASES[unit];
-  return { per, basis: (counted ? numberOf(tokens[at + 1]) : 1) * scale, end };
+  return { per, basis: (counted ? numberOf(tokens[at + 1]) : 1) * scale, counted, end };
 }
 
 /**
  * Reads the numbers that start at `tokens[start]`, such as `5/160 mg` or `250 mg/5 ml`. `numbers` and `written` are
  * the values and units as written; `amounts` and `units` are the same in mg, IU or ml, in `basis` of `per`.
+ * `volume` is the 3 of `75 mg/3 ml`, which for an injection is also its size.
  */
 export function quantityAt(tokens, start) {
   const terms = [];
@@ -70,7 +72,10 @@ export function quantityAt(tokens, start) {
     basis = basisAt(tokens, (end = next), unit);
   } while (!basis && LIST_SIGNS.has(tokens[end]) && isNumber(tokens[end + 1]));
 
-  const written = terms.map((_, index) => terms.slice(index).find(({ unit }) => unit)?.unit ?? null);
+  // In "5/160 mg" the last unit serves both.
+  const written = terms.map(
+    ({ unit }, index) => unit ?? terms.find((term, at) => at > index && term.unit)?.unit ?? null,
+  );
   const numbers = terms.map(({ text }, index) => numberOf(text, written[index]));
   return {
     numbers,
@@ -79,6 +84,9 @@ export function quantityAt(tokens, start) {
     units: written.map((unit) => SCALES[unit]?.[0] ?? unit),
     per: basis?.per ?? null,
     basis: basis?.basis ?? 1,
+    volume: basis?.counted && basis.per === 'ml' && basis.basis !== 1 ? basis.basis : null,
     end: basis?.end ?? end,
+    multiplied: TIMES.has(tokens[start - 1]),
+    counts: null,
   };
 }

@@ -7,10 +7,10 @@ const WIDER = {
   mouth: ['oral'],
   transdermal: ['topical'],
   irrigation: ['topical'],
+  ...Object.fromEntries(INJECTED_ROUTES.map((route) => [route, ['injected', 'infused']])),
   intraocular: ['eye', 'injected'],
-  ...Object.fromEntries(
-    INJECTED_ROUTES.filter((route) => route !== 'intraocular').map((route) => [route, ['injected']]),
-  ),
+  infused: ['injected'],
+  injected: [],
 };
 const IMPLIED = {
   tablet: 'oral',
@@ -39,12 +39,13 @@ const POSSIBLE = {
 };
 
 /** The routes that the name and the columns agree on: none if they are silent, null if they disagree. */
-export function statedRoutes({ name, form, route }) {
+export function statedRoutes(name, { form, route }) {
   const statements = [name, form, route].map((phrase) => [...valuesOf('route', phrase)]);
   if (route.facts.some(([, value]) => value === 'injection')) statements[2].push('injected');
-  const vague = new Set(statements.flat().flatMap((stated) => WIDER[stated]?.filter((w) => w !== stated) ?? []));
+  const vague = new Set(statements.flat().flatMap((stated) => WIDER[stated] ?? []));
   const [first = [], ...others] = statements
     .map((routes) => routes.filter((stated) => !vague.has(stated)))
+    .map((routes) => routes.map((stated) => (stated === 'infused' ? 'intravenous' : stated)))
     .filter((routes) => routes.length > 0);
   // A vial labelled "IM/IV" is often filed under one of the two, so the name decides if one holds the other.
   const holds = (outer, inner) => inner.every((stated) => outer.includes(stated));

@@ -1,24 +1,24 @@
 import { SALT_NAMES } from '../composition/index.js';
 import { fold } from '../text/index.js';
+import { wordsOf } from './spelling.js';
 import { lookUp, wordSet, wordTable } from './tables.js';
 
 const OTHER_SPELLINGS = {
   hydrochloride:
     'hcl hydrochlorid hydrocloride hydrochoride hydrochlorde dihydrochloride monohydrochloride 2hcl هيدروكلورايد',
   hydrobromide: 'hbr',
-  sodium: 'sod na disodium monosodium',
-  potassium: 'pot dipotassium',
+  sodium: 'na disodium monosodium trisodium',
+  potassium: 'dipotassium',
   calcium: 'hemicalcium',
-  sulfate: 'sulphate sulph سلفات',
-  bisulfate: 'bisulphate',
+  sulfate: 'sulf hemisulfate سلفات',
   besylate: 'besilate بيسيلات',
   mesylate: 'mesilate dimesylate methanesulfonate',
   tosylate: 'tosilate ditosylate',
   fumarate: 'hemifumarate',
-  tartrate: 'tartarate hemitartrate',
+  tartrate: 'tartarate hemitartrate ditartrate',
   enanthate: 'enantate oenanthate',
   pamoate: 'embonate',
-  erbumine: 'tertbutylamine',
+  erbumine: 'tert-butylamine butylamine',
   trometamol: 'tromethamine',
   diethylamine: 'diethylammonium',
   hyclate: 'hyclat',
@@ -31,26 +31,32 @@ const SALTS = wordTable(
     ]),
   ),
 );
-const NO_SALT =
-  /^(?:(?:mono|di|tri|tetra|penta|hexa|hepta|hemi|sesqui|hemipenta|de)?hydrated?|anhydrous|\d*h2o|as|base|salt|bp|usp)$/;
+const HYDRATE =
+  /-?\b(?:(?:mono|di|tri|tetra|penta|hexa|hepta|hemi|sesqui|hemipenta|de)-?)?(?<!chloral )hydrated?\b|\.?\s*\d*\s*h2o\b|\banhydrous\b/gi;
+const FILLERS = wordSet('as base salt bp usp');
+const ACID_SALTS = { sulfate: 'bisulfate', tartrate: 'bitartrate' };
 
-/** With one of these before it, the salt is the substance: ferrous sulfate, dimethyl fumarate. */
-const HEADS = wordSet(`aluminium aluminum ammonium barium bismuth chromium cobalt copper cupric ferric ferrous gallium
-  iron lanthanum lithium manganese mercuric nickel selenium silver stannous strontium tin zinc hydrogen methyl dimethyl
-  ethyl benzyl glyceryl amyl isopropyl cetyl choline chloral حديد الحديد زنك الزنك`);
+/** With only these before it, the salt is the substance: ferrous sulfate, dimethyl fumarate. */
+const HEADS = wordSet(`aluminium aluminum ammonium barium bismuth chromic chromium cobalt copper cupric ferric ferrous
+  gallium iron lanthanum lithium manganese mercuric nickel selenium silver stannous strontium tin zinc hydrogen dihydrogen
+  acid methyl dimethyl ethyl benzyl glyceryl amyl isopropyl cetyl choline dried compound dibasic monobasic حديد الحديد زنك الزنك`);
 
 export const saltOf = (word) => lookUp(SALTS, fold(word));
 
-/** A hydrate is no salt. */
-export const isFiller = (word) => NO_SALT.test(word.toLowerCase());
+/** A name's words without its water, since a hydrate is no salt. */
+export const withoutHydrate = (text) => wordsOf(text.replace(HYDRATE, ' ')).filter((word) => !FILLERS.has(word));
 
-const namesSubstance = (word) => !saltOf(word) && !HEADS.has(fold(word)) && !/^\(?i+\)?$/i.test(word);
+const namesSubstance = (word) => !saltOf(word) && !HEADS.has(fold(word)) && !/^\(?i+\)?$/.test(word);
 
 /** Takes the salt off the end of a name's words, unless what stays would be no substance. */
 export function withoutSalt(allWords) {
-  let end = allWords.length;
-  while (end > 0 && saltOf(allWords[end - 1])) end--;
-  const words = allWords.slice(0, end);
-  if (!words.some(namesSubstance)) return { words: allWords, salts: [] };
-  return { words, salts: allWords.slice(end).map(saltOf) };
+  const words = [...allWords];
+  const salts = [];
+  while (words.length > 0 && saltOf(words.at(-1))) {
+    const salt = saltOf(words.pop());
+    const acid = words.at(-1) === 'hydrogen' || (words.at(-1) === 'acid' && salt === 'tartrate');
+    if (acid) words.pop();
+    salts.unshift((acid && ACID_SALTS[salt]) || salt);
+  }
+  return salts.length > 0 && words.some(namesSubstance) ? { words, salts } : { words: allWords, salts: [] };
 }

@@ -1,19 +1,74 @@
-// Name | Arabic name | synonyms. Spellings that differ only by the rules in substances.js need no entry.
-const TABLE = `
-Paracetamol | باراسيتامول | Acetaminophen; أسيتامينوفين
-Amlodipine | أملوديبين | Amlodipin
-Amoxicillin | أموكسيسيلين | Amoxycillin
-Clavulanic acid | حمض الكلافولانيك | Clavulanate
-Diclofenac | ديكلوفيناك
-Salbutamol | سالبوتامول | Albuterol
-Aspirin | أسبرين | Acetylsalicylic acid
-Ascorbic acid | حمض الأسكوربيك | Vitamin C
-Colecalciferol | كوليكالسيفيرول | Cholecalciferol; Vitamin D3
-`;
+import { STARTING_SYNONYMS } from './startingSynonyms.js';
 
-export const STARTING_NAMES = TABLE.trim()
+/** The Arabic names of other common substances, so that lists in either script meet under one name. */
+const ARABIC_NAMES = `
+Aceclofenac أسيكلوفيناك, Acetazolamide أسيتازولاميد, Adapalene أدابالين, Albendazole ألبيندازول,
+Alfacalcidol ألفاكالسيدول, Allopurinol ألوبيورينول, Alprazolam ألبرازولام, Ambroxol أمبروكسول, Amikacin أميكاسين,
+Amiloride أميلوريد, Aminophylline أمينوفيلين, Amiodarone أميودارون, Amitriptyline أميتريبتيلين, Ampicillin أمبيسيلين,
+Apixaban أبيكسابان, Aripiprazole أريبيبرازول, Artemether أرتيميثير, Artesunate أرتيسونات, Atenolol أتينولول,
+Atorvastatin أتورفاستاتين, Atropine أتروبين, Azathioprine أزاثيوبرين, Baclofen باكلوفين, Betahistine بيتاهيستين,
+Betamethasone بيتاميثازون, Bisacodyl بيساكوديل, Bisoprolol بيسوبرولول, Bromhexine برومهيكسين, Budesonide بوديزونيد,
+Bupivacaine بوبيفاكايين, Cabergoline كابيرجولين, Caffeine كافيين, Calcium carbonate كربونات الكالسيوم,
+Calcium gluconate غلوكونات الكالسيوم, Candesartan كانديسارتان, Captopril كابتوبريل, Carbamazepine كاربامازيبين,
+Carbidopa كاربيدوبا, Carbimazole كاربيمازول, Carvedilol كارفيديلول, Cefaclor سيفاكلور, Cefadroxil سيفادروكسيل,
+Cefazolin سيفازولين, Cefdinir سيفدينير, Cefepime سيفيبيم, Cefixime سيفيكسيم, Cefotaxime سيفوتاكسيم,
+Cefpodoxime سيفبودوكسيم, Cefradine سيفرادين, Ceftazidime سيفتازيديم, Cefuroxime سيفوروكسيم, Celecoxib سيليكوكسيب,
+Cetirizine سيتيريزين, Chloramphenicol كلورامفينيكول, Chlorhexidine كلورهيكسيدين, Chloroquine كلوروكين,
+Chlorpromazine كلوربرومازين, Chlorzoxazone كلورزوكسازون, Cinnarizine سيناريزين, Citalopram سيتالوبرام,
+Clarithromycin كلاريثرومايسين, Clindamycin كليندامايسين, Clobetasol كلوبيتازول, Clomifene كلوميفين,
+Clonazepam كلونازيبام, Clopidogrel كلوبيدوجريل, Clotrimazole كلوتريمازول, Cloxacillin كلوكساسيلين, Clozapine كلوزابين,
+Codeine كودايين, Colchicine كولشيسين, Dapagliflozin داباجليفلوزين, Desloratadine ديسلوراتادين,
+Dexamethasone ديكساميثازون, Dextromethorphan ديكستروميثورفان, Diazepam ديازيبام, Digoxin ديجوكسين,
+Diloxanide ديلوكسانيد, Diltiazem ديلتيازيم, Diphenhydramine ديفينهيدرامين, Domperidone دومبيريدون,
+Donepezil دونيبيزيل, Dopamine دوبامين, Dorzolamide دورزولاميد, Doxycycline دوكسيسيكلين, Duloxetine دولوكسيتين,
+Dydrogesterone ديدروجستيرون, Empagliflozin إمباجليفلوزين, Enalapril إنالابريل, Enoxaparin إينوكسابارين,
+Erythromycin إريثرومايسين, Escitalopram إسيتالوبرام, Esomeprazole إيزوميبرازول, Ethambutol إيثامبوتول,
+Etoricoxib إيتوريكوكسيب, Ezetimibe إزيتيميب, Famotidine فاموتيدين, Febuxostat فيبوكسوستات, Fenofibrate فينوفيبرات,
+Fentanyl فنتانيل, Ferrous fumarate فومارات الحديدوز, Ferrous gluconate غلوكونات الحديدوز, Fexofenadine فيكسوفينادين,
+Finasteride فيناستيريد, Flucloxacillin فلوكلوكساسيلين, Fluconazole فلوكونازول, Fluoxetine فلوكسيتين,
+Fluticasone فلوتيكازون, Formoterol فورموتيرول, Gabapentin جابابنتين, Gentamicin جنتاميسين, Gliclazide جليكلازيد,
+Glimepiride جليميبيريد, Griseofulvin جريزيوفولفين, Haloperidol هالوبيريدول, Heparin هيبارين, Hydralazine هيدرالازين,
+Hydrocortisone هيدروكورتيزون, Hydroxychloroquine هيدروكسي كلوروكين, Hydroxyzine هيدروكسيزين, Indapamide إنداباميد,
+Ipratropium إبراتروبيوم, Irbesartan إربيسارتان, Isoniazid أيزونيازيد, Isotretinoin أيزوتريتينوين,
+Itraconazole إيتراكونازول, Ivermectin إيفرمكتين, Ketamine كيتامين, Ketoconazole كيتوكونازول, Ketoprofen كيتوبروفين,
+Ketorolac كيتورولاك, Ketotifen كيتوتيفين, Lactulose لاكتولوز, Lamotrigine لاموتريجين, Lansoprazole لانسوبرازول,
+Latanoprost لاتانوبروست, Letrozole ليتروزول, Levetiracetam ليفيتيراسيتام, Levocetirizine ليفوسيتيريزين,
+Levodopa ليفودوبا, Levofloxacin ليفوفلوكساسين, Levonorgestrel ليفونورجستريل, Lincomycin لينكومايسين,
+Linezolid لينيزوليد, Lisinopril ليسينوبريل, Loperamide لوبيراميد, Loratadine لوراتادين, Lornoxicam لورنوكسيكام,
+Losartan لوسارتان, Lumefantrine لوميفانترين, Magnesium hydroxide هيدروكسيد المغنيسيوم,
+Magnesium sulfate كبريتات المغنيسيوم, Mannitol مانيتول, Mebendazole ميبيندازول, Mebeverine ميبيفيرين,
+Mefenamic acid حمض الميفيناميك, Meloxicam ميلوكسيكام, Meropenem ميروبينيم, Metformin ميتفورمين,
+Methotrexate ميثوتريكسات, Methyldopa ميثيل دوبا, Methylprednisolone ميثيل بريدنيزولون, Metoclopramide ميتوكلوبراميد,
+Metoprolol ميتوبرولول, Miconazole ميكونازول, Midazolam ميدازولام, Minoxidil مينوكسيديل, Mirtazapine ميرتازابين,
+Misoprostol ميزوبروستول, Mometasone موميتازون, Montelukast مونتيلوكاست, Morphine مورفين, Moxifloxacin موكسيفلوكساسين,
+Mupirocin موبيروسين, Naproxen نابروكسين, Nebivolol نيبيفولول, Neomycin نيومايسين, Nifedipine نيفيديبين,
+Nifuroxazide نيفوروكسازيد, Nitazoxanide نيتازوكسانيد, Nitrofurantoin نيتروفورانتوين, Norfloxacin نورفلوكساسين,
+Nystatin نيستاتين, Ofloxacin أوفلوكساسين, Olanzapine أولانزابين, Olmesartan أولميسارتان, Ondansetron أوندانسيترون,
+Orlistat أورليستات, Orphenadrine أورفينادرين, Oseltamivir أوسيلتاميفير, Oxymetazoline أوكسي ميتازولين,
+Oxytocin أوكسيتوسين, Pantoprazole بانتوبرازول, Paroxetine باروكسيتين, Perindopril بيريندوبريل, Permethrin بيرميثرين,
+Phenylephrine فينيليفرين, Phenytoin فينيتوين, Pioglitazone بيوجليتازون, Piracetam بيراسيتام, Piroxicam بيروكسيكام,
+Potassium chloride كلوريد البوتاسيوم, Praziquantel برازيكوانتيل, Prednisolone بريدنيزولون, Pregabalin بريجابالين,
+Primaquine بريماكين, Progesterone بروجستيرون, Promethazine بروميثازين, Propranolol بروبرانولول,
+Pseudoephedrine سودوإفيدرين, Pyrazinamide بيرازيناميد, Pyrimethamine بيريميثامين, Quetiapine كويتيابين, Quinine كينين,
+Rabeprazole رابيبرازول, Ramipril راميبريل, Ranitidine رانيتيدين, Risperidone ريسبيريدون, Rivaroxaban ريفاروكسابان,
+Rosuvastatin روسوفاستاتين, Salicylic acid حمض الساليسيليك, Salmeterol سالميتيرول, Secnidazole سيكنيدازول,
+Sertraline سيرترالين, Sildenafil سيلدينافيل, Silver sulfadiazine سلفاديازين الفضة, Simvastatin سيمفاستاتين,
+Sitagliptin سيتاجليبتين, Spiramycin سبيرامايسين, Spironolactone سبيرونولاكتون, Sulbactam سولباكتام,
+Sulfamethoxazole سلفاميثوكسازول, Sulfasalazine سلفاسالازين, Sumatriptan سوماتريبتان, Tadalafil تادالافيل,
+Tamoxifen تاموكسيفين, Tamsulosin تامسولوسين, Telmisartan تيلميسارتان, Terbinafine تيربينافين,
+Tetracycline تتراسيكلين, Theophylline ثيوفيلين, Timolol تيمولول, Tinidazole تينيدازول, Tizanidine تيزانيدين,
+Tobramycin توبرامايسين, Topiramate توبيرامات, Tramadol ترامادول, Tranexamic acid حمض الترانيكساميك,
+Triamcinolone تريامسينولون, Trimethoprim تريميثوبريم, Valaciclovir فالاسيكلوفير, Valsartan فالسارتان,
+Vancomycin فانكومايسين, Venlafaxine فينلافاكسين, Verapamil فيراباميل, Vildagliptin فيلداجليبتين, Warfarin وارفارين,
+Xylometazoline زايلوميتازولين, Zinc oxide أكسيد الزنك, Zinc sulfate كبريتات الزنك`;
+
+const withSynonyms = STARTING_SYNONYMS.trim()
   .split('\n')
-  .map((line) => {
-    const [nameEn, nameAr, synonyms] = line.split('|').map((cell) => cell.trim());
-    return { nameEn, nameAr: nameAr || null, synonyms: synonyms?.split('; ') ?? [] };
-  });
+  .map((line) => line.split(' | '));
+const withArabicOnly = ARABIC_NAMES.split(',').map((pair) => pair.trim().split(/(?<=[a-z]) (?=[^a-z])/));
+
+export const STARTING_NAMES = [...withSynonyms, ...withArabicOnly].map(([nameEn, nameAr, synonyms]) => ({
+  nameEn,
+  nameAr,
+  synonyms: synonyms?.split('; ') ?? [],
+}));

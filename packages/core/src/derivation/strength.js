@@ -1,12 +1,11 @@
 import { FORMS, rounded } from '../composition/index.js';
 import { countsInName, isSize } from './pack.js';
 
-const UNKNOWN = { amounts: null, units: null, per: null, basis: 1 };
+const UNKNOWN = { amounts: null, units: null, per: null };
 const STRENGTH_UNITS = ['mg', 'IU', 'mEq', 'mmol', '%'];
 const SPOONFUL_ML = 5;
 /** Names round their totals: 125 mg with 31.25 mg is sold as "156". */
 const TOTAL_TOLERANCE = 0.005;
-const MORE_INGREDIENTS = new Set(['plus', 'extra', 'co', 'comp', 'compound', 'hct', 'بلس', 'بلاس', 'اكسترا']);
 
 const same = (a, b, tolerance = 0.001) => Math.abs(a - b) <= tolerance * Math.max(a, b);
 const sum = (values) => values.reduce((total, value) => total + value, 0);
@@ -30,8 +29,8 @@ function valuesAgree(named, listed) {
 function agrees(named, listed, { size, form }) {
   const values = plainAmounts(listed);
   const times = (factor) => values.map((value) => value * factor);
-  const spoon = form === 'injection' ? [] : [times(SPOONFUL_ML)];
-  const wholes = isConcentration(listed) ? [values, times(listed.basis), times(size ?? 1), ...spoon] : [values];
+  const portions = form === 'injection' && size ? [size] : [1, listed.basis, size ?? 1, SPOONFUL_ML];
+  const wholes = isConcentration(listed) ? portions.map(times) : [values];
   if (!hasUnits(named)) {
     const scaled = (scale) => named.numbers.map((number) => number * scale);
     return (
@@ -56,33 +55,38 @@ function fitted(quantity, form) {
   if (percent && (quantity.per || units.some((unit) => unit !== '%') || sum(amounts) > 100)) return UNKNOWN;
   const per = percent ? (measure === 'g' ? 'g' : 'ml') : quantity.per === 'dose' ? null : quantity.per;
   if (per === 'h' ? form !== 'patch' : per ? measure === 'piece' : measure === 'ml' || measure === 'g') return UNKNOWN;
-  return { amounts: amounts.map((amount) => rounded(amount / basis)), units, per, basis };
+  return { amounts: amounts.map((amount) => rounded(amount / basis)), units, per };
 }
 
-function fromNameAlone(named, form) {
+function fromNameAlone(named, { form, size }) {
   const [first, ...others] = named.filter(hasUnits);
   if (!first || first.amounts.length > 1) return UNKNOWN;
   // The grams of a sachet are as often its weight as its dose.
   if (form === 'sachet' && first.written[0] === 'g') return UNKNOWN;
   const chosen = [first, ...others].find(isConcentration) ?? first;
-  const consistent = named.every((other) => (hasUnits(other) ? agrees(other, chosen, { form }) : !other.numbers[1]));
+  const consistent = named.every((other) =>
+    hasUnits(other) ? agrees(other, chosen, { form, size }) : !other.numbers[1],
+  );
   return consistent ? fitted(chosen, form) : UNKNOWN;
 }
 
+/** A column often drops the unit or the "/5 ml" that the name keeps. */
+function completes(named, listed) {
+  if (!hasUnits(named) || named.amounts.length !== listed.amounts.length) return false;
+  if (listed.units[0] === null) return valuesAgree(named.numbers, listed.numbers);
+  if (!named.per || isConcentration(listed) || String(named.units) !== String(listed.units)) return false;
+  return valuesAgree(named.amounts, listed.amounts) || valuesAgree(plainAmounts(named), listed.amounts);
+}
+
 /** The amount of each of `count` substances, from the parallel strength column, checked against the trade name. */
-export function readStrength(phrases, count, { form, size }) {
-  const { name, strength } = phrases;
+export function readStrength(name, strength, count, { form, size }) {
   const counts = countsInName(name, form);
   const named = name.quantities.filter((quantity) => !isSize(quantity, form) && !counts.includes(quantity));
-  if (count === 1 && name.words.some((word) => MORE_INGREDIENTS.has(word))) return UNKNOWN;
-  if (strength.length === 0) return count === 1 ? fromNameAlone(named, form) : UNKNOWN;
+  if (strength.length === 0) return count === 1 ? fromNameAlone(named, { form, size }) : UNKNOWN;
 
   const [listed] = strength;
   if (strength.length > 1 || listed.amounts.length !== count) return UNKNOWN;
   const stated = named.some(hasUnits) ? named.filter((each) => hasUnits(each) || each.numbers.length > 1) : named;
-  // The column often drops the unit or the "/5 ml" that the name keeps.
-  const fuller = stated.find((each) => hasUnits(each) && String(each.numbers) === String(listed.numbers));
-  const completes = fuller && (!hasUnits(listed) || (fuller.per && !isConcentration(listed)));
-  const chosen = completes && (!hasUnits(listed) || agrees(fuller, listed, { form, size })) ? fuller : listed;
+  const chosen = stated.find((each) => completes(each, listed)) ?? listed;
   return stated.every((each) => agrees(each, chosen, { form, size })) ? fitted(chosen, form) : UNKNOWN;
 }

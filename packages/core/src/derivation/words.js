@@ -19,14 +19,15 @@ const FACTS = wordTable({
   'form:syrup': 'syrup syrups syp syrp syurp sypup elixir linctus شراب',
   'form:drops': 'drop drops dps قطرة قطرات نقط قطارة',
   'form:spray': 'spray sprays بخاخ رذاذ سبراي',
-  'form:inhaler route:inhaled': 'inhaler inhalers mdi pressurisedinhalation منشقة',
+  'form:inhaler route:inhaled': 'inhaler inhalers منشقة',
+  'form:inhaler route:inhaled device:aerosol': 'mdi pressurisedinhalation',
   'form:injection': 'injection injections inj injectable حقن حقنة إبر إبرة',
-  'form:injection route:intravenous': 'infusion infusions inf infu drip تسريب',
+  'form:injection route:infused': 'infusion infusions inf infu drip تسريب',
   'form:cream': 'cream creams crm كريم',
   'form:cream trait:fatty': 'lipocream fattycream',
-  'form:ointment': 'ointment ointments oint مرهم',
+  'form:ointment': 'ointment ointments ointement oint مرهم',
   'form:gel': 'gel jelly جل جيل هلام',
-  'form:gel trait:emulsion': 'emulgel ايمولجل',
+  'form:gel trait:emulsion': 'emulgel cremogel creamagel ايمولجل',
   'form:lotion': 'lotion لوشن',
   'form:paste': 'paste toothpaste orabase معجون',
   'form:foam': 'foam رغوة',
@@ -90,9 +91,12 @@ const FACTS = wordTable({
   'route:haemodialysis': 'hemodialysis haemodialysis',
 
   'release:sustained': 'sr retard slow sustained sustain sust ريتارد اسار',
-  'release:extended': `xr xl er cr mr la pr cd tr lp xc extended extrel prolonged prol modified controlled contrel chrono
+  'release:extended': `xr xl er cr mr la pr cd tr lp xc ocas hbs mmx oros zok gits extended extrel prolonged prol modified controlled contrel chrono
     continus depot lar longacting timerelease timedrelease ممتد ممتدة مديد مديدة طويلالمفعول طويلةالمفعول اكسار اكسال`,
-  'release:delayed': 'ec dr enteric gastro gastroresistant delayed dela معوي معوية معويا',
+  'release:delayed': 'ec dr enteric gast gastro gastroresistant delayed dela معوي معوية معويا',
+
+  'release:unnamed': 'od',
+  'release:immediate': 'immediate',
 
   'trait:chewable': 'chewable chew chewing مضغ',
   'trait:effervescent': 'effervescent eff efferv فوار فوارة',
@@ -100,14 +104,15 @@ const FACTS = wordTable({
   'trait:dispersible': 'dispersible dispersable disp dis dt',
   'trait:orodispersible': `orodispersible orodispersable orodisp oro orodissolvable disintegrating disinteg disint melt
     melting velotab quicklet orallydispersible`,
-  'trait:rapid': 'rapid fast actifast quick express',
+  'trait:rapid': 'rapid fast actifast quick express instant instants',
   'trait:liposomal': 'liposomal liposome liposomes pegylated lipid ليبوزومال',
-  'trait:micronised': 'micronized micronised micro nano supra neoral microemulsion',
+  'trait:micronised': 'micronized micronised micro nano supra lidose neoral microemulsion',
   'trait:hyperbaric': 'heavy hyperbaric',
   'trait:concentrate': 'concentrate conc مركز',
   'trait:lacquer': 'lacquer nail',
-  'trait:viscous': 'viscous',
-  'device:aerosol': 'evohaler hfa aerosol pressurised pressurized',
+  'trait:viscous': 'viscous liquigel',
+  'trait:sprinkle': 'sprinkle sprinkles',
+  'device:aerosol': 'evohaler hfa cfc aerosol pressurised pressurized',
   'device:diskus': 'diskus accuhaler',
   'device:turbuhaler': 'turbuhaler turbohaler',
 
@@ -122,6 +127,35 @@ const MEANINGS = new Map(
 /** Each known word's facts, as `[topic, value]` pairs. */
 export const WORDS = new Map([...FACTS].map(([word, facts]) => [word, MEANINGS.get(facts)]));
 
+/** How the words begin, so that joining stops early. */
+export const OPENINGS = new Set([...WORDS.keys()].flatMap((word) => [...word].map((_, end) => word.slice(0, end))));
+
+/** Qualifiers are often misspelt, and one that is missed makes a false equivalent, so these go by their stems. */
+const STEMS = Object.entries({
+  'trait:orodispersible': /^(?:orodi|orode|dis[ie]nt)/,
+  'trait:dispersible': /^disper/,
+  'trait:effervescent': /^eff?erv/,
+  'trait:chewable': /^chew/,
+  'release:delayed': /^(?:ente?ric|gastr?o?res|delay)/,
+  'release:sustained': /^susta/,
+  'release:extended': /^(?:prolon|extend|modif)/,
+  'release:unnamed': /^(?:rel|released?)$/,
+  'route:sublingual': /^subl/,
+  'route:eye': /^o(?:ph?th?al|phth)/,
+  'route:vaginal': /^vagin/,
+  'route:inhaled': /^(?:nebul|inhalat|respirat)/,
+  'form:ointment': /^oint/,
+  'form:suppository': /^su+pp?osit/,
+  'state:suspension': /^susp/,
+}).map(([fact, stem]) => [stem, [fact.split(':')]]);
+
 /** Makers name their own inhalers, and each name is another device. */
-export const DEVICE_NAME =
-  /(?:haler|air)$|^(?:ellipta|respimat|spiromax|forspiro|aerolizer|novolizer|rotacaps|easibreathe?)$/;
+const DEVICE = /(?:haler|air)$|^(?:ellipta|respimate?|spiromax|forspiro|aerolizer|novolizer|rotacaps?|breathe?)$/;
+
+const ANY_STEM = new RegExp([...STEMS.map(([stem]) => stem.source), DEVICE.source].join('|'));
+
+/** The facts of a word that the table lacks, or null. */
+export function factsByStem(word) {
+  if (!ANY_STEM.test(word)) return null;
+  return STEMS.find(([stem]) => stem.test(word))?.[1] ?? [['device', word]];
+}

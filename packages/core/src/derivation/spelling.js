@@ -1,0 +1,32 @@
+import { fold } from '../text/index.js';
+
+const ABBREVIATIONS = { vit: 'vitamin', sod: 'sodium', pot: 'potassium' };
+const HAS_LETTER_OR_DIGIT = /[\p{L}\d]/u;
+
+/** A name's words in lower case, with the usual abbreviations written out. */
+export const wordsOf = (text) =>
+  text
+    .toLowerCase()
+    .replace(/(?<=[a-z]{3})\./g, ' ')
+    .replace(/sulph/g, 'sulf')
+    .split(/\s+/)
+    .filter((word) => HAS_LETTER_OR_DIGIT.test(word))
+    .map((word) => (Object.hasOwn(ABBREVIATIONS, word) ? ABBREVIATIONS[word] : word));
+
+/**
+ * Equal for spellings of one name by the rules of international names: f for ph, t for th, i for y, e for ae and oe, and
+ * no final e. Arabic drops its article and nothing else, since one letter parts citalopram from escitalopram there.
+ */
+export const spellingKey = (words) =>
+  fold(words.join(' '))
+    .replace(/(?<=[a-z]{4})e\b|(?<= )ال/g, '')
+    .replace(/[^\p{L}\d]+/gu, '')
+    .replace(/ph|th|y|[ao]e/g, (letters) =>
+      letters === 'ph' ? 'f' : letters === 'th' ? 't' : letters === 'y' ? 'i' : 'e',
+    );
+
+export const substanceKey = (name) => spellingKey(wordsOf(name));
+
+/** "VITAMIN b12" as "Vitamin B12". */
+export const displayName = (words) =>
+  words.join(' ').replace(/(?<!')\b(?:[a-z]\d*|[ivx]{2,4})\b|^[a-z]/g, (letters) => letters.toUpperCase());
