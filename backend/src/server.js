@@ -1,10 +1,12 @@
 import closeWithGrace from 'close-with-grace';
 import { buildApp } from './app.js';
+import { followRules } from './catalogue/changeCatalogue.js';
 
 const SHUTDOWN_LIMIT_MS = 10_000;
 
 /** Listens until a signal comes, then finishes the running requests and closes the database. Resolves to the address. */
 export async function startServer({ db, config, defaultHost }) {
+  await followRules(db);
   const app = await buildApp({ db, config });
   app.addHook('onClose', () => db.destroy());
   try {

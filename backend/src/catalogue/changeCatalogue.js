@@ -1,9 +1,13 @@
+import { RULES_VERSION } from '@drug-directory/core/derivation';
 import { inTransaction } from '../database/index.js';
 import { ChangeSet } from './changeSet.js';
+import { deriveAgain } from './deriveAgain.js';
 import { namedRecords } from './namedRecords.js';
 import { saveProduct } from './productChanges.js';
 import { openSubstances } from './substances.js';
 import { readHead, readRecords } from './tables.js';
+
+const hasOtherRules = ({ rulesVersion }) => rulesVersion !== null && rulesVersion !== RULES_VERSION;
 
 async function openDraft(db, head) {
   const changes = new ChangeSet(head.version);
@@ -13,6 +17,7 @@ async function openDraft(db, head) {
     db,
     changes,
     substances,
+    read: async (table) => changes.over(table, await readRecords(db, table)),
     agencies: namedRecords(changes, 'agencies', await readRecords(db, 'agencies'), { phone: null, city: null }),
     manufacturers: namedRecords(changes, 'manufacturers', await readRecords(db, 'manufacturers'), { country: null }),
     saveProduct: (before, fields, options) =>
@@ -38,6 +43,7 @@ const lockHead = (trx) =>
 export async function changeCatalogue(db, { source, actorId, optimistic = false, dryRun = false }, plan) {
   async function prepare(reader, head) {
     const draft = await openDraft(reader, head);
+    if (hasOtherRules(head)) await deriveAgain(draft);
     return { head, result: await plan(draft), changes: draft.changes };
   }
 
@@ -49,7 +55,12 @@ export async function changeCatalogue(db, { source, actorId, optimistic = false,
     const stillHolds = early?.head.version === head.version && early.head.identity === head.identity;
     const { changes, result } = stillHolds ? early : await prepare(trx, head);
     await changes.write(trx, { source, actorId });
-    await trx.updateTable('catalogueHead').set({ version: changes.version }).execute();
+    await trx.updateTable('catalogueHead').set({ version: changes.version, rulesVersion: RULES_VERSION }).execute();
     return result;
   });
+}
+
+/** After an upgrade that changed how compositions are read, brings the stored ones up to date. Any write does so too. */
+export async function followRules(db) {
+  if (hasOtherRules(await readHead(db))) await changeCatalogue(db, { source: 'import', optimistic: true }, () => {});
 }

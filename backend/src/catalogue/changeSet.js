@@ -29,7 +29,7 @@ export class ChangeSet {
   /** Returns the record as it will be. A new one (`before` is null) gives every column; its first version is its id. */
   save(table, before, fields) {
     const pending = before && this.#changes[table].get(before.id);
-    if (pending) return Object.assign(pending.after, fields);
+    if (pending) return Object.assign(pending.after, fields, { version: pending.after.version });
     if (before && !differs(before, fields)) return before;
     const version = ++this.version;
     const after = before ? { ...before, ...fields, version } : { id: String(version), version, ...fields };
@@ -40,6 +40,14 @@ export class ChangeSet {
   remove(table, id) {
     this.#changes[table].delete(id);
     this.#tombstones.push({ version: ++this.version, recordTable: table, recordId: id });
+  }
+
+  /** A table's `stored` records as they will be. */
+  over(table, stored) {
+    const removed = new Set(this.#tombstones.filter((each) => each.recordTable === table).map((each) => each.recordId));
+    const changes = this.#changes[table];
+    const untouched = stored.filter(({ id }) => !removed.has(id) && !changes.has(id));
+    return untouched.concat([...changes.values()].map(({ after }) => after));
   }
 
   async write(trx, { source, actorId = null }) {

@@ -1,5 +1,7 @@
 import { agenciesSheet } from './agencies.js';
+import { interactionsSheet } from './interactions.js';
 import { productsSheet } from './products/index.js';
+import { scientificNamesSheet } from './scientificNames/index.js';
 
 /**
  * The kinds of sheet, in the order in which one file's sheets are imported. Each has:
@@ -16,4 +18,4 @@ import { productsSheet } from './products/index.js';
  *            Rows are as readTable gives them; `unread` are those that it has already rejected.
  *   records  `(db)` gives what export writes: for each row, an object of fields
  */
-export const KINDS = [agenciesSheet, productsSheet];
+export const KINDS = [agenciesSheet, scientificNamesSheet, productsSheet, interactionsSheet];

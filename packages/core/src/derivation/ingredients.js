@@ -10,7 +10,11 @@ const MORE_THAN_PLUS = /[^a-z\d +.]|\b(?:and|with)\b/i;
 
 /** Splits a list of ingredients, never inside brackets. */
 export function splitIngredients(text) {
-  if (!MORE_THAN_PLUS.test(text)) return text.split('+').map((part) => part.trim()).filter(Boolean);
+  if (!MORE_THAN_PLUS.test(text))
+    return text
+      .split('+')
+      .map((part) => part.trim())
+      .filter(Boolean);
   const parts = [];
   let depth = 0;
   let start = 0;

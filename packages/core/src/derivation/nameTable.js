@@ -2,8 +2,8 @@ import { isMarked } from './marks.js';
 import { substanceKey } from './spelling.js';
 import { STARTING_NAMES } from './startingNames.js';
 
-function addEntry(table, { nameEn = null, nameAr = null, synonyms = [] }) {
-  const entry = { key: substanceKey(nameEn ?? nameAr), nameEn, nameAr, synonyms, interchangeable: undefined };
+function addEntry(table, { nameEn = null, nameAr = null, synonyms = [], known = false }) {
+  const entry = { key: substanceKey(nameEn ?? nameAr), nameEn, nameAr, synonyms, known, interchangeable: undefined };
   for (const name of [nameEn, nameAr, ...synonyms]) if (name) table.set(substanceKey(name), entry);
   return entry;
 }
@@ -13,6 +13,7 @@ function addSynonym(table, entry, synonym) {
   const absorbed = table.get(substanceKey(synonym));
   table.set(substanceKey(synonym), entry);
   entry.synonyms = [...entry.synonyms, synonym];
+  entry.known = true;
   if (!absorbed || absorbed === entry) return;
   for (const [spelling, held] of table) if (held === absorbed) table.set(spelling, entry);
   entry.synonyms.push(...[absorbed.nameEn ?? absorbed.nameAr, ...absorbed.synonyms]);
@@ -21,7 +22,7 @@ function addSynonym(table, entry, synonym) {
 }
 
 function restate(table, { nameEn, nameAr, interchangeable }) {
-  const entry = table.get(substanceKey(nameEn ?? nameAr)) ?? addEntry(table, { nameEn, nameAr });
+  const entry = table.get(substanceKey(nameEn ?? nameAr)) ?? addEntry(table, nameEn ? { nameEn } : { nameAr });
   if (nameEn && entry.nameEn && substanceKey(nameEn) !== substanceKey(entry.nameEn)) {
     entry.synonyms = [...entry.synonyms, entry.nameEn];
   }
@@ -35,13 +36,18 @@ function restate(table, { nameEn, nameAr, interchangeable }) {
 
 /**
  * A Map from each known spelling to its `{ key, nameEn, nameAr, synonyms, interchangeable }`: the starting names, with
- * the operator's laid over them. `notSynonyms` strikes starting synonyms out.
+ * the operator's laid over them. `notSynonyms` strikes starting synonyms out. An entry is `known` if it is a starting one
+ * or has synonyms: a row that only translates or marks a name must not change how other texts are read.
  */
 export function nameTable(statedNames) {
   const table = new Map();
   const struck = new Set(statedNames.flatMap(({ notSynonyms }) => notSynonyms ?? []).map(substanceKey));
   for (const name of STARTING_NAMES) {
-    addEntry(table, { ...name, synonyms: name.synonyms.filter((synonym) => !struck.has(substanceKey(synonym))) });
+    addEntry(table, {
+      ...name,
+      known: true,
+      synonyms: name.synonyms.filter((synonym) => !struck.has(substanceKey(synonym))),
+    });
   }
   for (const stated of statedNames) restate(table, stated);
   for (const { nameEn, nameAr, synonyms } of statedNames) {

@@ -13,17 +13,18 @@ const BRACKET = /[([]([^()[\]]*)[)\]]?/g;
 const FORMULATION = /\b(?:(?:pegylated )?liposomal|microni[sz]ed)\b/i;
 const NO_SYNONYMS = Object.freeze([]);
 
-function identify(text, known) {
+function identify(text, table) {
   const all = withoutHydrate(text);
   const wholeKey = spellingKey(all);
-  const whole = known.get(wholeKey);
+  const listed = table.get(wholeKey);
+  const whole = listed?.known || listed?.key !== wholeKey ? listed : undefined;
   if (whole?.key === wholeKey) return { key: wholeKey, entry: whole, words: all, salts: [] };
   // "Sodium valproate" is a salt of a known substance, while "sodium picosulfate" is a substance.
-  const afterSalt = all.length > 1 && saltOf(all[0]) && known.get(spellingKey(all.slice(1)));
-  if (afterSalt) return { key: afterSalt.key, entry: afterSalt, words: all.slice(1), salts: [saltOf(all[0])] };
+  const afterSalt = all.length > 1 && saltOf(all[0]) && table.get(spellingKey(all.slice(1)));
+  if (afterSalt?.known) return { key: afterSalt.key, entry: afterSalt, words: all.slice(1), salts: [saltOf(all[0])] };
   const { words, salts } = withoutSalt(all);
   const key = salts.length > 0 ? spellingKey(words) : wholeKey;
-  const entry = whole ?? known.get(key);
+  const entry = whole ?? table.get(key);
   return { key: entry?.key ?? key, entry, words, salts };
 }
 
@@ -31,27 +32,27 @@ function identify(text, known) {
  * A bracket that holds a salt or another name of the substance says nothing new. One inside the name is part of it, as
  * in "iron (III) hydroxide". Any other qualifies the substance: "(topical)", "(protein-bound)".
  */
-function identifyWithBrackets(text, known) {
-  const whole = identify(text.replace(BRACKET, ' $1 '), known);
-  if (whole.entry) return whole;
-  let found = identify(text.replace(BRACKET, ' '), known);
+function identifyWithBrackets(text, table) {
+  const whole = identify(text.replace(BRACKET, ' $1 '), table);
+  if (whole.entry?.known) return whole;
+  let found = identify(text.replace(BRACKET, ' '), table);
   if (found.key === '') return whole;
   const qualifiers = [];
   for (const { 0: bracket, 1: inside, index } of text.matchAll(BRACKET)) {
     const words = withoutHydrate(inside);
-    const inner = identify(inside, known);
+    const inner = identify(inside, table);
     const after = withoutHydrate(text.slice(index + bracket.length).replace(BRACKET, ' '));
     if (words.every(saltOf)) found.salts.push(...words.map(saltOf));
     else if (inner.key === found.key) found.salts.push(...inner.salts);
     // A vitamin's letter names a family, and its bracket says which member.
-    else if (inner.entry && !found.entry && /^vitamin\w\d*$/.test(found.key)) found = inner;
+    else if (inner.entry?.known && !found.entry?.known && /^vitamin\w\d*$/.test(found.key)) found = inner;
     else if (after.every(saltOf)) qualifiers.push(wordsOf(inside).join(' '));
     else return { ...whole, words: withoutSalt(withoutHydrate(text)).words };
   }
   return { ...found, qualifiers };
 }
 
-function readSubstance(written, known) {
+function readSubstance(written, table) {
   const plain = latinDigits(tidy(written))
     .replace(AMOUNT, ' ')
     .replace(/=([^=]*)/g, '($1)');
@@ -63,7 +64,7 @@ function readSubstance(written, known) {
     words,
     salts,
     qualifiers = [],
-  } = (/[([]/.test(text) ? identifyWithBrackets : identify)(text, known);
+  } = (/[([]/.test(text) ? identifyWithBrackets : identify)(text, table);
   const name = entry ? null : displayName(words);
   return {
     key,
@@ -71,7 +72,7 @@ function readSubstance(written, known) {
     nameAr: entry ? entry.nameAr : hasArabic(name) ? name : null,
     salt: [...new Set(salts)].join(' ') || null,
     qualifier: [formulation, ...qualifiers].filter(Boolean).join(', ') || null,
-    known: Boolean(entry),
+    known: entry?.known ?? false,
     synonyms: entry?.synonyms ?? NO_SYNONYMS,
     interchangeable: entry?.interchangeable ?? !isMarked(name),
   };
@@ -82,6 +83,6 @@ function readSubstance(written, known) {
  * names nothing gets an empty `key`.
  */
 export function createSubstanceReader(statedNames = []) {
-  const known = nameTable(statedNames);
-  return memoised((text) => readSubstance(text, known));
+  const table = nameTable(statedNames);
+  return memoised((text) => readSubstance(text, table));
 }

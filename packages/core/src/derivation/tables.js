@@ -18,7 +18,7 @@ export function memoised(compute) {
   const results = new Map();
   return (text) => {
     let result = results.get(text);
-    if (result === undefined) results.set(text, (result = compute(text)));
+    if (result === undefined && !results.has(text)) results.set(text, (result = compute(text)));
     return result;
   };
 }

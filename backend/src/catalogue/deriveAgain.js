@@ -1,0 +1,84 @@
+import { createSubstanceReader, readProduct } from '@drug-directory/core/derivation';
+import { isMoreSevere, pairKey, resolvePair } from './interactionPairs.js';
+import { takesListedName } from './substances.js';
+
+const nameOf = ({ nameEn, nameAr }) => nameEn ?? nameAr;
+
+/** What each substance that anything names should be stored as, by key. */
+function wantedNames(read, statements, products, interactions) {
+  const wanted = new Map();
+  function want(substance) {
+    const { key, nameEn, nameAr, synonyms, interchangeable } = substance;
+    if (!wanted.has(key)) wanted.set(key, { key, nameEn, nameAr, synonyms, interchangeable, stated: null });
+    const fields = wanted.get(key);
+    if (takesListedName(fields, substance, read)) fields.nameAr = substance.listedNameAr;
+    return fields;
+  }
+  for (const statement of statements) (want(read(nameOf(statement))).stated ??= []).push(statement);
+  for (const product of products) readProduct(product, read).substances.forEach(want);
+  for (const { writtenA, writtenB } of interactions) [writtenA, writtenB].map(read).forEach(want);
+  return { wanted, want };
+}
+
+/**
+ * Saves the names as they should be. A record keeps its id even if its key changes, unless another record already has
+ * that key: then it is removed, and the Map that is returned leads from its id to the other record.
+ */
+function settleNames({ changes, substances }, read, { wanted, want }) {
+  const settled = new Map();
+  const merged = new Map();
+  const all = substances.records();
+  const [kept, others] = [true, false].map((inUse) => all.filter(({ key }) => wanted.has(key) === inUse));
+  for (const record of [...kept, ...others]) {
+    const fields = wanted.get(record.key) ?? want(read(nameOf(record)));
+    if (settled.has(fields.key)) {
+      changes.remove('scientificNames', record.id);
+      merged.set(record.id, settled.get(fields.key));
+    } else settled.set(fields.key, changes.save('scientificNames', record, fields));
+  }
+  for (const [key, fields] of wanted) {
+    if (!settled.has(key)) settled.set(key, changes.save('scientificNames', null, fields));
+  }
+  substances.use([...settled.values()], read);
+  return merged;
+}
+
+async function moveLinks({ changes, read }, merged) {
+  const links = new Map((await read('clinicalLinks')).map((link) => [link.id, link]));
+  for (const [from, { id }] of merged) {
+    if (!links.has(from)) continue;
+    const termIds = [...new Set([...(links.get(id)?.termIds ?? []), ...links.get(from).termIds])];
+    changes.remove('clinicalLinks', from);
+    links.set(id, changes.save('clinicalLinks', links.get(id) ?? null, { id, termIds }));
+  }
+}
+
+/** Of records that have become one pair, the most severe stays. */
+function relinkInteractions({ changes, substances }, interactions) {
+  const byPair = new Map();
+  for (const record of interactions) {
+    const links = resolvePair(substances, record);
+    const earlier = byPair.get(pairKey(links));
+    const staysOut = links.scientificA === links.scientificB || (earlier && !isMoreSevere(record, earlier));
+    if (staysOut || earlier) changes.remove('interactions', (staysOut ? record : earlier).id);
+    if (!staysOut) byPair.set(pairKey(links), changes.save('interactions', record, links));
+  }
+}
+
+/**
+ * Derives all links and compositions again from the text as written, after the rules or the operator's `statements`
+ * have changed. Only records that come out differently get a new version, and no date moves. Returns the names that
+ * were merged, each as `{ from, into }`.
+ */
+export async function deriveAgain(draft, statements = draft.substances.statements()) {
+  const read = createSubstanceReader(statements);
+  const before = draft.substances.records();
+  const products = (await draft.read('products')).sort((a, b) => a.id - b.id);
+  const interactions = (await draft.read('interactions')).sort((a, b) => a.id - b.id);
+
+  const merged = settleNames(draft, read, wantedNames(read, statements, products, interactions));
+  for (const product of products) draft.changes.save('products', product, draft.substances.derive(product));
+  await moveLinks(draft, merged);
+  relinkInteractions(draft, interactions);
+  return before.filter(({ id }) => merged.has(id)).map((from) => ({ from, into: merged.get(from.id) }));
+}
