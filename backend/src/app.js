@@ -8,6 +8,7 @@ import { registerTokens } from './accounts/tokens.js';
 import { createLiveCatalogue } from './catalogue/liveCatalogue.js';
 import { guardRoutes } from './http/access.js';
 import { sendError } from './http/errors.js';
+import { loggerOptions } from './http/logging.js';
 import { tooManyRequests } from './http/refusals.js';
 import { validatorCompiler } from './http/validation.js';
 import { serveWebApp } from './http/webApp.js';
@@ -39,7 +40,8 @@ async function registerApi(api) {
 /** The server without its listener. `prepare` may add hooks before any route exists. */
 export async function buildApp({ db, config, prepare }) {
   const app = Fastify({
-    logger: { level: config.LOG_LEVEL },
+    logger: loggerOptions(config),
+    trustProxy: config.TRUST_PROXY ?? false,
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendError,
   });
@@ -53,6 +55,6 @@ export async function buildApp({ db, config, prepare }) {
   await app.register(swagger, { openapi: OPENAPI, transform: describeRoute });
   await registerTokens(app);
   await app.register(registerApi, { prefix: '/api' });
-  await serveWebApp(app);
+  await app.register(serveWebApp);
   return app;
 }

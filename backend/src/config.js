@@ -9,6 +9,8 @@ const settings = z.object({
   JWT_SECRET: z.string().optional(),
   // A whole mobile carrier can stand behind one address.
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
+  // Addresses or ranges, split by commas. Only their X-Forwarded-For is believed.
+  TRUST_PROXY: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   CONTACT_PHONE: z.string().optional(),
   CONTACT_WHATSAPP: z.string().optional(),

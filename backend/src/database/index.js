@@ -28,10 +28,14 @@ async function openAndMigrate(dialect) {
   throw error;
 }
 
+export const sqliteFileOf = ({ DATA_DIR }) => path.resolve(DATA_DIR, 'drug-directory.sqlite');
+
+export const openSqliteFile = (file) => openAndMigrate(sqliteFileDialect(file));
+
 export async function openDatabase({ DATABASE_URL, DATA_DIR }) {
   if (DATABASE_URL) return openAndMigrate(await postgresDialect(DATABASE_URL));
   await fs.mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
-  return openAndMigrate(sqliteFileDialect(path.join(DATA_DIR, 'drug-directory.sqlite')));
+  return openSqliteFile(sqliteFileOf({ DATA_DIR }));
 }
 
 export const openMemoryDatabase = () => openAndMigrate(sqliteMemoryDialect());

@@ -34,6 +34,7 @@ export function guardRoutes(api) {
     const { access } = request.routeOptions.config;
     const { authorization } = request.headers;
     reply.header('cache-control', authorization ? 'private, no-store' : 'no-store');
+    reply.header('x-content-type-options', 'nosniff');
     if (authorization) request.user = await authenticate(api, authorization);
     if (access === 'anyone') return;
     const refusal = request.user ? RULES[access](request.user) : signInRequired();

@@ -23,6 +23,6 @@ function toRefusal(error, language) {
 export function sendError(error, request, reply) {
   const language = languageOf(request);
   const { statusCode, code, messages, details } = toRefusal(error, language);
-  if (statusCode === 500) request.log.error(error);
+  if (statusCode === 500) request.log.error({ req: request, err: error }, 'A request failed.');
   return reply.code(statusCode).send({ code, message: messages[language], ...details });
 }
