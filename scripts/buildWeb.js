@@ -15,7 +15,10 @@ const REGISTER_WORKER = `addEventListener('load', () => navigator.serviceWorker?
 async function addServiceWorker() {
   const page = path.join(DIST, 'index.html');
   await writeFile(path.join(DIST, 'register.js'), REGISTER_WORKER);
-  await writeFile(page, (await readFile(page, 'utf8')).replace('</body>', '<script src="/register.js" defer></script>$&'));
+  await writeFile(
+    page,
+    (await readFile(page, 'utf8')).replace('</body>', '<script src="/register.js" defer></script>$&'),
+  );
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     swDest: path.join(DIST, 'worker.js'),

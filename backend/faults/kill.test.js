@@ -48,7 +48,9 @@ test(`${KILLS} kills during writes and imports lose no acknowledged write and le
   let importMs = Date.now() - started;
   let finishedImports = 0;
 
-  for (const [round, percent] of fc.sample(fc.noBias(fc.integer({ min: 70, max: 110 })), { seed: 1, numRuns: KILLS }).entries()) {
+  for (const [round, percent] of fc
+    .sample(fc.noBias(fc.integer({ min: 70, max: 110 })), { seed: 1, numRuns: KILLS })
+    .entries()) {
     const server = await startServer();
     const rials = round + 2;
     const importing = await startImport(settings, rials);
@@ -61,7 +63,10 @@ test(`${KILLS} kills during writes and imports lose no acknowledged write and le
       assert.ok([acknowledged, acknowledged + 1].includes(await storedPrice(products[index])));
     }
     const prices = await listPrices(db);
-    assert.deepEqual(prices.map(({ count }) => count), [LIST_ROWS]);
+    assert.deepEqual(
+      prices.map(({ count }) => count),
+      [LIST_ROWS],
+    );
     const finished = prices[0].price === rials * 100;
     assert.ok(finished || !(await importing.succeeded));
     finishedImports += finished;

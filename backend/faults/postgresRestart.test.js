@@ -16,7 +16,7 @@ test('the server outlives a restart of PostgreSQL under load, and loses no ackno
 
   async function write(product) {
     let acknowledged = 1;
-    for (let writtenSince = 0; writtenSince < 5 && !t.signal.aborted; ) {
+    for (let writtenSince = 0; writtenSince < 5 && !t.signal.aborted;) {
       const { status, body } = await setPrice(server, product, acknowledged + 1);
       if (status === 200) [acknowledged, writtenSince] = [acknowledged + 1, writtenSince + restarted];
       else await sleep(20, failures++).then(() => assert.equal(body.code, 'server_fault'));

@@ -26,7 +26,8 @@ test('an SQLite backup restores whole into the database under test', async (t) =
   await writeBackup(source, fileIn(target, 'all.backup'));
   await succeed(target.settings, ['restore', fileIn(target, 'all.backup')]);
 
-  const rowsOf = async (db, name) => (await db.selectFrom(name).selectAll().execute()).map((row) => JSON.stringify(row)).sort();
+  const rowsOf = async (db, name) =>
+    (await db.selectFrom(name).selectAll().execute()).map((row) => JSON.stringify(row)).sort();
   for (const { name, key } of await listTables(source)) {
     assert.notEqual(key.length, 0, `${name} has no primary key`);
     if (name !== 'catalogueHead') assert.deepEqual(await rowsOf(target.db, name), await rowsOf(source, name), name);

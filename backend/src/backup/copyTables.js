@@ -35,7 +35,11 @@ function readAfter(db, { name, key, batch }, last) {
 export async function copyTables(tables, source, target) {
   for (const { name } of tables.toReversed()) await target.deleteFrom(name).execute();
   for (const table of tables) {
-    for (let rows = await readAfter(source, table); rows.length > 0; rows = await readAfter(source, table, rows.at(-1))) {
+    for (
+      let rows = await readAfter(source, table);
+      rows.length > 0;
+      rows = await readAfter(source, table, rows.at(-1))
+    ) {
       await insertRows(target, table.name, rows);
     }
   }

@@ -6,7 +6,8 @@ import { readConfig } from '../config.js';
 import { withDatabase } from '../database/withDatabase.js';
 
 async function keepPresentData(db, folder) {
-  const holdsData = (await readHead(db)).version > 0 || (await db.selectFrom('users').select('id').limit(1).executeTakeFirst());
+  const holdsData =
+    (await readHead(db)).version > 0 || (await db.selectFrom('users').select('id').limit(1).executeTakeFirst());
   if (!holdsData) return;
   const file = path.join(folder, `before-restore-${new Date().toISOString().replaceAll(':', '-')}.backup`);
   await writeBackup(db, file);

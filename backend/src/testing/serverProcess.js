@@ -20,7 +20,10 @@ export async function startServerProcess(settings, { command = [process.execPath
   });
 
   async function call(method, path, { as, body } = {}) {
-    const headers = { ...(as && { authorization: `Bearer ${as.token}` }), ...(body && { 'content-type': 'application/json' }) };
+    const headers = {
+      ...(as && { authorization: `Bearer ${as.token}` }),
+      ...(body && { 'content-type': 'application/json' }),
+    };
     const response = await fetch(`${url}/api${path}`, { method, headers, body: body && JSON.stringify(body) });
     return { status: response.status, body: JSON.parse((await response.text()) || 'null') };
   }
