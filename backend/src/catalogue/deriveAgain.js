@@ -39,7 +39,7 @@ function settleNames({ changes, substances }, read, { wanted, want }) {
   for (const [key, fields] of wanted) {
     if (!settled.has(key)) settled.set(key, changes.save('scientificNames', null, fields));
   }
-  substances.use([...settled.values()], read);
+  substances.adopt([...settled.values()], read);
   return merged;
 }
 

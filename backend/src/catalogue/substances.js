@@ -18,7 +18,7 @@ export function openSubstances(changes, scientificNames) {
   let byKey;
   let read;
 
-  function use(records, reader) {
+  function adopt(records, reader) {
     byKey = new Map(records.map((record) => [record.key, record]));
     read = reader;
   }
@@ -45,6 +45,6 @@ export function openSubstances(changes, scientificNames) {
     return { scientificNameIds: substances.map(idOf), composition };
   }
 
-  use(scientificNames);
-  return { derive, idOf, records, reader, statements, use, find: (key) => byKey.get(key) ?? null };
+  adopt(scientificNames);
+  return { derive, idOf, records, reader, statements, adopt, find: (key) => byKey.get(key) ?? null };
 }
