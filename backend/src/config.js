@@ -1,5 +1,8 @@
+import { normalisePhone } from '@drug-directory/core/accounts';
 import { z } from 'zod';
 import { InputError } from './inputError.js';
+
+const phone = z.string().transform(normalisePhone).pipe(z.string('Write one phone number, such as +967 771 234 567.'));
 
 const settings = z.object({
   HOST: z.string().optional(),
@@ -12,8 +15,8 @@ const settings = z.object({
   // Addresses or ranges, split by commas. Only their X-Forwarded-For is believed.
   TRUST_PROXY: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  CONTACT_PHONE: z.string().optional(),
-  CONTACT_WHATSAPP: z.string().optional(),
+  CONTACT_PHONE: phone.optional(),
+  CONTACT_WHATSAPP: phone.optional(),
   CONTACT_EMAIL: z.email().optional(),
   APPLE_BUNDLE_ID: z.string().optional(),
   APPLE_APP_ID: z.coerce.number().int().positive().optional(),

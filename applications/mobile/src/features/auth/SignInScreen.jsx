@@ -1,7 +1,7 @@
 import { signInSchema } from '@drug-directory/core/accounts';
-import { Button, Card, Screen, SubmitButton, Text } from '@shared/components';
+import { Button, Card, Screen, SubmitButton } from '@shared/components';
 import { router } from 'expo-router';
-import { CredentialFields } from './CredentialFields';
+import { LoginField, PasswordField } from './fields';
 import { useT } from './translations';
 import { useAccountForm } from './useAccountForm';
 
@@ -11,17 +11,17 @@ export function SignInScreen() {
     path: '/auth/sign-in',
     schema: signInSchema,
     defaultValues: { login: '', password: '' },
+    doneMessage: t('signedIn'),
   });
   return (
     <Screen title={t('signIn')}>
       <Card className="gap-4">
-        <CredentialFields form={form} passwordKind="current-password" />
+        <LoginField form={form} />
+        <PasswordField form={form} />
         <SubmitButton form={form} title={t('signIn')} />
       </Card>
       <Button variant="text" title={t('toSignUp')} onPress={() => router.replace('/sign-up')} />
-      <Text variant="caption" tone="muted" align="center">
-        {t('forgotten')}
-      </Text>
+      <Button variant="text" title={t('forgotten')} onPress={() => router.push('/settings/contact')} />
     </Screen>
   );
 }

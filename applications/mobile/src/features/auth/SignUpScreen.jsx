@@ -1,7 +1,7 @@
 import { signUpSchema } from '@drug-directory/core/accounts';
-import { Button, Card, Screen, SubmitButton, TextField } from '@shared/components';
+import { Button, Card, Screen, SubmitButton } from '@shared/components';
 import { router } from 'expo-router';
-import { CredentialFields } from './CredentialFields';
+import { DisplayNameField, LoginField, PasswordField } from './fields';
 import { useT } from './translations';
 import { useAccountForm } from './useAccountForm';
 
@@ -11,18 +11,14 @@ export function SignUpScreen() {
     path: '/auth/sign-up',
     schema: signUpSchema,
     defaultValues: { displayName: '', login: '', password: '' },
+    doneMessage: t('signedIn'),
   });
   return (
     <Screen title={t('signUp')}>
       <Card className="gap-4">
-        <TextField
-          form={form}
-          name="displayName"
-          label={t('displayName')}
-          hint={t('displayNameHint')}
-          autoComplete="name"
-        />
-        <CredentialFields form={form} passwordKind="new-password" />
+        <DisplayNameField form={form} />
+        <LoginField form={form} />
+        <PasswordField form={form} isNew hint={t('passwordHint')} />
         <SubmitButton form={form} title={t('signUp')} />
       </Card>
       <Button variant="text" title={t('toSignIn')} onPress={() => router.replace('/sign-in')} />

@@ -1,19 +1,16 @@
 import { api } from '@shared/api';
 import { goBack, toast, useSchemaForm } from '@shared/components';
 import { signIn } from '@shared/session';
-import { useT } from './translations';
 
-/** A form that trades its values for a token at `path`, then returns to the screen that asked for an account. */
-export function useAccountForm({ path, schema, defaultValues }) {
-  const t = useT();
-  return useSchemaForm({
+/** A form that trades its values for a token at `path`, then returns to the screen that opened it. */
+export const useAccountForm = ({ method = 'post', path, schema, defaultValues, doneMessage }) =>
+  useSchemaForm({
     schema,
     defaultValues,
     async onSubmit(values) {
-      const { data } = await api.post(path, values);
+      const { data } = await api[method](path, values);
       await signIn(data.token);
-      toast(t('signedIn'));
+      toast(doneMessage);
       goBack();
     },
   });
-}

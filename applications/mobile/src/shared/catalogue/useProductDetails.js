@@ -1,7 +1,7 @@
 import { applyChanges } from '@drug-directory/core/catalogue';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { api } from '@shared/api';
+import { api, renewSession } from '@shared/api';
 import { useSession } from '@shared/session';
 import { useCatalogue, usePriceOf, useSyncStatus } from './hooks';
 import { replica } from './replica';
@@ -10,6 +10,8 @@ import { syncNow } from './sync';
 async function fetchDetails(id) {
   const { data } = await api.get(`/products/${encodeURIComponent(id)}`);
   if ('leafletText' in data) replica.keepLeaflet(data);
+  // The token still says paid after a refund.
+  else if (useSession.getState().paid) await renewSession();
   return data;
 }
 

@@ -10,7 +10,7 @@ export { Icon, IconTile } from './Icon';
 export { SearchBox } from './Input';
 export { goBack, goHome } from './navigation';
 export { PagedList } from './PagedList';
-export { openLink, PhoneButtons } from './PhoneButtons';
+export { callLink, openLink, PhoneButtons, whatsAppLink } from './PhoneButtons';
 export { PickerSheet } from './PickerSheet';
 export { HeaderButton, HomeButton, Screen } from './Screen';
 export { Sheet } from './Sheet';

@@ -1,0 +1,32 @@
+import { mdiAccountOutline, mdiCardAccountDetailsOutline, mdiDeleteOutline, mdiKeyOutline } from '@mdi/js';
+import { Screen, SignInRequired } from '@shared/components';
+import { useSession } from '@shared/session';
+import { Rows } from '../Rows';
+import { useT } from '../translations';
+import { PlanCard } from './PlanCard';
+import { useAccount } from './useAccount';
+
+export function AccountScreen() {
+  const t = useT();
+  const { user } = useSession();
+  const login = useAccount().data?.login;
+  return (
+    <Screen title={t('account.title')}>
+      <SignInRequired>
+        <Rows
+          rows={[
+            { title: t('account.login'), subtitle: login ?? '…', icon: mdiCardAccountDetailsOutline },
+            { title: t('account.name'), subtitle: user?.displayName, icon: mdiAccountOutline, href: '/settings/name' },
+            { title: t('password.title'), icon: mdiKeyOutline, href: '/settings/password' },
+          ]}
+        />
+        <PlanCard href="/paywall" />
+        <Rows
+          rows={[
+            { title: t('deletion.title'), icon: mdiDeleteOutline, tone: 'danger', href: '/settings/delete-account' },
+          ]}
+        />
+      </SignInRequired>
+    </Screen>
+  );
+}
