@@ -1,4 +1,5 @@
 import '../global.css';
+import { ReportOutbox } from '@features/reports';
 import { AppFrame } from '@shared/frame';
 
 export { CrashScreen as ErrorBoundary } from '@shared/frame';
@@ -7,5 +8,9 @@ export { CrashScreen as ErrorBoundary } from '@shared/frame';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout() {
-  return <AppFrame />;
+  return (
+    <AppFrame>
+      <ReportOutbox />
+    </AppFrame>
+  );
 }

@@ -7,7 +7,7 @@ import { editedProducts } from './products.js';
 const otherAgency = () =>
   new Refusal(403, 'other_agency', {
     en: "You can edit only your own agency's products.",
-    ar: 'يمكنك تعديل منتجات وكالتك فقط.',
+    ar: 'يمكنك تعديل أصناف وكالتك فقط.',
   });
 
 const priceRecord = z.object({ id: z.string(), version: z.int(), price: z.int().nullable() });

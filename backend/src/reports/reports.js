@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { REPORT_TABLES } from '@drug-directory/core/reports';
 import { readRecord } from '../catalogue/tables.js';
 import { readPage } from '../http/paging.js';
 import { notFound, Refusal } from '../http/refusals.js';
-
-const TARGET_TABLES = { product: 'products', agency: 'agencies', manufacturer: 'manufacturers' };
 
 const unknownTarget = () =>
   new Refusal(422, 'unknown_target', {
@@ -13,7 +12,7 @@ const unknownTarget = () =>
 
 /** A report whose id is known has arrived before, and is left as it is. */
 export async function addReport(db, { id = randomUUID(), ...report }, user) {
-  const table = TARGET_TABLES[report.targetType];
+  const table = REPORT_TABLES[report.targetType];
   if (table && !(await readRecord(db, table, report.targetId))) throw unknownTarget();
   await db
     .insertInto('errorReports')

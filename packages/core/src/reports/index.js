@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { worded } from '../validation/index.js';
 
+export const REPORT_TABLES = { product: 'products', agency: 'agencies', manufacturer: 'manufacturers' };
+
 /** What can be wrong with each kind of target. */
 export const REPORT_FIELDS = {
   product: [

@@ -15,10 +15,11 @@ import { DiscontinuedBadge, StaleBadge, useUnitPriceText } from './marks';
 import { useT } from './translations';
 import { factsOf, substancesOf } from './wording';
 
-function Price({ product }) {
+function Price({ product, given }) {
   const t = useT();
   const format = useFormat();
-  const price = usePriceOf()(product);
+  const stored = usePriceOf()(product);
+  const price = given === undefined ? stored : given;
   const unitPrice = useUnitPriceText(product, price);
   if (price === undefined) return null;
   return (
@@ -55,8 +56,8 @@ const Aside = ({ children }) => (
 const addsToName = ({ scientificNameIds, composition }) =>
   scientificNameIds.length > 1 || Boolean(composition?.salts?.[0]);
 
-/** `brief` leaves out the maker and the date. A press opens the product, unless `onPress` is given. */
-export const ProductRow = memo(function ProductRow({ product, brief = false, underName = false, onPress }) {
+/** `brief` leaves out the maker and the date. `price` and `onPress` replace the stored price and opening the product. */
+export const ProductRow = memo(function ProductRow({ product, price, brief = false, underName = false, onPress }) {
   const t = useT();
   const format = useFormat();
   const catalogue = useCatalogue();
@@ -82,7 +83,7 @@ export const ProductRow = memo(function ProductRow({ product, brief = false, und
             </Text>
             {facts !== '' && <Text variant="caption">{facts}</Text>}
           </View>
-          <Price product={product} />
+          <Price product={product} given={price} />
         </View>
         {Boolean(substances) && (
           <Text variant="caption" tone="primary" numberOfLines={2}>

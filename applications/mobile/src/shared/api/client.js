@@ -36,7 +36,7 @@ export async function renewSession() {
 
 api.interceptors.request.use((config) => {
   config.headers['Accept-Language'] = useSettings.getState().uiLanguage;
-  if (bearer()) config.headers.Authorization = bearer();
+  if (bearer() && !config.signedOut) config.headers.Authorization = bearer();
   return config;
 });
 

@@ -12,6 +12,7 @@ export { goBack, goHome } from './navigation';
 export { PagedList } from './PagedList';
 export { callLink, openLink, PhoneButtons, whatsAppLink } from './PhoneButtons';
 export { PickerSheet } from './PickerSheet';
+export { RoleRequired } from './RoleRequired';
 export { HeaderButton, HomeButton, Screen } from './Screen';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';

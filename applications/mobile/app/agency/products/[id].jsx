@@ -1,0 +1,1 @@
+export { AgencyProductScreen as default } from '@features/agency';

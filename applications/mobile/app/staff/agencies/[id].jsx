@@ -1,0 +1,1 @@
+export { CorrectAgencyScreen as default } from '@features/staff';

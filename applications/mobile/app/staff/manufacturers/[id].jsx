@@ -1,0 +1,1 @@
+export { CorrectManufacturerScreen as default } from '@features/staff';

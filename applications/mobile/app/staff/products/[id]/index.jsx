@@ -1,0 +1,1 @@
+export { CorrectProductScreen as default } from '@features/staff';

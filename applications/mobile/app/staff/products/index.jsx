@@ -1,0 +1,1 @@
+export { FindProductScreen as default } from '@features/staff';

@@ -1,0 +1,2 @@
+export { ReportOutbox } from './ReportOutbox';
+export { ReportScreen } from './ReportScreen';

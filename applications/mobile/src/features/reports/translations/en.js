@@ -1,0 +1,16 @@
+export default {
+  title: 'Report an Error',
+  target: 'The error is in',
+  targets: { product: 'The item', agency: 'The agency', manufacturer: 'The manufacturer' },
+  whatIsWrong: 'What is wrong?',
+  comment: 'Comment',
+  commentHint: 'Say what is right, and how you know. 10 to 1000 characters.',
+  missingTitle: 'Report a missing product',
+  missingName: 'Name of the product',
+  missingHint: 'Give its strength, form and agent if you know them. 10 to 1000 characters.',
+  send: 'Send report',
+  sent: 'Thank you. Your report was sent.',
+  queued: 'Your report is saved, and will be sent as soon as possible.',
+  refused: 'Your report was not accepted',
+  keep: 'Keep it and try later',
+};

@@ -1,0 +1,37 @@
+import { api } from '@shared/api';
+import { QueryState } from '@shared/components';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { ModeratorScreen } from './ModeratorScreen';
+import { useT } from './translations';
+import { AgencyCard, PaidPeriodCard, PasswordCard } from './UserActions';
+import { UserCard } from './UserCard';
+
+function User() {
+  const { id } = useLocalSearchParams();
+  const query = useQuery({
+    queryKey: ['/staff/users', id],
+    queryFn: async () => (await api.get(`/staff/users/${encodeURIComponent(id)}`)).data,
+    gcTime: 0,
+  });
+  return (
+    <QueryState query={query}>
+      {(user) => (
+        <>
+          <UserCard user={user} />
+          {user.role !== 'moderator' && <AgencyCard user={user} />}
+          <PaidPeriodCard user={user} />
+          <PasswordCard user={user} />
+        </>
+      )}
+    </QueryState>
+  );
+}
+
+export function UserScreen() {
+  return (
+    <ModeratorScreen title={useT()('users.one')}>
+      <User />
+    </ModeratorScreen>
+  );
+}
