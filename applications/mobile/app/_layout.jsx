@@ -1,5 +1,6 @@
 import '../global.css';
 import { ReportOutbox } from '@features/reports';
+import { SearchIndexer } from '@features/search';
 import { AppFrame } from '@shared/frame';
 
 export { CrashScreen as ErrorBoundary } from '@shared/frame';
@@ -11,6 +12,7 @@ export default function RootLayout() {
   return (
     <AppFrame>
       <ReportOutbox />
+      <SearchIndexer />
     </AppFrame>
   );
 }

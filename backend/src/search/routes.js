@@ -1,9 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { createSearch, MATCHES, QUERY_LENGTH, SEARCH_MODES } from '@drug-directory/core/search';
+import { createSearch, MATCHES, MOST_RESULTS, QUERY_LENGTH, SEARCH_MODES } from '@drug-directory/core/search';
 import { z } from 'zod';
 import { agencySchema, productSchema, scientificNameSchema } from '../catalogue/schemas.js';
 
-const MOST_RESULTS = 200;
 const INDEXING_MS_PER_TURN = 20;
 
 const match = z.enum(MATCHES).describe('`similar` is a guess, not a match.');

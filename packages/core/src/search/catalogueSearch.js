@@ -4,6 +4,7 @@ import { NameIndex } from './nameIndex.js';
 import { answer, isMatch } from './readings.js';
 
 export const SEARCH_MODES = ['trade', ...Object.keys(LINKS)];
+export const MOST_RESULTS = 200;
 const DEFAULT_MODES = ['trade', 'scientific'];
 const DEFAULT_LIMIT = 30;
 const NAMES_BESIDE_PRODUCTS = 3;

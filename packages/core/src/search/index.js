@@ -1,4 +1,4 @@
-export { createSearch, SEARCH_MODES } from './catalogueSearch.js';
+export { createSearch, MOST_RESULTS, SEARCH_MODES } from './catalogueSearch.js';
 export { filterByName } from './filter.js';
 export { MATCHES } from './hits.js';
 export { markedParts } from './marks.js';

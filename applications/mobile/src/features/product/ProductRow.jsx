@@ -56,11 +56,23 @@ const Aside = ({ children }) => (
 const addsToName = ({ scientificNameIds, composition }) =>
   scientificNameIds.length > 1 || Boolean(composition?.salts?.[0]);
 
-/** `brief` leaves out the maker and the date. `price` and `onPress` replace the stored price and opening the product. */
-export const ProductRow = memo(function ProductRow({ product, price, brief = false, underName = false, onPress }) {
+/**
+ * `brief` leaves out the maker and the date. `price` and `onPress` replace the stored price and opening the product.
+ * `marked` is a query to mark in the names; `catalogue` holds linked records that the device may lack.
+ */
+export const ProductRow = memo(function ProductRow({
+  product,
+  price,
+  brief = false,
+  underName = false,
+  marked,
+  catalogue: given,
+  onPress,
+}) {
   const t = useT();
   const format = useFormat();
-  const catalogue = useCatalogue();
+  const onDevice = useCatalogue();
+  const catalogue = given ?? onDevice;
   const [language, nameLanguage] = [useUiLanguage(), useNameLanguage()];
   const substances = (!underName || addsToName(product)) && substancesOf(catalogue, product, nameLanguage);
   const facts = factsOf(product, language);
@@ -78,7 +90,7 @@ export const ProductRow = memo(function ProductRow({ product, price, brief = fal
       <View className="flex-1">
         <View className="flex-row gap-2">
           <View className="flex-1">
-            <Text bold tone={product.active ? 'heading' : 'muted'}>
+            <Text bold tone={product.active ? 'heading' : 'muted'} marked={marked}>
               {tradeNameOf(product, nameLanguage)}
             </Text>
             {facts !== '' && <Text variant="caption">{facts}</Text>}
@@ -86,7 +98,7 @@ export const ProductRow = memo(function ProductRow({ product, price, brief = fal
           <Price product={product} given={price} />
         </View>
         {Boolean(substances) && (
-          <Text variant="caption" tone="primary" numberOfLines={2}>
+          <Text variant="caption" tone="primary" numberOfLines={2} marked={marked}>
             {substances}
           </Text>
         )}

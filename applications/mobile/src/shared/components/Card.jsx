@@ -23,17 +23,17 @@ export function SectionTitle({ title, children }) {
 
 export const Divider = () => <View className="h-px bg-line" />;
 
-export function ListRow({ title, subtitle, icon, tone, end, onPress, ...props }) {
+export function ListRow({ title, subtitle, marked, icon, tone, end, onPress, ...props }) {
   const look = 'min-h-[52px] flex-row items-center gap-3 bg-card px-4 py-2';
   const content = (
     <>
       {icon && <IconTile path={icon} size={36} tone={tone} />}
       <View className="flex-1">
-        <Text bold tone="heading">
+        <Text bold tone="heading" marked={marked}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" marked={marked}>
             {subtitle}
           </Text>
         )}

@@ -1,3 +1,4 @@
+import { markedParts } from '@drug-directory/core/search';
 import { hasArabic } from '@drug-directory/core/text';
 import { useIsRtl } from '@shared/settings';
 import { fontFamily, TYPE_SCALE, useColors } from '@shared/theme';
@@ -17,8 +18,20 @@ function textAlignOf(align, rtl, arabic) {
   return (align === 'end') === (WEB && rtl) ? 'left' : 'right';
 }
 
+// Only the ground changes: another font would break the joins between Arabic letters.
+const withMarks = (name, query, colors) =>
+  markedParts(name, query).map(({ text, marked }, at) =>
+    marked ? (
+      <NativeText key={at} testID="marked" style={{ backgroundColor: colors.mark }}>
+        {text}
+      </NativeText>
+    ) : (
+      text
+    ),
+  );
+
 /** Lines up with the interface's direction, while its words keep the order of their own script. */
-export function Text({ variant = 'body', tone, bold, align = 'start', style, children, ...props }) {
+export function Text({ variant = 'body', tone, bold, align = 'start', marked, style, children, ...props }) {
   const colors = useColors();
   const rtl = useIsRtl();
   const scale = TYPE_SCALE[variant];
@@ -34,7 +47,7 @@ export function Text({ variant = 'body', tone, bold, align = 'start', style, chi
   };
   return (
     <NativeText dir={direction} style={[look, style]} {...props}>
-      {children}
+      {marked ? withMarks(children, marked, colors) : children}
     </NativeText>
   );
 }

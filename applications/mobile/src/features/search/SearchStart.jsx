@@ -1,0 +1,48 @@
+import { mdiHistory } from '@mdi/js';
+import { Button, Card, ListRow, SectionTitle, Text } from '@shared/components';
+import { ScrollView, View } from 'react-native';
+import { forgetSearches, useRecentSearches } from './recentSearches';
+import { useT } from './translations';
+
+const TIPS = ['sound', 'narrow', 'pattern'];
+
+/** What the screen shows until there is something to search for. */
+export function SearchStart({ onRepeat }) {
+  const t = useT();
+  const recent = useRecentSearches();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 px-3 pb-3">
+      {recent.length > 0 && (
+        <>
+          <SectionTitle title={t('recent')}>
+            <Button variant="text" title={t('forget')} onPress={forgetSearches} />
+          </SectionTitle>
+          <Card flush>
+            {recent.map((search) => (
+              <ListRow
+                key={search.text}
+                icon={mdiHistory}
+                title={search.text}
+                subtitle={search.mode && t(`modes.${search.mode}`)}
+                onPress={() => onRepeat(search)}
+              />
+            ))}
+          </Card>
+        </>
+      )}
+      <SectionTitle title={t('tooShort')} />
+      <Card>
+        {TIPS.map((tip) => (
+          <View key={tip}>
+            <Text bold tone="heading">
+              {t(`tips.${tip}.title`)}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {t(`tips.${tip}.text`)}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    </ScrollView>
+  );
+}

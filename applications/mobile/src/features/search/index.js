@@ -1,0 +1,3 @@
+export { ProductPicker, ScientificNamePicker } from './pickers';
+export { SearchIndexer } from './searchIndex';
+export { SearchScreen } from './SearchScreen';

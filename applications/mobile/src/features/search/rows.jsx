@@ -1,0 +1,66 @@
+import { nameOf } from '@drug-directory/core/catalogue';
+import { isMatch } from '@drug-directory/core/search';
+import { ProductRow } from '@features/product';
+import { mdiFlaskOutline } from '@mdi/js';
+import { ListRow, Text } from '@shared/components';
+import { otherLanguage, useNameLanguage } from '@shared/settings';
+import { View } from 'react-native';
+import { useT } from './translations';
+
+const asRows = (kind, results) =>
+  results.map((result) => ({
+    kind,
+    key: `${kind} ${result.record.id}`,
+    record: result.record,
+    matched: isMatch(result),
+  }));
+
+/** The matches, and then the guesses under a heading of their own. */
+export function rowsOf({ products = [], scientificNames = [] }) {
+  const rows = [...asRows('name', scientificNames), ...asRows('product', products)];
+  const guesses = rows.filter((row) => !row.matched);
+  return [
+    ...rows.filter((row) => row.matched),
+    ...(guesses.length > 0 ? [{ kind: 'heading', key: 'similar' }] : []),
+    ...guesses,
+  ];
+}
+
+function SimilarHeading() {
+  const t = useT();
+  return (
+    <View className="bg-warning-tint px-3 py-2">
+      <Text role="heading" aria-level={2} variant="heading" tone="warning">
+        {t('similar')}
+      </Text>
+      <Text variant="caption" tone="warning">
+        {t('similarHint')}
+      </Text>
+    </View>
+  );
+}
+
+function NameRow({ record, marked, onPress }) {
+  const t = useT();
+  const language = useNameLanguage();
+  const [name, other] = [nameOf(record, language), nameOf(record, otherLanguage(language))];
+  return (
+    <View className="border-b border-line">
+      <ListRow
+        icon={mdiFlaskOutline}
+        title={name}
+        subtitle={other === name ? t('modes.scientific') : other}
+        marked={marked}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+/** `onOpen(kind, record)` is called for a row that is pressed. */
+export function ResultRow({ row: { kind, record, matched }, text, catalogue, onOpen }) {
+  if (kind === 'heading') return <SimilarHeading />;
+  const shared = { marked: matched ? text : undefined, onPress: () => onOpen(kind, record) };
+  if (kind === 'name') return <NameRow record={record} {...shared} />;
+  return <ProductRow brief product={record} catalogue={catalogue} {...shared} />;
+}

@@ -1,0 +1,33 @@
+export default {
+  title: 'Search',
+  searchBy: 'Search by',
+  modes: {
+    names: 'All names',
+    trade: 'Trade name',
+    scientific: 'Scientific name',
+    agency: 'Agency',
+    manufacturer: 'Manufacturer',
+    indication: 'Indication',
+  },
+  prompts: {
+    names: 'Trade or scientific name',
+    trade: 'Trade name',
+    scientific: 'Scientific name',
+    agency: 'Name of the agency',
+    manufacturer: 'Name of the manufacturer',
+    indication: 'What it is for',
+  },
+  tooShort: 'Type at least 2 characters',
+  tips: {
+    sound: { title: 'Spell it as it sounds', text: 'Arabic letters find English names, and the other way round.' },
+    narrow: { title: 'Add a strength or a form', text: 'For example: amoxicillin 250 syrup' },
+    pattern: { title: 'Cannot read a letter?', text: 'Type ? for one letter, or * for several: am*lin' },
+  },
+  recent: 'Recent searches',
+  forget: 'Clear all',
+  similar: 'Similar spellings',
+  similarHint: 'Not what you typed. Check the name, strength and form.',
+  noMatchesHint: 'Try fewer letters, or the scientific name.',
+  reportMissing: 'Report it as missing',
+  showMore: 'Show more',
+};
