@@ -50,3 +50,7 @@ export const INJECTED_ROUTES = [
 
 /** One of tablet, capsule, liquid, drops, inhaled, injection, topical and other. */
 export const formFamilyOf = (product) => FORMS[product.composition?.form]?.family ?? 'other';
+
+/** What one of a countable form is called. */
+export const pieceOf = (form) =>
+  ['tablet', 'capsule', 'sachet', 'suppository', 'patch'].includes(form) ? form : 'unit';

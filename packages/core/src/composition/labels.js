@@ -1,11 +1,11 @@
 import { nameKey } from '../text/index.js';
-import { FORMS } from './forms.js';
+import { FORMS, pieceOf } from './forms.js';
 import { CONTAINERS, inLanguage, MEASURES, RELEASES, ROUTES, TRAITS } from './vocabulary.js';
 
 /** Routes that pharmacists say as part of the form: eye drops, vaginal cream. */
 const NAMING_ROUTES = ['eye', 'ear', 'ear+eye', 'nose', 'vaginal', 'sublingual', 'inhaled'];
 const ENGLISH_PLURALS = { suppository: 'suppositories', patch: 'patches' };
-const ARABIC_PLURALS = { dose: 'جرعات' };
+const ARABIC_PLURALS = { dose: 'جرعات', unit: 'قطع' };
 
 const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 const routeNames = (route, language) => route.split('+').map((each) => inLanguage(ROUTES[each], language));
@@ -58,8 +58,9 @@ function counted(count, measure, language) {
 /** "30 tablets", "100 ml" or "5 × 2 ml". */
 export function packLabel({ composition, pack, size: writtenSize }, language) {
   const { form, count, size, sizeUnit } = composition ?? {};
-  if (count && FORMS[form]?.measure === 'piece' && MEASURES[form]) return counted(count, form, language);
-  if (count && size) return (count > 1 ? `${count} × ` : '') + counted(size, sizeUnit, language);
+  const measure = FORMS[form]?.measure;
+  if (count && size && measure !== 'piece') return (count > 1 ? `${count} × ` : '') + counted(size, sizeUnit, language);
+  if (count && (measure === 'piece' || measure === 'container')) return counted(count, pieceOf(form), language);
   const written = [pack ?? count, parseFloat(writtenSize) === 0 ? null : writtenSize].filter(Boolean).join(' × ');
   return written || (size ? counted(size, sizeUnit, language) : null);
 }

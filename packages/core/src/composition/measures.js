@@ -1,6 +1,8 @@
 import { oncePer } from '../catalogue/index.js';
-import { FORMS } from './forms.js';
+import { FORMS, pieceOf } from './forms.js';
 import { formKindOf } from './labels.js';
+
+export const SPOONFUL_ML = 5;
 
 /** Drops the noise of binary fractions, so that 0.1 g is 100 mg exactly. */
 export const rounded = (number, digits = 9) => (Number.isInteger(number) ? number : Number(number.toPrecision(digits)));
@@ -12,7 +14,7 @@ export const rounded = (number, digits = 9) => (Number.isInteger(number) ? numbe
 export const doseKeysOf = oncePer(({ amounts, units, per, form, size, sizeUnit }) => {
   if (!amounts) return null;
   const whole = form === 'injection';
-  if (whole && per && sizeUnit !== per) return null;
+  if (whole && ((per && sizeUnit !== per) || (sizeUnit && !size))) return null;
   return amounts.map((amount, index) => {
     const percent = units[index] === '%';
     const value = rounded(amount * (percent ? 10 : 1) * (whole && per ? size : 1), 5);
@@ -36,9 +38,6 @@ export function unitPriceOf({ composition }, price) {
   if (!price || !composition?.form || !composition.count) return null;
   const { form, count, size, sizeUnit } = composition;
   const { measure } = FORMS[form];
-  if (measure === 'piece' || measure === 'container') {
-    const named = ['tablet', 'capsule', 'sachet', 'suppository', 'patch'].includes(form);
-    return { price: price / count, per: named ? form : 'unit' };
-  }
+  if (measure === 'piece' || measure === 'container') return { price: price / count, per: pieceOf(form) };
   return size ? { price: price / (count * size), per: sizeUnit } : null;
 }

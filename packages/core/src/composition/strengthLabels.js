@@ -1,19 +1,29 @@
 import { nameOf } from '../catalogue/index.js';
 import { FORMS } from './forms.js';
 import { perLabel } from './labels.js';
-import { rounded } from './measures.js';
+import { rounded, SPOONFUL_ML } from './measures.js';
 import { SALT_NAMES } from './saltNames.js';
 
-const SPOONFUL_ML = 5;
+const APPLIED_ROUTES = ['topical', 'eye', 'ear', 'ear+eye', 'nose', 'mouth'];
 const SMALLEST_IN_MG = 0.25;
 
 const figure = (number) => String(rounded(number, 6)).replace(/^\d{5,}/, (d) => d.replace(/\B(?=(\d{3})+$)/g, ','));
 
-/** How many ml, g or hours pharmacists quote the amount in: a spoonful of syrup, a whole ampoule, a patch's day. */
-function basisOf({ form, route, per, size, sizeUnit, amounts }) {
-  if (per === 'h') return Number.isInteger(rounded(amounts[0] * 1000, 6) * 2) ? 1 : 24;
-  if (form === 'injection') return per === sizeUnit ? size : 1;
-  return per === 'ml' && route === 'oral' && form !== 'drops' ? SPOONFUL_ML : 1;
+const isSpooned = ({ form, route, per }) => per === 'ml' && route === 'oral' && form !== 'drops';
+
+/** Creams, eye drops and the like are quoted in per cent, and so is an injection whose list does so. */
+function isInPerCent(composition) {
+  const { units, per, form, route } = composition;
+  if ((per !== 'ml' && per !== 'g') || isSpooned(composition)) return false;
+  const applied = per === 'g' || (form !== 'injection' && APPLIED_ROUTES.includes(route));
+  return units.every((unit) => unit === '%' || (unit === 'mg' && applied));
+}
+
+/** How many ml pharmacists quote the amount in: a spoonful of syrup, a whole ampoule. */
+function basisOf(composition) {
+  const { form, per, size, sizeUnit } = composition;
+  if (form === 'injection' && per === sizeUnit) return size ?? 1;
+  return isSpooned(composition) ? SPOONFUL_ML : 1;
 }
 
 function massUnitOf(milligrams, form) {
@@ -24,11 +34,10 @@ function massUnitOf(milligrams, form) {
 
 /** Each amount with its unit, and the "/5 ml" that they share. Equal strengths get equal words. */
 function wordsOf(composition, language) {
-  const { amounts, units, per, form } = composition;
-  if (units[0] === '%') return { terms: amounts.map((amount) => `${figure(amount)}%`), basis: '' };
-  if (per === 'g' && units.every((unit) => unit === 'mg')) {
-    return { terms: amounts.map((amount) => `${figure(amount / 10)}%`), basis: '' };
-  }
+  const { per, form } = composition;
+  const amounts = composition.amounts.map((amount, index) => (composition.units[index] === '%' ? amount * 10 : amount));
+  if (isInPerCent(composition)) return { terms: amounts.map((amount) => `${figure(amount / 10)}%`), basis: '' };
+  const units = composition.units.map((unit) => (unit === '%' ? 'mg' : unit));
   const basis = per ? basisOf(composition) : 1;
   const values = amounts.map((amount) => rounded(amount * basis, 6));
   const masses = values.filter((_, index) => units[index] === 'mg');
@@ -38,14 +47,17 @@ function wordsOf(composition, language) {
       ? `${figure(value * scale)} ${perLabel(massUnit, language)}`
       : `${figure(value)} ${perLabel(units[index], language)}`,
   );
-  return { terms, basis: per ? `/${basis === 1 ? '' : `${basis} `}${perLabel(per, language)}` : '' };
+  return {
+    terms,
+    basis: per ? `/${basis === 1 ? '' : `${basis} `}${per.replace(/[a-z]+/, (unit) => perLabel(unit, language))}` : '',
+  };
 }
 
 /** "500 mg", "250 mg/5 ml" or "875 mg + 125 mg"; the text as written where the strength is not certain. */
 export function strengthLabel({ composition, strength }, language) {
   if (!composition?.amounts) return strength ?? null;
   const { terms, basis } = wordsOf(composition, language);
-  return terms.join(' + ') + basis;
+  return basis && terms.length > 1 ? `(${terms.join(' + ')})${basis}` : terms.join(' + ') + basis;
 }
 
 const saltLabel = (salt, language) =>

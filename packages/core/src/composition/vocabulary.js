@@ -73,7 +73,7 @@ export const MEASURES = {
   sachet: named('sachet', 'كيس'),
   suppository: named('suppository', 'تحميلة'),
   patch: named('patch', 'لصقة'),
-  unit: named('unit', 'وحدة'),
+  unit: named('unit', 'قطعة'),
 };
 
 /** The first pattern that a unit cell matches names it. */

@@ -12,6 +12,7 @@ const ABSORBS = {
 };
 const NEEDLES = ['syringe', 'pen', 'cartridge'];
 const INJECTION_CONTAINERS = ['vial', 'ampoule', ...NEEDLES];
+const NEVER_LIQUID = ['tablet', 'capsule', 'lozenge', 'cream', 'ointment', 'gel', 'suppository', 'patch'];
 const ONLY_FOR = {
   syringe: ['injection'],
   pen: ['injection'],
@@ -41,6 +42,12 @@ function formOf(forms, states, containers, routes, devices) {
   return form;
 }
 
+/** "Brand suspension" filed as a tablet is a disagreement, though "tablet for suspension" in one cell is none. */
+function contradictsState(form, phrase) {
+  if (!NEVER_LIQUID.includes(form) || valuesOf('form', phrase).size > 0) return false;
+  return [...valuesOf('state', phrase)].some((state) => state !== 'oil' && state !== 'liquid');
+}
+
 function releaseOf(releases) {
   // Lists file every slow release under "extended", so the narrower word decides.
   if (releases.has('sustained')) releases.delete('extended');
@@ -54,7 +61,8 @@ function traitsOf(form, stated, states, devices) {
   const traits = [...stated].filter((trait) => ONLY_FOR[trait]?.includes(form) ?? true);
   if (form === 'injection' || form === 'drops') traits.push(...['suspension', 'emulsion'].filter((s) => states.has(s)));
   if (form === 'tablet' && (states.has('solution') || states.has('suspension'))) traits.push('soluble');
-  if (form === 'inhaler') traits.push(...devices);
+  // A maker's own device is narrower than "aerosol".
+  if (form === 'inhaler') traits.push(...[...devices].filter((device) => device !== 'aerosol' || devices.size === 1));
   return traits.length > 0 ? [...new Set(traits)].sort() : null;
 }
 
@@ -67,12 +75,15 @@ export function readPresentation(name, columns) {
   const forms = valuesOf('form', name, formColumn);
   if (forms.size === 0 && states.size === 0) valuesOf('form', unit, pack).forEach((form) => forms.add(form));
   const containers = valuesOf('container', name, formColumn, unit, pack);
-  const form = formOf(forms, states, containers, routes ?? [], devices);
+  const stated = valuesOf('trait', name, formColumn, unit);
+  const found = formOf(forms, states, containers, routes ?? [], devices);
+  const form = contradictsState(found, name) || contradictsState(found, formColumn) ? null : found;
   return {
     form,
     route: routeOf(routes, form),
     release: releaseOf(valuesOf('release', name, formColumn)),
-    traits: traitsOf(form, valuesOf('trait', name, formColumn, unit), states, devices),
-    powder: states.has('powder'),
+    traits: traitsOf(form, stated, states, devices),
+    state: states.has('powder') ? 'powder' : states.size > 0 || stated.has('concentrate') ? 'liquid' : null,
+    containers,
   };
 }

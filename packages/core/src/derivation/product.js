@@ -1,87 +1,38 @@
 import { oncePer } from '../catalogue/index.js';
+import { describerOf } from './description.js';
 import { readIngredients, withArabicName } from './ingredients.js';
-import { checkedByName, readNameHints } from './nameHints.js';
-import { readPack } from './pack.js';
+import { checkedByName } from './nameHints.js';
 import { readPhrase } from './phrase.js';
-import { readPresentation } from './presentation.js';
-import { readStrength } from './strength.js';
 import { memoised } from './tables.js';
-
-/** The first word is the brand, whatever it spells. */
-const BRAND = /^\s*[a-z\u0600-\u065f\u066e-\u06d3]+/i;
-const COLUMNS = ['form', 'route', 'unit', 'pack', 'size'];
+import { withoutBrand } from './tradeName.js';
 
 // Lists repeat their cells, so each distinct text is read once for as long as its substance reader lives.
 const memoryOf = oncePer((readSubstance) => ({
-  readSubstance,
-  phrase: memoised(readPhrase),
-  ingredients: memoised((text) => readIngredients(text, readSubstance)),
-  layouts: new Map(),
+  phraseOf: memoised(readPhrase),
+  ingredientsOf: memoised((text) => readIngredients(text, readSubstance)),
+  describers: new Map(),
 }));
-
-/** What is read from the columns, which many products share. */
-function readLayout(written, ingredients, { phrase }) {
-  const count = ingredients.substances.length;
-  // Between the amounts of several substances a comma is a separator, never a decimal mark.
-  const strength = (count > 1 ? written.strength?.replace(/,/g, ' , ') : written.strength) || ingredients.amounts;
-  const columns = Object.fromEntries(COLUMNS.map((column) => [column, phrase(written[column])]));
-  return {
-    columns,
-    listed: phrase(strength).quantities,
-    amountCount: ingredients.repeats ? 0 : Math.max(count, 1),
-    presentations: new Map(),
-    descriptions: new Map(),
-  };
-}
-
-function describe(name, { columns, listed, amountCount, presentations }, readSubstance) {
-  if (!presentations.has(name.gist)) presentations.set(name.gist, readPresentation(name, columns));
-  const { form, route, release, traits, powder } = presentations.get(name.gist);
-  const pack = readPack(name, listed, columns, form);
-  const strength = readStrength(name, listed, amountCount, { form, size: pack.size });
-  // The volume beside a powder for injection is only its solvent's.
-  const { size, sizeUnit } = form === 'injection' && powder && !strength.per ? { size: null, sizeUnit: null } : pack;
-  const { amounts, units, per } = strength;
-  const { count } = pack;
-  return {
-    composition: {
-      salts: null,
-      qualifiers: null,
-      amounts,
-      units,
-      per,
-      form,
-      route,
-      release,
-      traits,
-      count,
-      size,
-      sizeUnit,
-    },
-    hints: readNameHints(name.words, readSubstance),
-  };
-}
 
 /**
  * A product's substances and composition, from its text as written. What is not certain is null. Products share these
  * objects, so they must not be changed.
+ *
+ * In a composition, `salts`, `qualifiers`, `amounts` and `units` are parallel to the substances. Amounts are in one
+ * unit of the form, or in one `per` (ml, g, or a patch's hours). A pack holds `count` units of `size` `sizeUnit` each.
  */
 export function readProduct(written, readSubstance) {
-  const memory = memoryOf(readSubstance);
-  const ingredients = memory.ingredients(written.scientificName || written.scientificNameAr || '');
+  const { phraseOf, ingredientsOf, describers } = memoryOf(readSubstance);
+  const ingredients = ingredientsOf(written.scientificName || written.scientificNameAr || '');
   const { strength, form, route, unit, pack, size } = written;
   const key = `${ingredients.shape}\n${strength}\n${form}\n${route}\n${unit}\n${pack}\n${size}`;
-  let layout = memory.layouts.get(key);
-  if (!layout) memory.layouts.set(key, (layout = readLayout(written, ingredients, memory)));
+  let describe = describers.get(key);
+  if (!describe) describers.set(key, (describe = describerOf(written, ingredients, phraseOf, readSubstance)));
 
-  const name = (written.tradeNameEn || written.tradeNameAr || '').replace(BRAND, '');
-  let description = layout.descriptions.get(name);
-  if (!description) layout.descriptions.set(name, (description = describe(readPhrase(name), layout, readSubstance)));
-
+  const { composition: plain, hints } = describe(withoutBrand(written));
   const { substances, salts, qualifiers } = ingredients;
-  const composition = salts || qualifiers ? { ...description.composition, salts, qualifiers } : description.composition;
+  const composition = salts || qualifiers ? { ...plain, salts, qualifiers } : plain;
   return {
     substances: withArabicName(substances, written.scientificNameAr),
-    composition: description.hints ? checkedByName(composition, substances, description.hints) : composition,
+    composition: hints ? checkedByName(composition, substances, hints) : composition,
   };
 }

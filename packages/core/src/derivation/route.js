@@ -52,9 +52,9 @@ export function statedRoutes(name, { form, route }) {
   return others.every((other) => holds(first, other) || holds(other, first)) ? first : null;
 }
 
-/** Several routes are joined by `+`. */
+/** Several routes are joined by `+`. Undefined if nothing says, and null if what is said cannot be. */
 export function routeOf(routes, form) {
   if (routes === null) return null;
-  if (routes.length === 0) return IMPLIED[form] ?? null;
+  if (routes.length === 0) return IMPLIED[form];
   return routes.every((route) => POSSIBLE[form]?.includes(route) ?? true) ? [...routes].sort().join('+') : null;
 }

@@ -1,9 +1,9 @@
-import { FORMS, rounded } from '../composition/index.js';
-import { countsInName, isSize } from './pack.js';
+import { FORMS, rounded, SPOONFUL_ML } from '../composition/index.js';
 
 const UNKNOWN = { amounts: null, units: null, per: null };
 const STRENGTH_UNITS = ['mg', 'IU', 'mEq', 'mmol', '%'];
-const SPOONFUL_ML = 5;
+/** More than any liquid or cream can hold, in mg per ml or g. */
+const MAX_CONCENTRATION = 2000;
 /** Names round their totals: 125 mg with 31.25 mg is sold as "156". */
 const TOTAL_TOLERANCE = 0.005;
 
@@ -25,12 +25,17 @@ function valuesAgree(named, listed) {
   return same(named[0], sum(listed), TOTAL_TOLERANCE) || listed.some((value) => same(value, named[0]));
 }
 
-/** A name may give the amount in a millilitre, a spoonful or the container, and may leave out its unit. */
+/** The ml or g that a name's plain "250 mg" may be in: an injection's container, a syrup's spoonful, a drop's ml. */
+function portionsOf({ basis, volume }, { size, form }) {
+  if (form === 'injection' && size) return [size];
+  return [SPOONFUL_ML, volume, size, ...(form === 'syrup' || form === 'suspension' ? [] : [1, basis])].filter(Boolean);
+}
+
+/** Whether a name's numbers, which may lack their unit, can be the listed strength. */
 function agrees(named, listed, { size, form }) {
   const values = plainAmounts(listed);
   const times = (factor) => values.map((value) => value * factor);
-  const portions = form === 'injection' && size ? [size] : [1, listed.basis, size ?? 1, SPOONFUL_ML];
-  const wholes = isConcentration(listed) ? portions.map(times) : [values];
+  const wholes = isConcentration(listed) ? portionsOf(listed, { size, form }).map(times) : [values];
   if (!hasUnits(named)) {
     const scaled = (scale) => named.numbers.map((number) => number * scale);
     return (
@@ -47,15 +52,22 @@ function agrees(named, listed, { size, form }) {
 
 /** A tablet has no strength "per ml", and a syrup's or cream's "250 mg" does not say in how much. */
 function fitted(quantity, form) {
-  const { amounts, units, basis } = quantity;
-  if (!hasUnits(quantity) || !amounts.every((amount) => amount > 0 && amount < Infinity) || !(basis > 0))
-    return UNKNOWN;
+  const { units, basis } = quantity;
   const measure = FORMS[form]?.measure;
+  if (!hasUnits(quantity) || !plainAmounts(quantity).every((amount) => amount > 0 && amount < Infinity)) return UNKNOWN;
+  if (quantity.per === 'h') {
+    return form === 'patch' && basis > 0
+      ? { amounts: quantity.amounts, units, per: basis === 1 ? 'h' : `${basis} h` }
+      : UNKNOWN;
+  }
+  const amounts = quantity.amounts.map((amount) => rounded(amount / basis));
   const percent = units.includes('%');
-  if (percent && (quantity.per || units.some((unit) => unit !== '%') || sum(amounts) > 100)) return UNKNOWN;
   const per = percent ? (measure === 'g' ? 'g' : 'ml') : quantity.per === 'dose' ? null : quantity.per;
-  if (per === 'h' ? form !== 'patch' : per ? measure === 'piece' : measure === 'ml' || measure === 'g') return UNKNOWN;
-  return { amounts: amounts.map((amount) => rounded(amount / basis)), units, per };
+  const impossible = percent
+    ? quantity.per || units.some((unit) => unit !== '%') || sum(amounts) > 100
+    : !(amounts[0] < Infinity) || (per && units[0] === 'mg' && amounts[0] > MAX_CONCENTRATION);
+  const misfit = per ? measure === 'piece' : measure === 'ml' || measure === 'g';
+  return impossible || misfit ? UNKNOWN : { amounts, units, per };
 }
 
 function fromNameAlone(named, { form, size }) {
@@ -78,10 +90,24 @@ function completes(named, listed) {
   return valuesAgree(named.amounts, listed.amounts) || valuesAgree(plainAmounts(named), listed.amounts);
 }
 
-/** The amount of each of `count` substances, from the parallel strength column, checked against the trade name. */
-export function readStrength(name, strength, count, { form, size }) {
-  const counts = countsInName(name, form);
-  const named = name.quantities.filter((quantity) => !isSize(quantity, form) && !counts.includes(quantity));
+/** "400 mg/5 ml + 57 mg/5 ml" is one list of amounts. */
+export function asOneList(quantities) {
+  const [first] = quantities;
+  if (
+    quantities.length < 2 ||
+    !quantities.every(({ per, basis }) => per && per === first.per && basis === first.basis)
+  ) {
+    return quantities;
+  }
+  const joined = ['numbers', 'written', 'amounts', 'units'].map((field) => [
+    field,
+    quantities.flatMap((each) => each[field]),
+  ]);
+  return [{ ...first, ...Object.fromEntries(joined) }];
+}
+
+/** The amount of each of `count` substances, from the parallel strength column, checked against those `named`. */
+export function readStrength(named, strength, count, { form, size }) {
   if (strength.length === 0) return count === 1 ? fromNameAlone(named, { form, size }) : UNKNOWN;
 
   const [listed] = strength;

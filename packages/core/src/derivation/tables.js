@@ -10,9 +10,9 @@ export const wordTable = (wordsByMeaning) =>
 
 export const wordSet = (words) => new Set(fold(words).split(/\s+/));
 
-/** Looks a word up, also without the Arabic article and the prepositions that join it. */
+/** Looks a word up, also without the Arabic article and the particles that join it. */
 export const lookUp = (table, word) =>
-  table.get(word) ?? (word.charCodeAt(0) > 0x600 ? table.get(word.replace(/^(?:[بو]?ال|لل)/, '')) : undefined);
+  table.get(word) ?? (word.charCodeAt(0) > 0x600 ? table.get(word.replace(/^(?:[بو]?ال|و?لل|و)/, '')) : undefined);
 
 export function memoised(compute) {
   const results = new Map();

@@ -6,12 +6,13 @@ import { wordTable } from './tables.js';
  * where no word does: a solution may be an injection or drops.
  */
 const FACTS = wordTable({
-  'form:tablet': `tab tabs tablet tablets tables tabl tb tbl caplet caplets cablet fct fctab fctabs lactab lactabs
+  'form:tablet': `tab tabs tablet tablets tables tabl tb tbl caplet caplets cablet fct fctab fctabs lactab lactabs sctab sctabs sctablets
     filmtab filmtabs dragee dragees pill pills قرص أقراص حبوب مضغوطات`,
   'form:capsule': `cap caps capsule capsules capsul softgel softgels softgelcaps softgelcapsules gelcap gelcaps softcap
     softcaps كبسول كبسولة كبسولات كبسوله محافظ`,
   'form:capsule release:sustained': 'spansule spansules depocaps',
   'form:tablet release:sustained': 'repetabs durules',
+  'form:tablet release:delayed': 'entab entabs entablets',
   'form:tablet trait:orodispersible': 'odt',
   'form:lozenge': 'lozenge lozenges loz pastille pastilles استحلاب مص',
   'form:film': 'films odf oralfilm orodispersiblefilm dissolvingfilm disintegratingfilm sublingualfilm',
@@ -34,7 +35,7 @@ const FACTS = wordTable({
   'form:shampoo': 'shampoo شامبو',
   'form:soap': 'soap صابون',
   'form:wash': 'wash cleanser douche douch scrub غسول',
-  'form:mouthwash route:mouth': 'mouthwash gargle oralrinse مضمضة غرغرة',
+  'form:mouthwash route:mouth': 'mouthwash gargle oralrinse غسولفم غسولللفم مضمضة غرغرة',
   'form:suppository': 'supp supps suppos suppository suppositories suppositores تحاميل تحميلة لبوس أقماع',
   'form:suppository route:vaginal': 'pessary pessaries ovule ovules بويضات',
   'form:enema route:rectal': 'enema enemas حقنةشرجية',
@@ -51,7 +52,8 @@ const FACTS = wordTable({
   'state:powder': `powder pd pwd pow pdr lyophilisate lyophilized lyophilised lyoph lyop granules granule gran granul
     بودرة مسحوق حبيبات`,
 
-  'container:vial': 'vial vials flacon فيال فيالات',
+  'container:vial': 'vial flacon فيال',
+  'container:vial container:several': 'vials فيالات',
   'container:ampoule': 'amp amps ampoule ampoules ampule ampules أمبول أمبولة أمبولات',
   'container:syringe trait:syringe': 'syringe syringes syring pfs سرنجة محقنة',
   'container:pen trait:pen': 'pen pens pfp flexpen flextouch solostar kwikpen autoinjector قلم أقلام',
@@ -92,7 +94,7 @@ const FACTS = wordTable({
 
   'release:sustained': 'sr retard slow sustained sustain sust ريتارد اسار',
   'release:extended': `xr xl er cr mr la pr cd tr lp xc ocas hbs mmx oros zok gits extended extrel prolonged prol modified controlled contrel chrono
-    continus depot lar longacting timerelease timedrelease ممتد ممتدة مديد مديدة طويلالمفعول طويلةالمفعول اكسار اكسال`,
+    continus depo depot lar longacting timerelease timedrelease ممتد ممتدة مديد مديدة طويلالمفعول طويلةالمفعول اكسار اكسال`,
   'release:delayed': 'ec dr enteric gast gastro gastroresistant delayed dela معوي معوية معويا',
 
   'release:unnamed': 'od',
@@ -103,7 +105,7 @@ const FACTS = wordTable({
   'trait:soluble': 'soluble ذوابة ذوبان',
   'trait:dispersible': 'dispersible dispersable disp dis dt',
   'trait:orodispersible': `orodispersible orodispersable orodisp oro orodissolvable disintegrating disinteg disint melt
-    melting velotab quicklet orallydispersible`,
+    melting velotab quicklet orallydispersible سريعةالذوبان تذوببالفم`,
   'trait:rapid': 'rapid fast actifast quick express instant instants',
   'trait:liposomal': 'liposomal liposome liposomes pegylated lipid ليبوزومال',
   'trait:micronised': 'micronized micronised micro nano supra lidose neoral microemulsion',
