@@ -1,7 +1,7 @@
-/** From the weakest to the strongest statement. */
-export const SEVERITIES = ['unrated', 'minor', 'moderate', 'major'];
+/** Of two records for one pair, any rating says more than none. */
+const WEAKEST_FIRST = ['unrated', 'minor', 'moderate', 'major'];
 
-export const isMoreSevere = (a, b) => SEVERITIES.indexOf(a.severity) > SEVERITIES.indexOf(b.severity);
+export const isMoreSevere = (a, b) => WEAKEST_FIRST.indexOf(a.severity) > WEAKEST_FIRST.indexOf(b.severity);
 
 /** Equal for the same two substances and qualifiers, in either order. */
 export function pairKey({ scientificA, scientificB, qualifierA, qualifierB }) {

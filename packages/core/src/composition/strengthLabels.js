@@ -21,8 +21,9 @@ function isInPerCent(composition) {
 
 /** How many ml pharmacists quote the amount in: a spoonful of syrup, a whole ampoule. */
 function basisOf(composition) {
-  const { form, per, size, sizeUnit } = composition;
-  if (form === 'injection' && per === sizeUnit) return size ?? 1;
+  const { form, per, units, size, sizeUnit } = composition;
+  // Insulin is known by its units per ml, never by those in the vial.
+  if (form === 'injection' && per === sizeUnit && units[0] !== 'IU') return size ?? 1;
   return isSpooned(composition) ? SPOONFUL_ML : 1;
 }
 

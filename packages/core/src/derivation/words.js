@@ -95,7 +95,7 @@ const FACTS = wordTable({
   'release:sustained': 'sr retard slow sustained sustain sust ريتارد اسار',
   'release:extended': `xr xl er cr mr la pr cd tr lp xc ocas hbs mmx oros zok gits extended extrel prolonged prol modified controlled contrel chrono
     continus depo depot lar longacting timerelease timedrelease ممتد ممتدة مديد مديدة طويلالمفعول طويلةالمفعول اكسار اكسال`,
-  'release:delayed': 'ec dr enteric gast gastro gastroresistant delayed dela معوي معوية معويا',
+  'release:delayed': 'ec dr enteric gast gastro gastroresistant delayed del dela معوي معوية معويا',
 
   'release:unnamed': 'od',
   'release:immediate': 'immediate',
@@ -119,7 +119,7 @@ const FACTS = wordTable({
   'device:turbuhaler': 'turbuhaler turbohaler',
 
   // Phrases in which a word above means something else.
-  'none:': 'rubbercap eurocap flipcap pharmaceuticalsolution oilfree',
+  'none:': 'ds rubbercap eurocap flipcap pharmaceuticalsolution oilfree',
 });
 
 const MEANINGS = new Map(

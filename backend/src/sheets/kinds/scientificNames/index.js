@@ -8,7 +8,7 @@ const list = (header, wordings) => ({ header, wordings, type: 'longText' });
 
 const fields = {
   scientificName: { header: 'Scientific name', wordings: SCIENTIFIC_NAME_WORDINGS, arabic: 'scientificNameAr' },
-  scientificNameAr: { header: 'Scientific name Arabic', vague: 'الاسم العربي' },
+  scientificNameAr: { header: 'Scientific name Arabic' },
   synonyms: list('Synonyms', 'synonym, other names, also known as, المرادفات, أسماء أخرى'),
   notInterchangeable: {
     header: 'Not interchangeable',

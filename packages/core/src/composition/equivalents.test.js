@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { equivalentsOf, variantsOf, whyNoEquivalents } from './index.js';
+import { catalogueOf } from './testing/catalogueOf.js';
+
+const TABLET = 'Sanamet 500 mg | Metformin HCl | 500 mg | Tablet | Oral';
+
+// prettier-ignore
+const EQUIVALENT = {
+  'plain and film-coated': [TABLET, 'ADENFOR 500 | METFORMIN HYDROCHLORIDE | 500 mg | TABLET, FILM COATED'],
+  'a caplet, read from the name alone': [TABLET, 'TAIZMET 0.5 GM 20 CAPLETS | METFORMIN'],
+  'an Arabic row': [TABLET, 'مأربمين | ميتفورمين هيدروكلوريد | ٥٠٠ ملجم | أقراص مغلفة'],
+  synonyms: ['A | Paracetamol | 1 g | Tab', 'B | ACETAMINOPHEN | 1000 mg | Tab'],
+  'a hydrate': ['A | Amoxicillin trihydrate | 500 mg | Cap', 'B | Amoxycillin | 500 mg | Hard capsule'],
+  'a spoonful and a millilitre': ['A | Cefalexin | 250 mg/5 ml | Susp', 'B 250MG-5ML | Cefalexin | 50 mg/ml | Powder for suspension'],
+  'per cent and mg per g': ['A | Clotrimazole | 1% | Cream | Topical', 'B | Clotrimazole | 10 mg/g | Cream | Cutaneous'],
+  'ingredients in another order': ['A 1 G | Amoxicillin, Clavulanic acid | 875,125 mg | Tab', 'B | Potassium clavulanate + Amoxicillin | 125 mg + 875 mg | Tab'],
+  'amounts beside their substances': ['A | Losartan 50 mg + HCTZ 12.5 mg | | Tab', 'B | Losartan, Hydrochlorothiazide | 50/12.5 mg | Tab'],
+  'a qualifier in the name and in the column': ['A XR | Metformin | 500 mg | Tab', 'B | Metformin | 500 mg | Prolonged-release tablet'],
+  'one ampoule, written two ways': ['A 75MG/3ML 5 I.M. AMP. | Diclofenac sodium', 'B | Diclofenac Na | 25 mg/ml | Solution | Intramuscular | 10 | 3 ml'],
+  'a powder, whatever its solvent': ['A 1 GM I.V. VIAL | Ceftriaxone', 'B | Ceftriaxone | 1000 mg | Powder for injection | Intravenous | 1 | 10 ml'],
+};
+
+// prettier-ignore
+const DIFFERENT = {
+  strength: [TABLET, 'B | Metformin | 850 mg | Tablet'],
+  'a further substance': [TABLET, 'B | Metformin + Glibenclamide | 500, 5 mg | Tablet'],
+  'swapped amounts': ['A | Amlodipine, Ramipril | 5, 10 mg | Cap', 'B | Ramipril, Amlodipine | 5, 10 mg | Cap'],
+  capsule: [TABLET, 'B | Metformin | 500 mg | Capsule'],
+  suppository: [TABLET, 'B | Metformin | 500 mg | Suppository | Rectal'],
+  'cream and ointment': ['A | Fusidic acid | 2% | Cream | Topical', 'B | Fusidic acid | 2% | Ointment | Topical'],
+  'eye and ear': ['A eye drops | Ofloxacin | 0.3%', 'B ear drops | Ofloxacin | 0.3%'],
+  'a vaginal tablet': ['A | Metronidazole | 500 mg | Tab', 'Gyno-B | Metronidazole | 500 mg | Tab'],
+  salts: ['A | Diclofenac sodium | 50 mg | Tab', 'B | Diclofenac potassium | 50 mg | Tab'],
+  'a salt in the name': ['A | Diclofenac sodium | 50 mg | Tab', 'B potassium | Diclofenac sodium | 50 mg | Tab'],
+  'salts that are substances': ['A | Ferrous sulfate | 200 mg | Tab', 'B | Ferrous fumarate | 200 mg | Tab'],
+  'a bracketed qualifier': ['A 50 mg vial | Irinotecan', 'B 50 mg vial | Irinotecan (liposome)'],
+  'twelve and twenty-four hours': ['A SR | Bupropion | 150 mg | Extended-release tablet', 'B XL | Bupropion | 150 mg | Extended-release tablet'],
+  'the amount in a syringe': ['A | Methotrexate | 50 mg/ml | Injection | Subcutaneous | 1 | 0.2 ml', 'A | Methotrexate | 50 mg/ml | Injection | Subcutaneous | 1 | 0.6 ml'],
+  'the volume that holds it': ['A 80MG/2ML AMP | Gentamicin', 'B 80MG/80ML VIAL | Gentamicin'],
+  'muscle and vein': ['A 1 GM I.M. VIAL | Ceftriaxone', 'B 1 GM I.V. VIAL | Ceftriaxone'],
+  'a solvent with an anaesthetic': ['A 1 GM I.M. VIAL | Ceftriaxone', 'B 1 GM I.M. VIAL + LIDOCAINE | Ceftriaxone'],
+  'a depot': ['Depo-A 40 MG VIAL | Methylprednisolone', 'Solu-A 40 MG VIAL | Methylprednisolone'],
+  'a concentrate and a powder': ['A 100 MG VIAL CONCENTRATE | Remdesivir', 'B 100 MG VIAL POWDER | Remdesivir'],
+  inhalers: ['A Diskus | Salbutamol | 100 mcg | Inhaler', 'B Evohaler | Salbutamol | 100 mcg | Inhaler'],
+  'a qualifier in the Arabic name alone': [TABLET, ['B | Metformin | 500 mg | Tab', { tradeNameAr: 'بلقيس ريتارد' }]],
+  ...Object.fromEntries(
+    ['XR', 'S.R.', 'retard', 'L.P', 'OD', 'D', 'EN-TAB', 'E.C.', 'entric', 'dual release', 'soluble', 'chewable', 'eff.', 'orodespersible', 'sublingual', 'Plus']
+      .map((word) => [`"${word}" in the name`, [TABLET, `Adenfor ${word} | Metformin | 500 mg | Tablet | Oral`]]),
+  ),
+};
+
+// prettier-ignore
+const UNKNOWN = [
+  ['ingredients', 'A 500 mg tab'],
+  ['strength', 'A 5/160 MG 30 TABS. | Amlodipine + Valsartan'],
+  ['strength', 'A 5-50MG | Amiloride, Hydrochlorothiazide | 50, 5 mg | Tablet'],
+  ['form', 'A caps | Amlodipine | 5 mg | Tablet'],
+  ['form', 'A suspension | Amlodipine | 5 mg | Tablet'],
+  ['route', 'A ear drops | Chloramphenicol | 5% | Drops | Ophthalmic'],
+  ['route', 'A | Aciclovir | 3% | Ointment'],
+  ['release', 'A prolonged release | Mesalazine | 500 mg | Gastro-resistant tablet'],
+  ['volume', 'A | Ketamine | 50 mg/ml | Injection'],
+  ['volume', 'A 200MG/100ML | Ciprofloxacin | 2 mg/ml | Infusion | | 1 | 200 ml'],
+  ['device', 'A | Salbutamol | 100 mcg | Inhaler'],
+];
+
+const idsOf = (products) => products.map(({ id }) => id);
+const equivalentIds = (rows, stated) => {
+  const { catalogue, products } = catalogueOf(rows, stated);
+  return products.map((product) => idsOf(equivalentsOf(catalogue, product)));
+};
+const whyOfFirst = (rows) => {
+  const { catalogue, products } = catalogueOf(rows);
+  return whyNoEquivalents(catalogue, products[0]);
+};
+
+describe('equivalent', () => {
+  for (const [kind, rows] of Object.entries(EQUIVALENT)) {
+    test(kind, () => assert.deepEqual(equivalentIds(rows), [['1'], ['0']]));
+  }
+});
+
+describe('not equivalent', () => {
+  for (const [kind, rows] of Object.entries(DIFFERENT)) {
+    test(kind, () => assert.deepEqual(equivalentIds(rows), [[], []]));
+  }
+});
+
+test('unknown equals nothing, not even the same row', () => {
+  for (const [field, row] of UNKNOWN) {
+    assert.deepEqual(equivalentIds([row, row]), [[], []], row);
+    assert.deepEqual(whyOfFirst([row, row]), { reason: 'unknown', field }, row);
+  }
+  assert.deepEqual(whyOfFirst([TABLET]), { reason: 'noneListed', field: null });
+});
+
+test('an unstated salt matches only while the catalogue has one salt for that route', () => {
+  const rows = ['A | Diclofenac | 50 mg | Tab', 'B | Diclofenac sodium | 50 mg | Tab'];
+  assert.deepEqual(equivalentIds([...rows, 'C | Diclofenac diethylamine | 1% | Gel | Topical']), [['1'], ['0'], []]);
+  const twoSalts = [...rows, rows[0], 'C | Diclofenac potassium | 25 mg | Tab'];
+  assert.deepEqual(equivalentIds(twoSalts), [[], [], [], []]);
+  assert.deepEqual(whyOfFirst(twoSalts), { reason: 'unknown', field: 'salt' });
+});
+
+test('biologicals and marked substances have none, until the operator says otherwise', () => {
+  const twice = (substance) => [1, 2].map(() => `A | ${substance} | 100 IU/ml | Injection | Subcutaneous | 1 | 3 ml`);
+  const marked = ['Insulin human', 'إنسولين بشري', 'Rabies vaccine', 'Albumin', 'Adalimumab', 'Enoxaparin sodium'];
+  for (const substance of [...marked, 'Doxorubicin HCl', 'Amphotericin B']) {
+    assert.deepEqual(equivalentIds(twice(substance)), [[], []], substance);
+    assert.equal(whyOfFirst(twice(substance)).reason, 'notInterchangeable');
+  }
+  assert.deepEqual(equivalentIds(twice('Heparin'), [{ nameEn: 'Heparin', interchangeable: true }]), [['1'], ['0']]);
+  assert.deepEqual(equivalentIds([TABLET, TABLET], [{ nameEn: 'Metformin', interchangeable: false }]), [[], []]);
+});
+
+test('a discontinued product has equivalents and is none', () => {
+  assert.deepEqual(equivalentIds([TABLET, [TABLET, { active: false }]]), [[], ['0']]);
+});
+
+test('nothing is equivalent while its scientific name, and so its mark, has not arrived', () => {
+  const { catalogue, products } = catalogueOf([TABLET, TABLET]);
+  assert.deepEqual(equivalentsOf({ ...catalogue, scientificNames: new Map() }, products[0]), []);
+});
+
+test("variants are a brand's other strengths and forms, by value", () => {
+  const { catalogue, products } = catalogueOf([
+    'Sabacor 5 mg | Bisoprolol | | Tab | | 30',
+    'Sabacor 10 mg | Bisoprolol | | Tab',
+    'SABACOR 2.5MG | Bisoprolol | | Tab',
+    'Sabacor 5 mg | Bisoprolol | | Tab | | 10',
+    'Sabacor Plus | Bisoprolol + HCTZ | 5/12.5 mg | Tab',
+    'Adencor 10 mg | Bisoprolol | | Tab',
+    ['Bisoprolol 5 mg | Bisoprolol | | Tab', { manufacturerId: 'one' }],
+    ['Bisoprolol 10 mg | Bisoprolol | | Tab', { manufacturerId: 'one' }],
+    ['Bisoprolol 10 mg | Bisoprolol | | Tab', { manufacturerId: 'another' }],
+  ]);
+  assert.deepEqual(idsOf(variantsOf(catalogue, products[0])), ['2', '1']);
+  assert.deepEqual(idsOf(variantsOf(catalogue, products[6])), ['7']);
+});

@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { writtenOf } from '../composition/testing/catalogueOf.js';
+import { createSubstanceReader, readProduct, splitIngredients, substanceKey } from './index.js';
+import { STARTING_NAMES } from './startingNames.js';
+
+const read = createSubstanceReader([]);
+
+const READINGS = [
+  ['AMLODIPIN BESILATE', 'Amlodipine', 'besylate'],
+  ['Atorvastatin calcium trihydrate', 'Atorvastatin', 'calcium'],
+  ['timolol (as maleate)', 'Timolol', 'maleate'],
+  ['Clopidogrel hydrogen sulphate', 'Clopidogrel', 'bisulfate'],
+  ['SODIUM VALPROATE', 'Valproic acid', 'sodium'],
+  ['ديكلوفيناك البوتاسيوم', 'Diclofenac', 'potassium'],
+  ['SOD. CHLORIDE', 'Sodium chloride', null],
+  ['كلوريد صوديوم', 'Sodium chloride', null],
+  ['Ferrous sulphate', 'Ferrous sulfate', null],
+  ['CALCIUM CHLORIDE 2H2O', 'Calcium chloride', null],
+  ['dimethyl fumarate', 'Dimethyl fumarate', null],
+  ['Chloral hydrate', 'Chloral hydrate', null],
+  ['PARACETAMOL(ACETAMINOPHEN)', 'Paracetamol', null],
+  ['Vitamin B12 (cyanocobalamin) 1000 mcg', 'Cyanocobalamin', null],
+  ['IRON (III) HYDROXIDE POLYMALTOSE', 'Iron (III) hydroxide polymaltose', null],
+  ['Diclofenac (topical)', 'Diclofenac', null, 'topical'],
+  ['Liposomal doxorubicin HCl', 'Doxorubicin', 'hydrochloride', 'liposomal'],
+];
+
+test('a name is its substance, and the salt and qualifier stand apart', () => {
+  for (const [text, nameEn, salt, qualifier = null] of READINGS) {
+    const substance = read(text);
+    assert.deepEqual([substance.nameEn, substance.salt, substance.qualifier], [nameEn, salt, qualifier], text);
+    assert.equal(read(nameEn).key, substance.key, text);
+  }
+});
+
+test('similar names never merge', () => {
+  const names = `Hydroxyzine Hydralazine Prednisone Prednisolone Quinine Quinidine Cystine Cysteine Omeprazole
+    Esomeprazole سيتالوبرام إسيتالوبرام Metformin Metformn`.split(/\s+/);
+  assert.equal(new Set(names.map((name) => read(name).key)).size, names.length);
+});
+
+test('no spelling in the starting table belongs to two substances', () => {
+  for (const { nameEn, nameAr, synonyms } of STARTING_NAMES) {
+    for (const name of [nameEn, nameAr, ...synonyms]) assert.equal(read(name).key, substanceKey(nameEn), name);
+  }
+});
+
+test("the operator's synonyms merge whole names with their marks, and can strike a starting one", () => {
+  const stated = createSubstanceReader([
+    { nameEn: 'Sabaline', nameAr: 'سبالين', synonyms: ['Adenine X', 'Heparin'] },
+    { nameEn: 'Paracetamol', notSynonyms: ['Acetaminophen'] },
+  ]);
+  for (const name of ['سبالين', 'ADENINE X HCL', 'هيبارين']) assert.equal(stated(name).nameEn, 'Sabaline');
+  assert.equal(stated('Sabaline').interchangeable, false);
+  assert.notEqual(stated('Acetaminophen').key, stated('Paracetamol').key);
+});
+
+test('ingredients split at their joints, never inside brackets or numbers', () => {
+  assert.deepEqual(splitIngredients('A (b, c) + D، E, and Fff 1,000 IU'), ['A (b, c)', 'D', 'E', 'Fff 1,000 IU']);
+  assert.deepEqual(splitIngredients('Amoxicillin/Clavulanate 5 mg/ml'), ['Amoxicillin', 'Clavulanate 5 mg/ml']);
+});
+
+test("a list's Arabic name is taken only where the substance stands alone", () => {
+  const listed = (scientificName, scientificNameAr) =>
+    readProduct({ ...writtenOf('A'), scientificName, scientificNameAr }, read).substances.map((s) => s.listedNameAr);
+  assert.deepEqual(listed('Sabaline, Adenol', 'عدنول، سبالين'), [undefined, undefined]);
+  assert.deepEqual(listed('Sabaline', 'سبالين'), ['سبالين']);
+  assert.deepEqual(listed('Sabaline sodium', 'سبالين الصوديوم'), ['سبالين']);
+  assert.deepEqual(listed('Sabaline maleate', 'سبالين مالييت'), [undefined]);
+});
