@@ -1,0 +1,1 @@
+export { PendingFacilitiesScreen as default } from '@features/facilities';

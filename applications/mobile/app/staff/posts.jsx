@@ -1,0 +1,1 @@
+export { FlaggedPostsScreen as default } from '@features/community';

@@ -1,0 +1,1 @@
+export const fileSizeOf = (asset) => asset.file.size;

@@ -1,0 +1,4 @@
+export { FacilitiesScreen } from './FacilitiesScreen';
+export { FacilityFormScreen } from './FacilityFormScreen';
+export { FacilityScreen } from './FacilityScreen';
+export { PendingFacilitiesScreen } from './PendingFacilitiesScreen';

@@ -1,0 +1,13 @@
+import { Photo, PostActions, PostCard } from '@features/community';
+import { useT } from './translations';
+
+export function ApplicationCard({ application, namesJob = false }) {
+  const t = useT();
+  const { cvPhotoUrl, jobTitle } = application;
+  return (
+    <PostCard post={application} detail={namesJob && t('appliedTo', { title: jobTitle })}>
+      {cvPhotoUrl && <Photo key={cvPhotoUrl} url={cvPhotoUrl} />}
+      <PostActions post={application} editPath="/jobs/apply" />
+    </PostCard>
+  );
+}

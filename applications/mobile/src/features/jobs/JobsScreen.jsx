@@ -1,0 +1,44 @@
+import { JOB_KINDS } from '@drug-directory/core/community';
+import { FilterChips } from '@features/community';
+import { mdiBriefcaseOutline, mdiPlus } from '@mdi/js';
+import { usePagedQuery } from '@shared/api';
+import { Button, PagedList, Screen } from '@shared/components';
+import { useSession } from '@shared/session';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { ApplicationCard } from './ApplicationCard';
+import { JobCard } from './JobCard';
+import { useT } from './translations';
+
+const MINE = 'mine';
+
+const renderJob = (job) => <JobCard job={job} onPress={() => router.push(`/jobs/${job.id}`)} />;
+const renderApplication = (application) => <ApplicationCard application={application} namesJob />;
+
+export function JobsScreen() {
+  const t = useT();
+  const { user } = useSession();
+  const [chosen, setChosen] = useState();
+  const lists = ['all', ...JOB_KINDS, ...(user ? [MINE] : [])];
+  const list = lists.includes(chosen) ? chosen : 'all';
+  const query = usePagedQuery(
+    list === MINE ? '/applications' : '/jobs',
+    JOB_KINDS.includes(list) ? { kind: list } : {},
+  );
+  const options = lists.map((value) => ({ value, label: t(`lists.${value}`) }));
+  const post = <Button icon={mdiPlus} title={t('post')} onPress={() => router.push('/jobs/post')} />;
+  return (
+    <Screen title={t('title')} scroll={false} footer={post}>
+      <PagedList
+        query={query}
+        header={<FilterChips options={options} value={list} onChange={setChosen} />}
+        empty={{
+          icon: mdiBriefcaseOutline,
+          title: t(list === MINE ? 'noApplications' : 'none'),
+          message: t('noneHint'),
+        }}
+        renderItem={list === MINE ? renderApplication : renderJob}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { ApplyScreen, JobFormScreen } from './FormScreens';
+export { JobScreen } from './JobScreen';
+export { JobsScreen } from './JobsScreen';
