@@ -6,6 +6,7 @@ export const MAX_FILE_BYTES = 200 * MEGABYTE;
 export const MAX_UNPACKED_BYTES = 400 * MEGABYTE;
 export const MAX_ROWS = 500_000;
 export const MAX_COLUMNS = 256;
+export const MAX_CELLS = 20_000_000;
 /** Title rows and blank rows count. */
 export const HEADER_WITHIN_ROWS = 100;
 

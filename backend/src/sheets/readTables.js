@@ -1,13 +1,16 @@
 import { InputError } from '../inputError.js';
 import { isBlank, quoted } from './cells/cell.js';
 import { readSheets } from './files/readSheets.js';
-import { checkChoices, findHeader } from './headers/findHeader.js';
+import { findHeader } from './headers/findHeader.js';
+import { checkChosenFields, checkChosenHeaders } from './headers/readHeader.js';
+import { splitAtHeaders } from './headers/splitAtHeaders.js';
 import { HEADER_WITHIN_ROWS } from './limits.js';
 import { readTable } from './readTable.js';
 
 const HEADERS_SHOWN = 12;
 
-function whyUnknown({ rows }, header) {
+function whyLeftOut({ hidden, rows, header }) {
+  if (hidden) return 'it is hidden';
   const cells = header?.headers ?? rows.find((row) => !row.every(isBlank));
   const shown = cells
     .filter((cell) => !isBlank(cell))
@@ -19,29 +22,32 @@ function whyUnknown({ rows }, header) {
   return `a sheet of ${header.kind.name} needs ${needed}, and row ${header.index + 1} has only ${shown}`;
 }
 
-/** The tables in a file, each as readTable gives it, and a note for each sheet that holds something else. */
-export async function readTables(path, options) {
-  const { columns: choices = [] } = options;
-  const sheets = (await readSheets(path, options)).filter(({ rows }) => !rows.every((row) => row.every(isBlank)));
-  if (sheets.length === 0) throw new InputError('The file is empty.');
+function noList(sheets) {
+  const why = sheets.map((sheet) => (sheet.name ? `in the sheet "${sheet.name}", ` : '') + whyLeftOut(sheet));
+  return new InputError(`The file has no list: ${why.join('; ')}. Name a column with --column "Header=tradeName".`);
+}
 
-  const notes = [];
-  const faults = [];
-  const tables = [];
-  const headers = sheets.map((sheet) => findHeader(sheet.rows, choices));
-  checkChoices(choices, headers);
-  sheets.forEach((sheet, index) => {
-    const header = headers[index];
-    if (sheet.hidden) faults.push([sheet.name, 'it is hidden']);
-    else if (!header?.complete) faults.push([sheet.name, whyUnknown(sheet, header)]);
-    else tables.push(readTable(sheet, header, { ...options, note: (text) => notes.push(text) }));
-  });
-  if (tables.length === 0) {
-    const why = faults.map(([name, fault]) => (name === undefined ? fault : `in the sheet "${name}", ${fault}`));
-    throw new InputError(
-      `The file has no list to import: ${why.join('; ')}. Name a column with --column "Header=tradeName".`,
-    );
-  }
-  if (tables.every(({ rows }) => rows.length === 0)) throw new InputError('The file has a header and no rows.');
-  return { tables, notes: [...notes, ...faults.map(([name, fault]) => `The sheet "${name}" is left out: ${fault}.`)] };
+/** The tables in a file, each as readTable gives it, and notes on what was left out or assumed. */
+export async function readTables(path, { columns: choices = [], ...options }) {
+  checkChosenFields(choices);
+  const sheets = (await readSheets(path, { ...options, choices }))
+    .filter(({ rows }) => !rows.every((row) => row.every(isBlank)))
+    .map((sheet) => ({ ...sheet, header: findHeader(sheet.rows, choices) }));
+  if (sheets.length === 0) throw new InputError('The file is empty.');
+  const lists = sheets.filter(({ hidden, header }) => !hidden && header?.complete);
+  if (lists.length === 0) throw noList(sheets);
+
+  const found = lists.flatMap((sheet) =>
+    splitAtHeaders(sheet.rows, sheet.header, choices).map((table) => ({ sheet, table })),
+  );
+  if (found.length === 0) throw new InputError('The file has a header and no rows.');
+  checkChosenHeaders(
+    choices,
+    found.flatMap(({ table }) => table.header.headers),
+  );
+
+  const leftOut = sheets.filter((sheet) => !lists.includes(sheet));
+  const notes = leftOut.map((sheet) => `The sheet "${sheet.name}" is left out: ${whyLeftOut(sheet)}.`);
+  const note = (text) => notes.push(text);
+  return { tables: found.map(({ sheet, table }) => readTable(sheet, table, { ...options, note })), notes };
 }

@@ -1,6 +1,6 @@
 /**
- * A cell is a string, or what only a workbook knows: `{ text, number }`, or `{ text, isDate }` with the day as text.
- * A short row has no cells at its end.
+ * A cell is a string, or what only a workbook knows: `{ text, number }`, `{ text, isDate }` with the day as text, or
+ * `{ text, spansColumns }`. A short row has no cells at its end.
  */
 export const textOf = (cell = '') => (typeof cell === 'string' ? cell : cell.text);
 

@@ -6,15 +6,19 @@ import { splitCurrency } from './currencies.js';
 
 const PLAIN = /^\d+(?:\.\d{1,2})?$/;
 const GROUPED_BY_SPACES = /(?<=^\d{1,3}(?:[ '’]\d{3})*)[ '’](?=\d{3}(?!\d))/g;
+// A spreadsheet's 1.23E+06 has lost digits. 4.50E+02 has not.
+const SCIENTIFIC = /^\d\.(\d+)e\+(\d+)$/i;
 const MAX_LENGTH = 60;
 const WRITTEN_WITH = {
   '.': /^(?:\d*|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.\d*)?$/,
   ',': /^(?:\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,\d+)?$/,
 };
 
+const otherMark = (mark) => (mark === '.' ? ',' : '.');
+
 const numberWith = (mark, digits) =>
   /\d/.test(digits) && WRITTEN_WITH[mark].test(digits)
-    ? Number(digits.replaceAll(mark === '.' ? ',' : '.', '').replace(',', '.'))
+    ? Number(digits.replaceAll(otherMark(mark), '').replace(',', '.'))
     : undefined;
 
 /** A cell's amount under each decimal mark, undefined where it has none. A blank cell's amount is 0. */
@@ -23,6 +27,8 @@ function readingsOf(cell) {
   const text = textOf(cell);
   if (PLAIN.test(text)) return { '.': Number(text), ',': text.includes('.') ? undefined : Number(text) };
   if (text.length > MAX_LENGTH) return {};
+  const [, decimals, exponent] = SCIENTIFIC.exec(text) ?? [];
+  if (decimals?.length >= Number(exponent)) return { '.': Number(text), ',': Number(text) };
   const folded = fold(tidy(text));
   const { rest, foreign } = splitCurrency(folded);
   if (NO_VALUE.test(rest)) return { '.': 0, ',': 0 };
@@ -49,7 +55,7 @@ function survey(cells) {
     else doubts[point < comma ? '.' : ','].push(cell);
   }
   const mark = votes[','] > votes['.'] ? ',' : '.';
-  const other = mark === '.' ? ',' : '.';
+  const other = otherMark(mark);
   const tied = votes[mark] === votes[other] && votes[mark] > 0;
   const doubtful = doubts[mark].length > votes[mark] ? doubts[mark][0] : tied ? doubts[other][0] : undefined;
   const [currency] = [...currencies].reduce((a, b) => (b[1] > a[1] ? b : a), [null, 0]);
@@ -72,7 +78,10 @@ export function priceReader({ header, cells }, { decimalMark, note }) {
   return (cell) => {
     const { [mark]: rials, foreign } = readingsOf(cell);
     if (rials === 0) return null;
-    if (rials === undefined) return new Unreadable(`${quoted(cell)} is not a price with "${mark}" before decimals`);
+    if (rials === undefined) {
+      const fault = readingsOf(cell)[otherMark(mark)] ? 'has another decimal mark than the rest' : 'is not a price';
+      return new Unreadable(`${quoted(cell)} ${fault}`);
+    }
     if (foreign && foreign !== named) return new Unreadable(`${quoted(cell)} is in another currency than the rest`);
     const price = toMinorUnits(rials);
     return price > 0 && price <= MAX_PRICE ? price : new Unreadable(`${quoted(cell)} is out of a price's range`);

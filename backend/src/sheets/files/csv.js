@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { InputError } from '../../inputError.js';
 import { findHeader } from '../headers/findHeader.js';
-import { HEADER_WITHIN_ROWS, MAX_ROWS, overLimit } from '../limits.js';
+import { HEADER_WITHIN_ROWS, MAX_CELLS, MAX_COLUMNS, MAX_ROWS, overLimit } from '../limits.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_CHARACTERS = 65_536;
@@ -31,14 +31,20 @@ function delimiterOf(text, choices) {
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
 }
 
-export function readCsv(bytes, { encoding, columns: choices = [] }) {
+function checkCellCount(text, delimiter) {
+  let count = 0;
+  for (let at = text.indexOf(delimiter); at >= 0; at = text.indexOf(delimiter, at + 1)) {
+    if (++count > MAX_CELLS) throw overLimit('cells', MAX_CELLS);
+  }
+}
+
+export function readCsv(bytes, { encoding, choices }) {
   const text = decode(bytes, encoding).replace(/\r+\n?/g, '\n');
   const limit = MAX_ROWS + HEADER_WITHIN_ROWS;
-  const { data, errors } = Papa.parse(text, {
-    delimiter: delimiterOf(text, choices),
-    newline: '\n',
-    preview: limit + 1,
-  });
+  const delimiter = delimiterOf(text, choices);
+  checkCellCount(text, delimiter);
+  // The fast mode splits all of the text into lines first, however many it has.
+  const { data, errors } = Papa.parse(text, { delimiter, newline: '\n', preview: limit + 1, fastMode: false });
   if (data.length > limit) throw overLimit('rows', MAX_ROWS);
   if (errors.length > 0) {
     throw new InputError(
@@ -47,6 +53,7 @@ export function readCsv(bytes, { encoding, columns: choices = [] }) {
     );
   }
   for (const row of data) {
+    if (row.length > MAX_COLUMNS && row.slice(MAX_COLUMNS).some(Boolean)) throw overLimit('columns', MAX_COLUMNS);
     for (let column = 0; column < row.length; column++) {
       if (row[column][0] === "'" && FORMULA_START.test(row[column])) row[column] = row[column].slice(1);
     }

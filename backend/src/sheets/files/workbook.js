@@ -3,7 +3,8 @@ import { promisify } from 'node:util';
 import * as XLSX from '@e965/xlsx';
 import yauzl from 'yauzl';
 import { InputError } from '../../inputError.js';
-import { HEADER_WITHIN_ROWS, MAX_ROWS, MAX_UNPACKED_BYTES, overByteLimit, overLimit } from '../limits.js';
+import { isBlank } from '../cells/cell.js';
+import { HEADER_WITHIN_ROWS, MAX_COLUMNS, MAX_ROWS, MAX_UNPACKED_BYTES, overByteLimit, overLimit } from '../limits.js';
 
 const SIGNIFICANT_DIGITS = 15;
 const UNSHOWN_ERROR = '#VALUE!';
@@ -43,13 +44,21 @@ function cellOf(cell, date1904) {
   return { text: new Date(Date.UTC(date.y, date.m - 1, date.d)).toISOString().slice(0, 10), isDate: true };
 }
 
+function readRow(cells = [], date1904) {
+  if (cells.length > MAX_COLUMNS) throw overLimit('columns', MAX_COLUMNS);
+  return Array.from(cells, (cell) => cellOf(cell, date1904));
+}
+
 function rowsOf(sheet, date1904) {
-  const rows = Array.from(sheet['!data'] ?? [], (row) => Array.from(row ?? [], (cell) => cellOf(cell, date1904)));
-  // A cell merged down a column, such as one maker beside many products, belongs to each of its rows.
+  const rows = Array.from(sheet['!data'] ?? [], (cells) => readRow(cells, date1904));
   for (const { s: start, e: end } of sheet['!merges'] ?? []) {
-    for (let row = start.r + 1; row <= Math.min(end.r, rows.length - 1); row++) {
-      while (rows[row].length < start.c) rows[row].push('');
-      rows[row][start.c] = rows[start.r][start.c] ?? '';
+    const cell = rows[start.r]?.[start.c];
+    if (!cell) continue;
+    if (end.c > start.c && typeof cell === 'string') rows[start.r][start.c] = { text: cell, spansColumns: true };
+    // A cell merged down a column, such as one maker beside many products, belongs to each of its rows.
+    for (const row of rows.slice(start.r + 1, end.r + 1).filter((cells) => !cells.every(isBlank))) {
+      while (row.length < start.c) row.push('');
+      row[start.c] = cell;
     }
   }
   return rows;
@@ -59,7 +68,7 @@ async function parse(bytes, zipped, sheetRows) {
   try {
     if (zipped) await checkUnpackedSize(bytes);
     const unwanted = { cellText: false, cellHTML: false, cellFormula: false };
-    return XLSX.read(bytes, { dense: true, cellNF: true, WTF: false, sheetRows, ...unwanted });
+    return XLSX.read(bytes, { dense: true, cellNF: true, sheetRows, ...unwanted });
   } catch (error) {
     if (error instanceof InputError) throw error;
     throw new InputError(`The workbook is damaged, locked with a password or not a workbook: ${error.message}`);

@@ -1,6 +1,6 @@
 import { hasArabic, nameKey } from '@drug-directory/core/text';
-import { isBlank, textOf } from '../cells/cell.js';
 import { InputError } from '../../inputError.js';
+import { isBlank, textOf } from '../cells/cell.js';
 import { RANK } from './wordings.js';
 
 const filled = (column) => column.cells.filter((cell) => !isBlank(cell)).map(textOf);
@@ -24,12 +24,10 @@ function moveArabicColumn(candidates, { arabic: twin }, field) {
   if (arabic.length < columns.length) arabic.forEach((column) => (column.field = twin));
 }
 
-/** Of code columns, the one that tells the rows apart. A half-empty one tells nothing. */
-function mostUnique(columns) {
-  return best(columns, (column) => {
-    const codes = filled(column);
-    return codes.length * 2 < column.cells.length ? -Infinity : new Set(codes).size - codes.length;
-  });
+/** 0 for a column that tells all of its rows apart, and less for each repeat. A half-empty one tells nothing. */
+function uniquenessOf(column) {
+  const codes = filled(column);
+  return codes.length * 2 < column.cells.length ? -Infinity : new Set(codes).size - codes.length;
 }
 
 const withoutRepeats = (columns, keyOf) =>
@@ -41,7 +39,9 @@ function winnersOf(field, { many, unique }, candidates) {
   let columns = best(candidates, ({ rank }) => (rank === RANK.vague ? RANK.known : rank));
   if (many) return columns;
   columns = withoutRepeats(columns, ({ header }) => nameKey(header));
-  if (unique) columns = mostUnique(columns);
+  // A header such as `Tax code` is the products' code only if its cells say so.
+  if (unique)
+    columns = best(columns, uniquenessOf).filter((column) => column.rank > RANK.contains || uniquenessOf(column) === 0);
   columns = best(columns, (column) => Math.sign(filled(column).length));
   columns = best(columns, ({ rank }) => rank);
   columns = withoutRepeats(columns, ({ cells }) => cells.map(textOf).join('\n'));
@@ -60,8 +60,9 @@ export function chooseColumns({ kind, headers, matches }, rows) {
   const fields = Object.entries(kind.fields);
   for (const [field, spec] of fields) moveArabicColumn(candidates, spec, field);
   const columnsOf = (field) => candidates.filter((column) => column.field === field);
+  const has = (field) => columnsOf(field).length > 0;
   return fields
-    .filter(([, { beside }]) => !beside || columnsOf(beside).length > 0)
+    .filter(([, { beside = [], without = [] }]) => beside.every(has) && !without.some(has))
     .flatMap(([field, spec]) => winnersOf(field, spec, columnsOf(field)))
     .sort((a, b) => a.index - b.index);
 }

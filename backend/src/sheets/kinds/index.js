@@ -11,7 +11,7 @@ import { scientificNamesSheet } from './scientificNames/index.js';
  *            `wordings` and the weaker `vague` (other headers, with commas between), `unless` (if given, a header that
  *            only contains a wording counts too, unless it has one of these words), `arabic` (the field that takes
  *            the column in Arabic), `many` (it takes every column that fits), `unique` (the column without repeats
- *            wins) and `beside` (it counts only beside that field)
+ *            wins), and `beside` and `without` (it counts only with all, or none, of those fields)
  *   needs    lists of fields; a sheet must have all of one list
  *   sureBy   fields whose header alone says that a sheet is of this kind
  *   plan     `(draft, rows, { tally, unread, ...options })` gathers the changes and counts each row once in `tally`.

@@ -19,6 +19,7 @@ export const fields = {
       sku, الكود, الرمز, كود الصنف, رقم الصنف, رمز الصنف, كود المنتج, رقم المنتج, رمز المنتج, كود الدواء, رمز الدواء`,
     vague: `registration number, registration no, register number, register no, reg no, reg number, registration,
       registration code, barcode, gtin, رقم التسجيل, رقم الترخيص, الباركود`,
+    unless: 'atc, agent, agency, supplier, manufacturer, company, batch, lot, group, وكيل, مورد, شركة, تشغيلة',
   },
   tradeName: {
     header: 'Trade name',
@@ -30,6 +31,8 @@ export const fields = {
     unless: `${NOT_THE_FIRST}, a, b, 1, scientific, generic, العلمي, code, list, قائمة`,
   },
   tradeNameAr: { header: 'Trade name Arabic' },
+  // Accounting programs head the name so. Beside a name, it is something else.
+  description: { vague: 'description, الوصف', without: ['tradeName'] },
   scientificName: {
     header: 'Scientific name',
     arabic: 'scientificNameAr',
@@ -44,7 +47,7 @@ export const fields = {
     vague: 'dose, dosage, الجرعة',
     unless: 'unit, وحدة',
   },
-  strengthUnit: { wordings: 'strength unit, concentration unit, وحدة التركيز', beside: 'strength' },
+  strengthUnit: { wordings: 'strength unit, concentration unit, وحدة التركيز', beside: ['strength'] },
   form: {
     header: 'Form',
     wordings:
@@ -64,7 +67,7 @@ export const fields = {
     vague: 'presentation, pack qty, pack quantity, عدد الوحدات',
   },
   size: { header: 'Size', wordings: 'volume, container size, الحجم, السعة' },
-  sizeUnit: { wordings: 'size unit, volume unit, وحدة الحجم', beside: 'size' },
+  sizeUnit: { wordings: 'size unit, volume unit, وحدة الحجم', beside: ['size'] },
   agent: {
     header: 'Agent',
     arabic: 'agentAr',
@@ -112,12 +115,19 @@ export const fields = {
   leafletSection: {
     type: 'longText',
     many: true,
+    without: ['leaflet'],
     wordings: `uses, indications, contraindications, precautions, warnings, side effects, drug interactions, how to use,
       الاستخدامات, الاستعمالات, دواعي الاستعمال, دواعي الاستخدام, موانع الاستخدام, موانع الاستعمال, احتياطات الاستخدام,
       الاحتياطات, التحذيرات, الآثار الجانبية, الأعراض الجانبية, التداخلات الدوائية, التدخلات الدوائية, كيفية الاستخدام`,
   },
   // Registers list this alone, and it would pass for a whole leaflet.
-  storage: { type: 'longText', many: true, wordings: 'storage conditions, ظروف التخزين', beside: 'leafletSection' },
+  storage: {
+    type: 'longText',
+    many: true,
+    wordings: 'storage conditions, ظروف التخزين',
+    beside: ['leafletSection'],
+    without: ['leaflet'],
+  },
   active: {
     header: 'Active',
     type: 'status',

@@ -12,8 +12,6 @@ const namesById = async (db, table) =>
 async function records(db) {
   const agencies = await namesById(db, 'agencies');
   const makers = await namesById(db, 'manufacturers');
-  const days = new Map([[null, null]]);
-  const day = (instant) => (days.has(instant) ? days : days.set(instant, dayOf(instant))).get(instant);
   const products = await readRecords(db, 'products');
   return products
     .sort((a, b) => a.id - b.id)
@@ -25,10 +23,10 @@ async function records(db) {
       agent: agencies.get(product.agencyId),
       manufacturer: makers.get(product.manufacturerId),
       price: product.price && toRials(product.price),
-      priceDate: day(product.priceUpdatedAt),
+      priceDate: product.priceUpdatedAt && dayOf(product.priceUpdatedAt),
       leaflet: product.leafletText,
       active: product.active ? 'yes' : 'no',
-      modified: day(product.modifiedAt),
+      modified: dayOf(product.modifiedAt),
       codeScope: agencies.get(product.codeScope),
     }));
 }
@@ -36,7 +34,7 @@ async function records(db) {
 export const productsSheet = {
   name: 'products',
   fields,
-  needs: [['tradeName'], ['tradeNameAr'], ['code', 'price']],
+  needs: [['tradeName'], ['tradeNameAr'], ['description', 'price'], ['code', 'price']],
   sureBy: ['tradeName', 'tradeNameAr', 'price', 'strength'],
   plan,
   records,

@@ -13,7 +13,10 @@ export const textKey = (text) =>
   text ? withoutEndMark(fold(text)).replace(NOISE, '').replace(BETWEEN_DIGITS, '/') || text : '';
 
 /** Ingredients as export writes them. */
-export const joinedByPlus = (text) => text && (splitIngredients(text).join(' + ') || text);
+export function joinedByPlus(text) {
+  const parts = splitIngredients(text ?? '');
+  return parts.length > 1 ? parts.join(' + ') : text;
+}
 
 export const codeKey = (code) => code.toLowerCase();
 

@@ -1,9 +1,10 @@
-import { fold } from '@drug-directory/core/text';
+import { fold, MAX_LONG_TEXT_LENGTH } from '@drug-directory/core/text';
 import { bothNames } from '../../cells/scripts.js';
 import { hasEndMark } from '../../cells/statuses.js';
 
 const AS_WRITTEN = ['form', 'route', 'unit', 'pack', 'country'];
 const ENDS_IN_A_NUMBER = /\p{Nd}$/u;
+const MEASURE = /^(?:mg|mcg|μg|iu|%|مل?[جغ]م?)(?:\/.+)?$/;
 const ZERO = /^[0٠](?:[.,٫][0٠]+)?$/;
 const TOTAL = /^(?:(?:grand |sub ?)?totals?|(?:ال)?(?:مجموع|اجمالي)(?: ال(?:كلي|عام))?) ?:?$/;
 const MAX_TOTAL_LENGTH = 20;
@@ -16,7 +17,7 @@ function withUnit(amount, unit) {
 }
 
 function leafletOf({ leaflet, leafletSection, storage = [] }) {
-  if (leaflet !== undefined || !leafletSection) return leaflet;
+  if (!leafletSection) return leaflet;
   const sections = [...leafletSection, ...storage].filter(({ value }) => value);
   return sections.map(({ header, value }) => `${header}:\n${value}`).join('\n\n') || null;
 }
@@ -39,6 +40,11 @@ function textFieldsOf(values, name) {
   if (values.strength !== undefined) text.strength = withUnit(values.strength, values.strengthUnit);
   if (values.size !== undefined) text.size = withUnit(values.size, values.sizeUnit);
   for (const field of AS_WRITTEN) if (values[field] !== undefined) text[field] = values[field];
+  // `Strength, Unit` may well hold `500, mg`, and no container is called that.
+  if (text.unit && ENDS_IN_A_NUMBER.test(text.strength ?? '') && MEASURE.test(fold(text.unit))) {
+    text.strength = withUnit(text.strength, text.unit);
+    delete text.unit;
+  }
   const leaflet = leafletOf(values);
   if (leaflet !== undefined) text.leafletText = leaflet;
   return text;
@@ -46,13 +52,16 @@ function textFieldsOf(values, name) {
 
 /** What one row says about a product. */
 export function listingOf(row) {
-  const name = bothNames(row.values.tradeName, row.values.tradeNameAr);
+  const name = bothNames(row.values.tradeName ?? row.values.description, row.values.tradeNameAr);
   return { row, text: textFieldsOf(row.values, name), active: statusOf(row.values, name) };
 }
 
-/** Why a row without a code is part of the sheet's layout and no product, if it is. */
-export function layoutFault({ row: { values }, text }) {
+/** Why a row is no product, whatever is stored. */
+export function faultOf({ row: { values }, text }) {
+  if (text.leafletText?.length > MAX_LONG_TEXT_LENGTH) return `Its leaflet is over ${MAX_LONG_TEXT_LENGTH} characters.`;
+  if (values.code) return undefined;
   const name = text.tradeNameEn ?? text.tradeNameAr;
+  if (!name) return 'It has no trade name.';
   if (name.length <= MAX_TOTAL_LENGTH && TOTAL.test(fold(name))) return 'It is a total, not a product.';
   if (values.price || values.manufacturer) return undefined;
   const cells = Object.values(values).flatMap((value) =>

@@ -1,5 +1,5 @@
 import { codeKey, textKey, whollyDifferent } from './keys.js';
-import { layoutFault } from './listing.js';
+import { faultOf } from './listing.js';
 import { KEY_FIELDS, storedProducts } from './storedProducts.js';
 
 const DESCRIPTION = 'name, strength, form, pack and maker';
@@ -50,7 +50,7 @@ export function matchListings(products, listings, unread, tally) {
   for (const listing of listings) {
     const { row, code, text } = listing;
     const { exact, products: candidates } = mention(listing);
-    const fault = code ? undefined : nameOf(text) ? layoutFault(listing) : 'It has no trade name.';
+    const fault = faultOf(listing);
     const key = keyOf(listing);
     if (fault) tally.reject(row, fault);
     else if (rowOfKey.has(key)) tally.rejectRepeat(row, rowOfKey.get(key), code ? 'code' : DESCRIPTION);

@@ -1,72 +1,60 @@
-import { cleanLongText, cleanText } from '@drug-directory/core/text';
 import { dayOf, instantOf } from '@drug-directory/core/dates';
 import { differs } from '../../../catalogue/changeSet.js';
 import { hasEndMark } from '../../cells/statuses.js';
+import { readLongText, readText } from '../../cells/text.js';
 import { joinedByPlus, textKey } from './keys.js';
 
-const AFTER_EXPORT = { leafletText: cleanLongText, scientificName: joinedByPlus, scientificNameAr: joinedByPlus };
+const AFTER_EXPORT = { leafletText: readLongText, scientificName: joinedByPlus, scientificNameAr: joinedByPlus };
+const PRICED_FIELDS = ['pack', 'size'];
 
 const isMarked = ({ tradeNameEn, tradeNameAr }) => hasEndMark(tradeNameEn) || hasEndMark(tradeNameAr);
-const dayOfInstant = (instant) => (instant.endsWith('T00:00:00.000Z') ? instant.slice(0, 10) : dayOf(instant));
-
-/** Export joins ingredients its own way, and no sheet carries the stray spacing of text typed in the app. Neither is a change. */
-function dropEchoes(stored, fields) {
-  for (const field in fields) {
-    const text = stored[field];
-    if (
-      typeof text === 'string' &&
-      text !== fields[field] &&
-      (AFTER_EXPORT[field] ?? cleanText)(text) === fields[field]
-    )
-      delete fields[field];
-  }
-}
 
 function reviseText(stored, fields) {
-  dropEchoes(stored, fields);
+  // Stored text that comes back from an export, with its ingredients joined anew or a dash as a blank, is no change.
+  for (const field in fields) {
+    const text = stored[field];
+    if (typeof text !== 'string' || text === fields[field]) continue;
+    if ((AFTER_EXPORT[field] ?? readText)(text) === fields[field]) fields[field] = text;
+  }
   // An Arabic scientific name must not outlive the English one that it translates.
-  const replaced =
-    stored.scientificName && 'scientificName' in fields && stored.scientificName !== fields.scientificName;
-  if (replaced && textKey(stored.scientificName) !== textKey(fields.scientificName)) fields.scientificNameAr ??= null;
+  const { scientificName = stored.scientificName } = fields;
+  if (!stored.scientificName || scientificName === stored.scientificName) return;
+  if (textKey(scientificName) !== textKey(stored.scientificName)) fields.scientificNameAr ??= null;
 }
 
 /** Being listed undoes only what an earlier list's silence, or its mark in the name, did. */
 function activeOf({ stored, active, text }) {
-  if (active !== undefined || !stored || stored.active) return active;
-  return stored.unlisted || (isMarked(stored) && !isMarked({ ...stored, ...text })) ? true : undefined;
+  if (active !== undefined) return active;
+  return !stored || stored.active || stored.unlisted || (isMarked(stored) && !isMarked({ ...stored, ...text }));
+}
+
+function update(draft, { stored, row }, fields, { day, isStated, tally }) {
+  const { price } = row.values;
+  const pricedOn = stored.priceUpdatedAt ? dayOf(stored.priceUpdatedAt) : '';
+  reviseText(stored, fields);
+  if (price && day >= pricedOn) fields.price = price;
+  else if (price) {
+    // The newer price is that of the newer pack.
+    for (const field of PRICED_FIELDS) if (stored[field]) delete fields[field];
+    if (price !== stored.price) tally.count('olderPrices');
+  }
+
+  const confirmsPrice = isStated && Boolean(price) && price === stored.price && day > pricedOn;
+  const changed = differs(stored, fields);
+  tally.count(changed ? 'changed' : confirmsPrice ? 'confirmed' : 'unchanged');
+  if (!changed && !confirmsPrice) return;
+  if (fields.price && price !== stored.price) tally.priceChange(row, stored, price);
+  if (Object.keys(fields).some((field) => fields[field] === null && stored[field] !== null)) tally.count('emptied');
+  draft.saveProduct(stored, fields, { date: day === pricedOn ? stored.priceUpdatedAt : instantOf(day), confirmsPrice });
 }
 
 /** Adds or updates a listing's product, and counts it. `fields` holds its text, code, agent and maker. */
 export function saveListing(draft, listing, fields, { tally, asOf, today }) {
-  const { stored, row } = listing;
-  const { price, priceDate, modified } = row.values;
-  const statedDay = priceDate ?? asOf;
-  const day = statedDay ?? today;
-  const active = activeOf(listing);
-  if (active !== undefined) fields.active = active;
-
-  if (!stored) {
-    if (price) fields.price = price;
-    draft.saveProduct(null, fields, { date: instantOf(day), addedAt: modified && instantOf(modified) });
-    return tally.count('added');
-  }
-
-  reviseText(stored, fields);
-  const pricedOn = stored.priceUpdatedAt ? dayOfInstant(stored.priceUpdatedAt) : '';
-  if (price && day >= pricedOn) fields.price = price;
-  else if (price) {
-    // The newer price is that of the newer pack.
-    for (const field of ['pack', 'size']) if (stored[field]) delete fields[field];
-    if (price !== stored.price) tally.count('olderPrices');
-  }
-  const confirmsPrice = price === stored.price && Boolean(price && statedDay) && day > pricedOn;
-  const changed = differs(stored, fields);
-  if (fields.price && fields.price !== stored.price) tally.priceChange(row, stored, price);
-  if (changed && Object.keys(fields).some((field) => fields[field] === null && stored[field] !== null))
-    tally.count('emptied');
-  tally.count(changed ? 'changed' : confirmsPrice ? 'confirmed' : 'unchanged');
-  if (active === false && stored.unlisted && changed) fields.unlisted = false;
-  if (!changed && !confirmsPrice) return;
-  const date = day === pricedOn ? stored.priceUpdatedAt : instantOf(day);
-  draft.saveProduct(stored, fields, { date, confirmsPrice });
+  const { price, priceDate, modified } = listing.row.values;
+  const day = priceDate ?? asOf ?? today;
+  fields.active = activeOf(listing);
+  if (listing.stored) return update(draft, listing, fields, { day, isStated: Boolean(priceDate ?? asOf), tally });
+  fields.price = price ?? null;
+  draft.saveProduct(null, fields, { date: instantOf(day), addedAt: modified && instantOf(modified) });
+  tally.count('added');
 }
