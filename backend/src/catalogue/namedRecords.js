@@ -21,10 +21,13 @@ export function namedRecords(changes, table, records, blank = {}) {
   const save = (before, fields) =>
     remember(changes.save(table, before, before ? fields : { nameEn: null, nameAr: null, ...blank, ...fields }));
 
-  /** The record with either name. It takes from `fields` only what it lacks. */
+  /** The record with either name. It takes from `fields` only what it lacks, and never another record's name. */
   function named(fields) {
     const found = find(fields);
-    const lacking = Object.entries(fields).filter(([field, value]) => value && !found?.[field]);
+    const isTaken = (field, value) => found && field.startsWith('name') && find({ [field]: value });
+    const lacking = Object.entries(fields).filter(
+      ([field, value]) => value && !found?.[field] && !isTaken(field, value),
+    );
     return found && lacking.length === 0 ? found : save(found, Object.fromEntries(lacking));
   }
 

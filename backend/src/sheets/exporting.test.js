@@ -7,15 +7,15 @@ import Papa from 'papaparse';
 import { exportCsv, exportFile } from './index.js';
 import { emptyDirectory, fixture, workbook } from './testing/directory.js';
 
-async function exportOf({ db, file }, extension) {
+async function exportOf({ db, file }, extension, options) {
   const path = await file('', extension);
-  await exportFile(db, path);
+  await exportFile(db, path, options);
   return readFile(path);
 }
 
 /** The export changes nothing at home, and gives the same directory in an empty database. */
-async function checkRoundTrip(t, home, extension) {
-  const [bytes, before] = [await exportOf(home, extension), await home.version()];
+async function checkRoundTrip(t, home, extension, options) {
+  const [bytes, before] = [await exportOf(home, extension, options), await home.version()];
   const count = (await home.exported()).length;
   assert.deepEqual(await home.load(bytes, { complete: true }), { unchanged: count });
   assert.equal(await home.version(), before);
@@ -57,14 +57,31 @@ for (const extension of ['csv', 'xlsx']) {
     });
     const rows = fc.sample(fc.array(text, { minLength: 6, maxLength: 6 }), {
       seed: 1,
-      numRuns: Number(process.env.RUNS ?? 300),
+      numRuns: 300,
     });
     const home = await emptyDirectory(t);
-    const header = ['Code', 'Trade name', 'Scientific name', 'Strength', 'Agent', 'Manufacturer', 'Leaflet'];
-    await home.load(Papa.unparse([header, ...rows.map((row, at) => [at, ...row])]));
-    await checkRoundTrip(t, home, extension);
+    const header = ['Code', 'Trade name', 'Strength', 'Leaflet', 'Scientific name', 'Agent', 'Manufacturer'];
+    await home.load(
+      Papa.unparse([
+        header,
+        ...rows.map(([name, strength, leaflet, ...names], at) => [
+          at,
+          name,
+          strength,
+          leaflet,
+          ...names.map((text) => `Saba${at}${text}`),
+        ]),
+      ]),
+    );
+    await checkRoundTrip(t, home, extension, { sheet: 'products' });
   });
 }
+
+test("a cell with two makers' names moves no product between them", async (t) => {
+  const home = await emptyDirectory(t);
+  await home.load(['Code,Trade name,Maker', '1,Sabamol,Petra', '2,Gastrel,البتراء', '3,Oncolev,Petra | البتراء']);
+  await checkRoundTrip(t, home, 'csv');
+});
 
 test('text that starts like a formula stays text and comes back unchanged', async (t) => {
   const home = await emptyDirectory(t);

@@ -33,7 +33,7 @@ export function shapeFaults(sheet, { header, rows }) {
       cells === unended &&
       cells.length < width &&
       rows.length > 1 &&
-      rows.every((row) => row === cells || row.length >= width);
+      rows.every((row) => row === cells || row.length === 1 || row.length >= width);
     return isCutOff ? 'The file ends in the middle of it, as if cut off.' : undefined;
   };
 }

@@ -210,5 +210,5 @@ test('after any lists, each row is accounted for and the last list changes nothi
     await send(sheets.at(-1));
     assert.equal(await version(), before);
   });
-  await fc.assert(settles, { seed: 1, numRuns: Number(process.env.RUNS ?? 20) });
+  await fc.assert(settles, { seed: 1, numRuns: 20 });
 });

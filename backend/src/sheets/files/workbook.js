@@ -87,13 +87,19 @@ export async function readWorkbook(bytes, { zipped }) {
   return sheets;
 }
 
+// In a workbook, `_x000D_` stands for a character, and the library writes such text as it is.
+const escaped = (value) => (typeof value === 'string' ? value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_') : value);
+
 /** Each of `sheets` is `{ name, rows }`. Text goes into text cells, so none of it is ever a formula. */
 export function writeWorkbook(sheets) {
   const workbook = XLSX.utils.book_new();
   for (const { name, rows } of sheets) {
-    const sheet = XLSX.utils.aoa_to_sheet(rows, { dense: true });
+    const sheet = XLSX.utils.aoa_to_sheet(
+      rows.map((row) => row.map(escaped)),
+      { dense: true },
+    );
     sheet['!cols'] = rows[0].map((header) => ({ wch: Math.max(14, header.length * 2) }));
     XLSX.utils.book_append_sheet(workbook, sheet, name);
   }
-  return XLSX.write(workbook, { type: 'buffer', bookType: 'xlsx', compression: true });
+  return XLSX.write(workbook, { type: 'buffer', bookType: 'xlsx', bookSST: true, compression: true });
 }

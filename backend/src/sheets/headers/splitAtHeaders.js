@@ -1,3 +1,4 @@
+import { memoised } from '@drug-directory/core/derivation';
 import { tidy } from '@drug-directory/core/text';
 import { isBlank, textOf } from '../cells/cell.js';
 import { isMostlyWordings } from './findHeader.js';
@@ -10,18 +11,9 @@ const layoutOf = ({ kind, matches }) => [kind.name, ...matches.map((match) => ma
 
 /** Reading every row as a header would be slow, so it is done only for rows without digits that hold two wordings. */
 function headerSpotter(choices) {
-  const known = new Map();
-  function isWording(cell) {
-    const text = textOf(cell);
-    if (!known.has(text))
-      known.set(
-        text,
-        matchesOf(tidy(text), choices).some((match) => match?.rank > RANK.contains),
-      );
-    return known.get(text);
-  }
+  const isWording = memoised((text) => matchesOf(tidy(text), choices).some((match) => match?.rank > RANK.contains));
   return (row) => {
-    if (row.some((cell) => DIGIT.test(textOf(cell))) || row.filter(isWording).length < 2) return undefined;
+    if (row.some((cell) => DIGIT.test(textOf(cell))) || row.map(textOf).filter(isWording).length < 2) return undefined;
     const header = readHeader(row, choices);
     return header.complete && isMostlyWordings(header) ? header : undefined;
   };

@@ -1,4 +1,5 @@
 import { dayOf } from '@drug-directory/core/dates';
+import { memoised } from '@drug-directory/core/derivation';
 import { toRials } from '@drug-directory/core/money';
 import { readRecords } from '../../../catalogue/tables.js';
 import { joinScripts } from '../../cells/scripts.js';
@@ -12,21 +13,23 @@ const namesById = async (db, table) =>
 async function records(db) {
   const agencies = await namesById(db, 'agencies');
   const makers = await namesById(db, 'manufacturers');
+  const day = memoised(dayOf);
+  const ingredients = memoised(joinedByPlus);
   const products = await readRecords(db, 'products');
   return products
     .sort((a, b) => a.id - b.id)
     .map((product) => ({
       ...product,
       tradeName: product.tradeNameEn,
-      scientificName: joinedByPlus(product.scientificName),
-      scientificNameAr: joinedByPlus(product.scientificNameAr),
+      scientificName: ingredients(product.scientificName),
+      scientificNameAr: ingredients(product.scientificNameAr),
       agent: agencies.get(product.agencyId),
       manufacturer: makers.get(product.manufacturerId),
       price: product.price && toRials(product.price),
-      priceDate: product.priceUpdatedAt && dayOf(product.priceUpdatedAt),
+      priceDate: product.priceUpdatedAt && day(product.priceUpdatedAt),
       leaflet: product.leafletText,
       active: product.active ? 'yes' : 'no',
-      modified: dayOf(product.modifiedAt),
+      modified: day(product.modifiedAt),
       codeScope: agencies.get(product.codeScope),
     }));
 }

@@ -48,7 +48,7 @@ export function matchListings(products, listings, unread, tally) {
   // A row that names its product's code has the first claim on it, wherever it stands.
   const later = [];
   for (const listing of listings) {
-    const { row, code, text } = listing;
+    const { row, code } = listing;
     const { exact, products: candidates } = mention(listing);
     const fault = faultOf(listing);
     const key = keyOf(listing);

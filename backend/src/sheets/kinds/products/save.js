@@ -1,4 +1,5 @@
 import { dayOf, instantOf } from '@drug-directory/core/dates';
+import { memoised } from '@drug-directory/core/derivation';
 import { differs } from '../../../catalogue/changeSet.js';
 import { hasEndMark } from '../../cells/statuses.js';
 import { readLongText, readText } from '../../cells/text.js';
@@ -7,6 +8,7 @@ import { joinedByPlus, textKey } from './keys.js';
 const AFTER_EXPORT = { leafletText: readLongText, scientificName: joinedByPlus, scientificNameAr: joinedByPlus };
 const PRICED_FIELDS = ['pack', 'size'];
 
+const dayOfPrice = memoised(dayOf);
 const isMarked = ({ tradeNameEn, tradeNameAr }) => hasEndMark(tradeNameEn) || hasEndMark(tradeNameAr);
 
 function reviseText(stored, fields) {
@@ -30,7 +32,7 @@ function activeOf({ stored, active, text }) {
 
 function update(draft, { stored, row }, fields, { day, isStated, tally }) {
   const { price } = row.values;
-  const pricedOn = stored.priceUpdatedAt ? dayOf(stored.priceUpdatedAt) : '';
+  const pricedOn = stored.priceUpdatedAt ? dayOfPrice(stored.priceUpdatedAt) : '';
   reviseText(stored, fields);
   if (price && day >= pricedOn) fields.price = price;
   else if (price) {
