@@ -5,12 +5,18 @@ import { BONUS, FIT, PENALTY } from './weights.js';
 
 const isSolid = (word) => word.descriptor !== null && word.descriptor.akin === descriptorOf('tab').akin;
 
+/** A last single letter may start a word. Too many do to be looked up, so only the candidates' words are tried. */
+const isInitialOf = (term, word) =>
+  term.last && term.role === 'name' && term.text === word.text[0] && word.descriptor?.kind !== 'form';
+const INITIAL = { fit: FIT.inside, match: PARTIAL };
+
 /** A bare number is taken for a strength. The first one may be a strength even before a form: `16 tablets`. */
 function numberFit({ term, unit }, next) {
   if (unit && next?.descriptor !== unit) return 0;
   const listed = measureOf(next?.descriptor) ?? 'amount';
-  if (listed === (term.measure ?? 'amount')) return 1;
-  if (term.measure === 'amount') return 0;
+  const typed = measureOf(term.next);
+  if (listed === (typed ?? 'amount')) return 1;
+  if (typed === 'amount') return 0;
   return listed === 'amount' && term.role === 'firstNumber' ? FIT.countAsStrength : FIT.misplacedNumber;
 }
 
@@ -37,7 +43,7 @@ export function createAssessor({ terms }, hitsOfTerms) {
   function hitsOf(word) {
     const hits = [];
     for (let at = 0; at < terms.length; at++) {
-      const hit = hitsOfTerms[at].get(word);
+      const hit = hitsOfTerms[at].get(word) ?? (isInitialOf(terms[at], word) ? INITIAL : undefined);
       if (hit !== undefined) hits.push({ at, term: terms[at], fit: hit.fit, match: hit.match, unit: hit.unit });
     }
     known.set(word, hits);

@@ -1,5 +1,5 @@
 import { createAssessor } from './assess.js';
-import { findHits, wholeHits } from './hits.js';
+import { findHits, SIMILAR, termHits } from './hits.js';
 import { bestEntries, createTally, roughly } from './shortlist.js';
 import { PENALTY } from './weights.js';
 
@@ -20,9 +20,12 @@ function tallyHits({ terms }, creditTerm) {
 }
 
 function creditHits(credit, term, hits, mayAdmit = true) {
-  hits.forEach(({ fit }, { leads, others }) => {
-    if (leads.length > 0) credit(leads, roughly(term.worth * fit * term.leadFactor), mayAdmit && term.leadFactor > 1);
-    if (others.length > 0) credit(others, roughly(term.worth * fit), mayAdmit && term.naming);
+  hits.forEach(({ fit, match }, { leads, others, narrows }) => {
+    const gain = term.worth * fit;
+    const spelt = match === SIMILAR ? 0 : term.bit;
+    if (leads.length > 0) credit(leads, roughly(gain * term.leadFactor), spelt, mayAdmit && term.leadFactor > 1);
+    if (others.length > 0) credit(others, roughly(gain), spelt, mayAdmit && term.naming);
+    if (narrows.length > 0) credit(narrows, roughly(gain), spelt, false);
   });
 }
 
@@ -31,19 +34,21 @@ export function namedCandidates(index, query, reach, limit) {
   const hits = findHits(index.lexicon, query, reach);
   const entries = tallyHits(query, (credit, term, at) => creditHits(credit, term, hits[at]));
   const assess = createAssessor(query, hits);
-  return bestEntries(entries, limit + SPARE).map((entry) => assess(entry.record, index.wording(entry)));
+  return bestEntries(entries, query, limit + SPARE).map((entry) => assess(entry.record, index.wording(entry)));
 }
 
 /**
- * The best products by the names of the records linked to them. Their own strengths, forms and packs narrow the result.
+ * The best products by the names of the records linked to them. Their own names and details narrow the result.
  * `link` is `{ index, entriesOf(id), idsOf(product), othersOf(product) }`.
  */
 export function linkedCandidates(products, link, query, reach, limit) {
   const hits = findHits(link.index.lexicon, query, reach);
-  const ownHits = query.terms.map((term) => (term.naming ? new Map() : wholeHits(products.lexicon, term)));
+  const ownHits = query.terms.map((term) =>
+    term.role === 'firstName' ? new Map() : termHits(products.lexicon, term, reach, false),
+  );
   const entries = tallyHits(query, (credit, term, at) => {
-    const creditProducts = (linked, gain, admitting) => {
-      for (const { record } of linked) credit(link.entriesOf(record.id), gain, admitting);
+    const creditProducts = (linked, ...terms) => {
+      for (const { record } of linked) credit(link.entriesOf(record.id), ...terms);
     };
     creditHits(creditProducts, term, hits[at]);
     creditHits(credit, term, ownHits[at], false);
@@ -52,7 +57,7 @@ export function linkedCandidates(products, link, query, reach, limit) {
 
   const allHits = hits.map((linked, at) => (ownHits[at].size === 0 ? linked : new Map([...linked, ...ownHits[at]])));
   const assess = createAssessor(query, allHits);
-  return bestEntries(entries, limit + SPARE).map((entry) => {
+  return bestEntries(entries, query, limit + SPARE).map((entry) => {
     const linked = link.idsOf(entry.record).flatMap((id) => link.index.entries.get(id) ?? []);
     const own = products.wording(entry);
     const verdict = assess(entry.record, {

@@ -1,6 +1,7 @@
 import { linkedCandidates, namedCandidates } from './candidates.js';
 import { LINKS } from './links.js';
 import { NameIndex } from './nameIndex.js';
+import { asSubstance } from './query.js';
 import { answer, isMatch } from './readings.js';
 
 export const SEARCH_MODES = ['trade', ...Object.keys(LINKS)];
@@ -20,7 +21,8 @@ export function createSearch() {
     scientificNames: new NameIndex((name) => bothNames(name).concat(name.synonyms ?? [])),
     products: new NameIndex(
       (product) => [product.tradeNameEn, product.tradeNameAr],
-      (product) => [product.strength, product.size, product.pack, product.form],
+      (product) =>
+        [product.strength, product.size, product.pack, product.form].concat(product.composition?.salts ?? []),
     ),
     agencies: new NameIndex(bothNames),
     manufacturers: new NameIndex(bothNames),
@@ -59,7 +61,12 @@ export function createSearch() {
   /** The scientific names themselves, including those that no product has, as `[{ record, match }]`, best first. */
   function scientificNames(catalogue, text, limit) {
     prepare(catalogue);
-    return answer(text, limit, (query, reach) => namedCandidates(indexes.scientificNames, query, reach, limit));
+    return answer(
+      text,
+      limit,
+      (query, reach) => namedCandidates(indexes.scientificNames, query, reach, limit),
+      asSubstance,
+    );
   }
 
   /** `{ products, scientificNames }`. Without a mode, trade and scientific names are searched together. */

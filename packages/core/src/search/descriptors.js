@@ -30,19 +30,25 @@ const LINES = {
     'iu units وحدة',
   ],
   pack: ['strip strips blister شريط شرايط شريطين أشرطة', 'box pack علبة باكت عبوة'],
+  salt: ['hcl hydrochloride هيدروكلوريد'],
   price: ['price سعر بسعر', 'ريال جنيه ج'],
 };
 
 const DESCRIPTORS = new Map();
 for (const [kind, lines] of Object.entries(LINES)) {
   for (const spellings of lines.map(wordsOf)) {
-    const descriptor = { kind, spellings, akin: [] };
+    const descriptor = { kind, spellings: spellings.filter((word) => word.length > 1), akin: [] };
     for (const spelling of spellings) DESCRIPTORS.set(spelling, descriptor);
   }
 }
 
 const solids = ['tab', 'cap'].flatMap((word) => DESCRIPTORS.get(word).spellings);
 for (const word of ['tab', 'cap', 'strip']) DESCRIPTORS.get(word).akin = solids;
+
+/** Words that sellers add to a name. One that no name holds is passed over. */
+const CHATTER = new Set(wordsOf('new old the and for of with جديد جديدة قديم قديمة عادي عادة مستورد س'));
+
+export const isChatter = (word) => CHATTER.has(word);
 
 /** `{ kind, spellings, akin }`, or null for a word that may be part of a name. */
 export const descriptorOf = (word) => DESCRIPTORS.get(word) ?? null;

@@ -24,7 +24,13 @@ function note(hits, word, fit, match) {
 function noteSpelling(hits, lexicon, text, atStart) {
   for (const word of lexicon.holding(text, atStart).concat(lexicon.pairsStarting(text))) {
     if (word.text === text) note(hits, word, FIT.whole, EXACT);
-    else note(hits, word, word.text.startsWith(text) ? FIT.start : FIT.inside, PARTIAL);
+    else
+      note(
+        hits,
+        word,
+        (word.text.startsWith(text) ? FIT.start : FIT.inside) - (word.second ? FIT.pairLoss : 0),
+        PARTIAL,
+      );
   }
 }
 
@@ -43,10 +49,10 @@ function inOtherUnit({ text, next }) {
 }
 
 /** Numbers and descriptors are found only whole, in any of their spellings. */
-export function wholeHits(lexicon, term) {
+function wholeHits(lexicon, term) {
   const hits = new Map();
   if (term.worth === 0) return hits;
-  noteWhole(hits, lexicon, term.descriptor?.spellings ?? [term.text], FIT.whole, EXACT);
+  noteWhole(hits, lexicon, [term.text, ...(term.descriptor?.spellings ?? [])], FIT.whole, EXACT);
   if (term.descriptor && !term.naming) noteWhole(hits, lexicon, term.descriptor.akin, FIT.akinForm, SIMILAR);
   const converted = term.number && inOtherUnit(term);
   const word = converted && lexicon.get(converted.text);
@@ -54,7 +60,7 @@ export function wholeHits(lexicon, term) {
   return hits;
 }
 
-function termHits(lexicon, term, reach, early) {
+export function termHits(lexicon, term, reach, early) {
   const hits = wholeHits(lexicon, term);
   const { text } = term;
   if (term.number || !term.naming) return hits;
@@ -65,7 +71,7 @@ function termHits(lexicon, term, reach, early) {
   const thorough = early && hits.size === 0;
   if (text.length > 1) noteSpelling(hits, lexicon, text, text.length < SHORTEST_INSIDE);
   noteWhole(hits, lexicon, [withoutArticle(text)], FIT.start, PARTIAL);
-  if (reach === REACH.letters) return hits;
+  if (reach === REACH.letters || term.role === 'chatter') return hits;
   const similar = wordsSounding(lexicon, text, thorough);
   if (reach === REACH.anything && term.role === 'firstName') similar.push(...wordsApproximating(lexicon, text));
   for (const { word, fit } of similar) note(hits, word, fit, SIMILAR);
@@ -82,15 +88,11 @@ function noteJoined(lexicon, first, second, [firstHits, secondHits], reach) {
     for (const { word, fit } of wordsSounding(lexicon, text, thorough)) note(joined, word, fit, SIMILAR);
   }
   joined.forEach((hit, word) => {
-    if (hit.match === SIMILAR && Math.max(firstHits.get(word)?.fit ?? 0, secondHits.get(word)?.fit ?? 0) >= hit.fit)
-      return;
-    // The two terms find such a pair's words by themselves, unless the second is a single letter.
-    if (
-      word.second?.text.length === word.text.length - first.text.length &&
-      hit.match !== SIMILAR &&
-      (second.text.length > 1 || !second.last)
-    )
-      return;
+    const foundApart =
+      hit.match === SIMILAR
+        ? [firstHits, secondHits].some((hits) => hits.get(word)?.fit >= hit.fit)
+        : word.second?.text.length === word.text.length - first.text.length;
+    if (foundApart) return;
     firstHits.set(word, hit);
     secondHits.set(word, hit);
   });

@@ -6,12 +6,24 @@ import { WordBlocks } from './wordBlocks.js';
 import { canonical, isNumber } from './words.js';
 
 /** A word stays in the lexicon after the last name that held it has gone. */
-export const isInUse = (word) => word.leads.length > 0 || word.others.length > 0;
+export const isInUse = (word) => word.leads.length > 0 || word.others.length > 0 || word.narrows.length > 0;
 
-/** A word lists the entries whose names it `leads`, and the `others` that hold it. */
+/** A word lists the entries whose names it `leads`, the `others` whose names hold it, and those that it `narrows` as a detail. */
 function createWord(text, number, descriptor, second) {
   const naming = !number && descriptor === null;
-  return { text, number, descriptor, naming, second, node: null, sounds: null, pairs: NONE, leads: NONE, others: NONE };
+  return {
+    text,
+    number,
+    descriptor,
+    naming,
+    second,
+    node: null,
+    sounds: null,
+    pairs: NONE,
+    leads: NONE,
+    others: NONE,
+    narrows: NONE,
+  };
 }
 
 export const soundsOfWord = (word) => (word.sounds ??= soundsOf(word.text));

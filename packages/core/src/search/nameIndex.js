@@ -38,8 +38,7 @@ export class NameIndex {
       if (++count % RECORDS_PER_STEP === 0) yield;
     }
     for (const word of stale) {
-      word.leads = word.leads.filter(isCurrent);
-      word.others = word.others.filter(isCurrent);
+      for (const list of ['leads', 'others', 'narrows']) word[list] = word[list].filter(isCurrent);
       yield;
     }
     this.rows = rows;
@@ -55,8 +54,8 @@ export class NameIndex {
   }
 
   file(record) {
-    // The last three fields are a search's scratch space; see shortlist.js.
-    const entry = { record, wording: null, round: 0, gain: 0, rough: 0 };
+    // The last four fields are a search's scratch space; see shortlist.js.
+    const entry = { record, wording: null, round: 0, gain: 0, rough: 0, spelt: 0 };
     const { names, details } = this.read(record);
     for (let index = 0; index < names.length; index++) {
       const { words, lead, pair } = names[index];
@@ -67,7 +66,7 @@ export class NameIndex {
       }
       if (pair !== null) pair.leads = withEntry(pair.leads, entry);
     }
-    for (let at = 0; at < details.length; at++) details[at].others = withEntry(details[at].others, entry);
+    for (let at = 0; at < details.length; at++) details[at].narrows = withEntry(details[at].narrows, entry);
     this.entries.set(record.id, entry);
   }
 

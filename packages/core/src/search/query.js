@@ -1,5 +1,5 @@
 import { fold } from '../text/index.js';
-import { descriptorOf } from './descriptors.js';
+import { descriptorOf, isChatter } from './descriptors.js';
 import { LEAD_FACTOR, WORTH } from './weights.js';
 import { canonical, isNumber, LETTERS, NUMBER } from './words.js';
 
@@ -8,7 +8,10 @@ export const QUERY_LENGTH = { min: 2, max: 200 };
 export const SHORTEST_INSIDE = 3;
 const MOST_TERMS = 12;
 const TERM = new RegExp(`${NUMBER}|[*?]*[${LETTERS}][${LETTERS}*?]*`, 'g');
+const NAMING_ROLES = ['firstName', 'name', 'chatter'];
 const GLUED = { shortestName: 4, shortestForm: 3 };
+
+export const holds = (bits, wanted) => (bits & wanted) === wanted;
 
 export const WILDCARDS = /[*?؟]/g;
 
@@ -31,42 +34,67 @@ export function measureOf(descriptor) {
   return descriptor.kind === 'unit' ? 'amount' : 'count';
 }
 
+/** A single letter is an abbreviation only after a number. Elsewhere it may be vitamin K. */
+const descriptorAt = (words, at) =>
+  words[at]?.length === 1 && !(at > 0 && isNumber(words[at - 1])) ? null : descriptorOf(words[at]);
+
 function roleOf(words, at) {
-  if (!isNumber(words[at])) return descriptorOf(words[at])?.kind ?? 'name';
-  const next = descriptorOf(words[at + 1])?.kind;
-  if (next === 'price' || descriptorOf(words[at - 1])?.spellings[0] === 'price') return 'price';
+  if (isChatter(words[at])) return 'chatter';
+  if (!isNumber(words[at])) return descriptorAt(words, at)?.kind ?? 'name';
+  const next = descriptorAt(words, at + 1)?.kind;
+  if (next === 'price' || descriptorAt(words, at - 1)?.spellings[0] === 'price') return 'price';
   return next === 'pack' ? 'count' : 'number';
 }
 
+const createTerm = (text, at, words) => ({
+  text,
+  bit: 1 << at,
+  role: roleOf(words, at),
+  number: isNumber(text),
+  pattern: /[*?]/.test(text),
+  descriptor: descriptorAt(words, at),
+  next: descriptorAt(words, at + 1),
+  last: at === words.length - 1,
+});
+
+/** Marks the brand and the strength. In `co diovan` both words are the brand's; in `cream`, the form stands for one. */
+function promote(terms) {
+  const names = terms.filter((term) => term.role === 'name');
+  const first = names[0] ?? terms.find((term) => !term.number) ?? terms[0];
+  const firstLong = names.find((term) => term.text.length > 2);
+  for (const term of [first, firstLong]) if (term) term.role = 'firstName';
+  const strength = terms.find((term) => term.role === 'number');
+  if (strength) strength.role = 'firstNumber';
+}
+
+function weighed(term) {
+  const naming = NAMING_ROLES.includes(term.role);
+  const fullness = naming ? Math.min(1, (term.text.length + 1) / (WORTH.fullLength + 1)) : 1;
+  return { ...term, naming, worth: WORTH[term.role] * fullness, leadFactor: LEAD_FACTOR[term.role] ?? 1 };
+}
+
 /**
- * A query as terms, each with a `role` (a key of WORTH) and a `bit` of its own. `key` is the term without which nothing
- * is a match: the first that may be a name.
+ * A query as terms, each with a `role` (a key of WORTH) and a `bit` of its own. `bits` holds those of the terms that
+ * decide what is a match.
  */
 export function parseQuery(query) {
-  const words = typedWords(query).flatMap(unglued);
-  const terms = words.map((text, at) => ({
-    text,
-    bit: 1 << at,
-    role: roleOf(words, at),
-    number: isNumber(text),
-    pattern: /[*?]/.test(text),
-    descriptor: descriptorOf(text),
-    next: descriptorOf(words[at + 1]),
-    measure: measureOf(descriptorOf(words[at + 1])),
-    last: at === words.length - 1,
-    worth: 0,
-    leadFactor: 1,
-  }));
-  const names = terms.filter((term) => term.role === 'name');
-  const key = names[0] ?? terms.find((term) => !term.number) ?? terms[0];
-  const strength = terms.find((term) => term.role === 'number' && term !== key);
-  if (strength) strength.role = 'firstNumber';
-  const brand = names.find((term) => term.text.length > 2) ?? key;
-  for (const term of terms) {
-    if (term === key || term === brand) term.role = 'firstName';
-    term.naming = term.role === 'name' || term.role === 'firstName';
-    term.leadFactor = LEAD_FACTOR[term.role] ?? 1;
-    term.worth = WORTH[term.role] * (term.naming ? Math.min(1, (term.text.length + 1) / (WORTH.fullLength + 1)) : 1);
-  }
-  return { terms, key };
+  const terms = typedWords(query).flatMap(unglued).map(createTerm);
+  promote(terms);
+  const bitsOf = (...roles) => terms.reduce((bits, term) => (roles.includes(term.role) ? bits | term.bit : bits), 0);
+  return {
+    terms: terms.map(weighed),
+    bits: {
+      names: bitsOf('firstName', 'name'),
+      strength: bitsOf('firstNumber'),
+      forms: bitsOf('form'),
+      all: bitsOf('firstName', 'name', 'firstNumber', 'number', 'form'),
+    },
+  };
+}
+
+/** For a search of substances, which have no strength or form. The 3 of `d3` is part of a name, and stays. */
+export function asSubstance({ terms, bits }) {
+  const inName = terms.filter((term, at) => term.number && terms[at - 1]?.naming && terms[at - 1].text.length === 1);
+  const names = inName.reduce((sum, term) => sum | term.bit, bits.names);
+  return { terms, bits: { names, strength: 0, forms: 0, all: names } };
 }

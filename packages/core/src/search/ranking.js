@@ -1,13 +1,11 @@
 import { oncePer } from '../catalogue/index.js';
 import { compareKeys, sortKey } from '../text/index.js';
 import { PARTIAL, SIMILAR } from './hits.js';
+import { holds } from './query.js';
+import { titleOf } from './shortlist.js';
 import { SIMILAR_SHARE } from './weights.js';
 
-const holds = (bits, wanted) => (bits & wanted) === wanted;
-
-const orderKeyOf = oncePer((record) =>
-  sortKey(`${record.tradeNameEn ?? record.tradeNameAr ?? record.nameEn ?? record.nameAr} ${record.strength ?? ''}`),
-);
+const orderKeyOf = oncePer((record) => sortKey(`${titleOf(record)} ${record.strength ?? ''}`));
 
 const byRank = (a, b) =>
   a.match - b.match ||
@@ -17,29 +15,29 @@ const byRank = (a, b) =>
   compareKeys(a.record.id, b.record.id);
 
 /**
- * Says which candidates are matches. A match has every word of the query letter for letter, or else all that the best
- * candidate has: the words that even that one lacks are strays. The brand, the strength and the form are never strays.
+ * Says which candidates are matches. A match has every word of the name letter for letter: `humulin r` does not match
+ * Humulin N. It also has the strength and the form, or at least as much of them as the best candidate has, so that a
+ * stray number does not empty the result and `tablets` finds capsules where there are no tablets.
  */
-export function judge(candidates, { terms }) {
-  const bitsOf = (...roles) => terms.reduce((bits, term) => (roles.includes(term.role) ? bits | term.bit : bits), 0);
-  const names = bitsOf('firstName', 'name');
-  const [strength, forms] = [bitsOf('firstNumber'), bitsOf('form')];
-  const wanted = names | strength | forms | bitsOf('number');
+export function judge(candidates, { bits }) {
   const top = Math.max(...candidates.map((candidate) => candidate.score));
-  const needed = candidates
-    .filter((candidate) => candidate.score === top)
-    .reduce((bits, { found, spelt }) => bits | (found & names) | (spelt & wanted), bitsOf('firstName'));
+  const needed = candidates.reduce(
+    (sum, { score, spelt }) => (score === top ? sum | (spelt & bits.all) : sum),
+    bits.names,
+  );
 
   function matchOf({ found, spelt, match }) {
-    if (holds(spelt, wanted)) return match;
-    const described = holds(found, strength) && (forms === 0 || (found & forms) !== 0);
+    if (holds(spelt, bits.all)) return match;
+    const described = holds(found, bits.strength) && (bits.forms === 0 || (found & bits.forms) !== 0);
     return described && holds(spelt, needed) ? Math.max(match, PARTIAL) : SIMILAR;
   }
 
   const judged = candidates.map((candidate) => ({ ...candidate, match: matchOf(candidate) }));
-  if (judged.every(({ match }) => match === SIMILAR)) return judged;
+  const matches = judged.filter(({ match }) => match !== SIMILAR);
+  if (matches.length === 0) return judged;
   // Beside real matches, a guess must differ in its spelling alone.
-  return judged.filter(({ found, spelt, match }) => match !== SIMILAR || holds((found & names) | spelt, needed));
+  const shared = matches.reduce((sum, { spelt }) => sum & spelt, bits.all);
+  return judged.filter(({ found, spelt }) => holds((found & bits.names) | spelt, shared));
 }
 
 /** The best `limit` results, each record once, without the similar ones that are far behind. */

@@ -15,11 +15,11 @@ const asGuess = (result) => ({ ...result, match: SIMILAR });
  * Answers a query as typed and, where that matches nothing, by its other readings.
  * `candidatesFor(query, reach)` does the finding.
  */
-export function answer(typed, limit, candidatesFor) {
+export function answer(typed, limit, candidatesFor, adapt = (query) => query) {
   const text = typed.trim().slice(0, QUERY_LENGTH.max);
   if (text.length < QUERY_LENGTH.min) return [];
   const read = (reading, reach) => {
-    const query = parseQuery(reading);
+    const query = adapt(parseQuery(reading));
     return query.terms.length === 0 ? [] : judge(candidatesFor(query, reach), query);
   };
 

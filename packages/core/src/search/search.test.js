@@ -23,7 +23,7 @@ const CATALOGUE = catalogueOf(
     [null, { tradeNameAr: 'کالمو' }],
     ['Adenmet', { scientificNameIds: ['m', 's'] }],
     ['Sanaform', { scientificNameIds: ['m'], strength: '500 mg' }],
-    ['Taizform', { scientificNameIds: ['m'], strength: '850 mg' }],
+    ['Taizform', { scientificNameIds: ['m'], strength: '850 mg', composition: { salts: ['embonate'] } }],
     'Poly Tears eye drops',
     'Dailyvit 50,000 IU caps',
     'Daktagel',
@@ -115,6 +115,27 @@ test('words come in any order, glued or split, and strays do not empty the resul
   assert.deepEqual(first('polytears'), ['Poly Tears eye drops', 'exact']);
   assert.deepEqual(first('daktagel'), ['Daktagel', 'exact']);
   assert.deepEqual(matches('augmentinsyrup'), ['Augmentin 156 mg syrup']);
+});
+
+test('a word that the name lacks makes it a guess, which is still offered', () => {
+  assert.deepEqual(first('concor plus'), ['CONCOR 2.50MG F.C. TAB', 'similar']);
+  assert.deepEqual(first('hydroxyzine r'), ['Hydroxyzine', 'similar']);
+  assert.deepEqual(first('new hydroxyzine'), ['Hydroxyzine', 'exact']);
+});
+
+test('a match is not crowded out by names that start like the query', () => {
+  const crowd = Array.from({ length: 100 }, (_, at) => `Eyebright ${at}`);
+  const { products } = createSearch().find(catalogueOf([...crowd, 'Sabatears eye drops']), 'eye drops');
+  assert.deepEqual(
+    products.map(({ record }) => record.tradeNameEn),
+    ['Sabatears eye drops'],
+  );
+});
+
+test('a salt narrows a scientific name, and a strength does not hide the name', () => {
+  assert.deepEqual(matches('metformin embonate', 'scientific'), ['Taizform']);
+  assert.deepEqual(matches('embonate', 'trade'), []);
+  assert.equal(search.find(CATALOGUE, 'metformin 850 tab').scientificNames[0].match, 'exact');
 });
 
 test('patterns stand for letters that cannot be read', () => {

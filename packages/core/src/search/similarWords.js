@@ -12,6 +12,7 @@ const TOLERANCE = 0.27;
 const MARGIN = 16;
 /** A spelling this close ends the search before words with other consonants are tried. */
 const CLOSE = 12;
+const MOST_DOUBLINGS = 4;
 const FUSE = { shortlist: 200, options: { threshold: 0.34, ignoreLocation: true, keys: ['text'] } };
 
 /**
@@ -40,7 +41,10 @@ export function wordsSounding(lexicon, text, thorough) {
   costs.forEach((cost, word) => {
     if (cost > limit) return;
     const loss = (FIT.soundLoss * cost) / (SLIP * sounds.length) + (word.second ? FIT.pairLoss : 0);
-    found.push({ word, fit: FIT.sameSound - loss });
+    found.push({
+      word,
+      fit: FIT.sameSound - loss + FIT.familiarity * Math.min(MOST_DOUBLINGS, Math.log2(word.leads.length || 1)),
+    });
   });
   return found;
 }

@@ -7,8 +7,10 @@ export const FIT = {
   sameSound: 0.95,
   /** Taken from `sameSound` for a word in which every sound is a slip. */
   soundLoss: 2,
+  /** Added to a guess each time that its brand has twice the products. */
+  familiarity: 0.01,
   approximate: 0.3,
-  /** Taken from a guess at two listed words run together. */
+  /** Taken from a fit to two listed words run together, unless it is exact. */
   pairLoss: 0.05,
   /** Tablets for capsules, or either for strips. */
   akinForm: 0.5,
@@ -21,6 +23,7 @@ export const FIT = {
 export const WORTH = {
   firstName: 30,
   name: 14,
+  chatter: 8,
   /** Shorter words are worth less, in proportion. */
   fullLength: 5,
   firstNumber: 12,
@@ -29,11 +32,12 @@ export const WORTH = {
   form: 7,
   unit: 0.5,
   pack: 4,
+  salt: 4,
   price: 0,
 };
 
 /** A word that fits the first word of a name is worth this many times more. */
-export const LEAD_FACTOR = { firstName: 4, name: 3, form: 4 };
+export const LEAD_FACTOR = { firstName: 4, name: 3, chatter: 3, form: 4 };
 
 export const BONUS = {
   /** For 625 while only `62` has been typed. It is never a match. */
