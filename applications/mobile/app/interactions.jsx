@@ -1,0 +1,1 @@
+export { InteractionsScreen as default } from '@features/interactions';

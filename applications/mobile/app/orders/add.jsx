@@ -1,0 +1,1 @@
+export { AddToOrderScreen as default } from '@features/orders';

@@ -1,0 +1,67 @@
+import { mdiArchiveCheckOutline, mdiContentCopy, mdiDotsVertical, mdiPencilOutline, mdiSendCheckOutline, mdiTrashCanOutline } from '@mdi/js';
+import { confirm, HeaderButton, ListRow, Sheet, toastError } from '@shared/components';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { changeOrder, deleteOrder, duplicateOrder } from '../edits';
+import { TitleDialog } from '../forms';
+import { LIST_PATH, orderPath } from '../queries';
+import { useT } from '../translations';
+
+export function OrderMenu({ order }) {
+  const t = useT();
+  const [shown, show] = useState(null);
+  const hide = () => show((now) => (now === shown ? null : now));
+  const saving = useMutation({ mutationFn: (save) => save(), onError: (error) => toastError(error) });
+
+  const actions = {
+    rename: () => show('rename'),
+    duplicate: () => show('duplicate'),
+    markSent: () => saving.mutate(() => changeOrder(order.id, { status: 'sent' })),
+    async closeOrder() {
+      const question = { title: t('closeOrder'), message: t('closeHint'), confirmLabel: t('closeOrder') };
+      if (await confirm(question)) saving.mutate(() => changeOrder(order.id, { status: 'closed' }));
+    },
+    async deleteOrder() {
+      const question = { title: t('deleteOrder'), message: t('deleteHint'), confirmLabel: t('delete'), destructive: true };
+      if (await confirm(question)) saving.mutate(() => deleteOrder(order.id).then(() => router.dismissTo(LIST_PATH)));
+    },
+  };
+
+  async function duplicate({ title }, id) {
+    await duplicateOrder(order.id, { id, title });
+    router.replace(orderPath(id));
+  }
+
+  const row = (action, icon, tone) => (
+    <ListRow
+      title={t(action)}
+      icon={icon}
+      tone={tone}
+      end={null}
+      onPress={() => {
+        hide();
+        actions[action]();
+      }}
+    />
+  );
+
+  return (
+    <>
+      <HeaderButton icon={mdiDotsVertical} label={t('menu')} disabled={saving.isPending} onPress={() => show('menu')} />
+      <Sheet visible={shown === 'menu'} title={order.title} onClose={hide}>
+        {row('rename', mdiPencilOutline)}
+        {row('duplicate', mdiContentCopy)}
+        {order.status === 'draft' && row('markSent', mdiSendCheckOutline)}
+        {order.status !== 'closed' && row('closeOrder', mdiArchiveCheckOutline)}
+        {row('deleteOrder', mdiTrashCanOutline, 'danger')}
+      </Sheet>
+      {shown === 'rename' && (
+        <TitleDialog title={t('rename')} initial={order.title} onSave={(changes) => changeOrder(order.id, changes)} onClose={hide} />
+      )}
+      {shown === 'duplicate' && (
+        <TitleDialog title={t('duplicate')} initial={order.title} submitLabel={t('create')} onSave={duplicate} onClose={hide} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+export { AddToOrderScreen } from './AddToOrderScreen';
+export { OrderScreen } from './detail/OrderScreen';
+export { OrdersScreen } from './OrdersScreen';
+export { StoredOrdersGuard } from './storedOrders';

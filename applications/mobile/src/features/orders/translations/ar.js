@@ -1,0 +1,67 @@
+import { arabicPlural } from '@shared/translations/arabicPlural';
+
+const PRODUCTS = ['صنف واحد', 'صنفان', '{{count}} أصناف', '{{count}} صنفًا', '{{count}} صنف'];
+
+export default {
+  order: 'الطلبية',
+  newOrder: 'طلبية جديدة',
+  orderName: 'اسم الطلبية',
+  offeredName: 'طلبية {{date}}',
+  create: 'إنشاء',
+  noOrders: 'لا توجد طلبيات بعد',
+  noOrdersHint: 'ابدأ طلبية من هنا، أو بزر «أضف إلى طلبية» في صفحة الصنف.',
+  locked: 'الطلبيات للمشتركين',
+  lockedHint: 'اجمع نواقصك حسب الوكيل، بكمياتها ومجاميعها، وأرسل إلى كل وكيل قائمته.',
+  planEnded: 'انتهى اشتراكك، فطلبياتك للقراءة فقط وبلا أسعار.',
+  missing: 'هذه الطلبية حُذفت أو ليست لك',
+  needsConnection: 'هذا التعديل يحتاج إلى اتصال. اتصل وحاول مجددًا.',
+  statuses: { draft: 'مسودة', sent: 'مُرسلة', closed: 'مغلقة' },
+  priorities: { urgent: 'عاجل', normal: 'عادي', low: 'أولوية منخفضة' },
+  ...arabicPlural('products', [...PRODUCTS, 'بلا أصناف']),
+
+  menu: 'خيارات الطلبية',
+  rename: 'تغيير الاسم',
+  duplicate: 'تكرار',
+  markSent: 'تعليمها مُرسلة',
+  closeOrder: 'إغلاق الطلبية',
+  closeHint: 'لن تستطيع تعديل أصنافها بعد ذلك، ويبقى بوسعك قراءتها وتكرارها.',
+  deleteOrder: 'حذف الطلبية',
+  deleteHint: 'لا يمكن استعادة الطلبية وأصنافها بعد حذفها.',
+
+  addToOrder: 'أضف إلى طلبية',
+  addProduct: 'إضافة صنف',
+  add: 'إضافة',
+  added: 'تمت الإضافة. الكمية في الطلبية: {{qty}}',
+  noLines: 'الطلبية فارغة',
+  noLinesHint: 'أضف الأصناف بالبحث أو من صفحاتها.',
+  quantity: 'الكمية',
+  qty: 'الكمية {{qty}}',
+  priority: 'الأولوية',
+  ordered: 'تم طلبه',
+  markOrdered: 'تم طلبه',
+  markNotOrdered: 'لم يُطلب',
+  moveUp: 'نقل إلى أعلى',
+  moveDown: 'نقل إلى أسفل',
+  remove: 'إزالة',
+  removeLine: 'إزالة الصنف من الطلبية؟',
+  notDownloaded: 'صنف لم يُنزَّل بعد',
+
+  unknownAgent: 'وكيل غير معروف',
+  sendTo: 'إرسال إلى {{agent}}',
+  alreadyOrdered: 'سبق طلبه',
+  cannotSendYet: 'بعض هذه الأصناف لم يُنزَّل بعد. اتصل وحاول مجددًا.',
+
+  each: '{{price}} للعبوة',
+  noPrice: 'بلا سعر',
+  subtotal: 'المجموع {{amount}}',
+  total: 'الإجمالي',
+  ...arabicPlural(
+    'unpriced',
+    PRODUCTS.map((products) => `${products} بلا سعر`),
+  ),
+  ...arabicPlural(
+    'stale',
+    PRODUCTS.map((products) => `${products} بسعر قديم`),
+  ),
+  pricesMissing: 'بعض الأسعار لم يُنزَّل بعد، فلم يدخل في الإجمالي.',
+};
