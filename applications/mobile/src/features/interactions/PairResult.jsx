@@ -35,7 +35,7 @@ function Interaction({ record }) {
       </View>
       {qualifierOf(record.scientificA, record.qualifierA)}
       {qualifierOf(record.scientificB, record.qualifierB)}
-      <Text>{descriptionIn(record, language) || t('noDescription')}</Text>
+      <Text align="script">{descriptionIn(record, language) || t('noDescription')}</Text>
     </Card>
   );
 }
