@@ -1,4 +1,5 @@
 import '../global.css';
+import { StoredOrdersGuard } from '@features/orders';
 import { ReportOutbox } from '@features/reports';
 import { SearchIndexer } from '@features/search';
 import { AppFrame } from '@shared/frame';
@@ -13,6 +14,7 @@ export default function RootLayout() {
     <AppFrame>
       <ReportOutbox />
       <SearchIndexer />
+      <StoredOrdersGuard />
     </AppFrame>
   );
 }
