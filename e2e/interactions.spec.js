@@ -51,7 +51,10 @@ test('once the list is on the device, the check works offline', async ({ page, s
   await expect(result(page)).toContainText('Serious bleeding');
 });
 
-test('without the list the server answers, and a failed check is no "No recorded interaction"', async ({ page, server }) => {
+test('without the list the server answers, and a failed check is no "No recorded interaction"', async ({
+  page,
+  server,
+}) => {
   await addPairs(server.db, PAIRS);
   server.fail({ offline: true, only: /interactions/ });
   await page.goto('/interactions');

@@ -55,6 +55,7 @@ test('after the plan ends an order is read-only, and the device holds no price',
 test('the next account on a device sees no order of the one before', async ({ page, buyer, server, signInAs }) => {
   const path = await buyer.startOrder(['Dolex']);
   await page.goto(path);
+  await expect(lineOf(page, 'Dolex')).toBeVisible();
   await expect.poll(storedText(page)).toContain('Weekly');
 
   await signInAs(await server.addUser({ paidUntil: daysFromNow(1) }));

@@ -15,7 +15,12 @@ function NameField({ label, name, error, onChange }) {
   return (
     <>
       <PickerBox label={label} chosen={name && nameOf(name, language)} error={error} onPress={() => setOpen(true)} />
-      <ScientificNamePicker visible={open} title={label} onSelect={({ id }) => onChange(id)} onClose={() => setOpen(false)} />
+      <ScientificNamePicker
+        visible={open}
+        title={label}
+        onSelect={({ id }) => onChange(id)}
+        onClose={() => setOpen(false)}
+      />
     </>
   );
 }

@@ -1,6 +1,12 @@
 import { nameOf } from '@drug-directory/core/catalogue';
 import { descriptionIn } from '@drug-directory/core/interactions';
-import { mdiAlertCircleOutline, mdiAlertOctagonOutline, mdiAlertOutline, mdiHelpCircleOutline, mdiInformationOutline } from '@mdi/js';
+import {
+  mdiAlertCircleOutline,
+  mdiAlertOctagonOutline,
+  mdiAlertOutline,
+  mdiHelpCircleOutline,
+  mdiInformationOutline,
+} from '@mdi/js';
 import { useCatalogue } from '@shared/catalogue';
 import { Button, Card, errorMessage, IconTile, Notice, Skeleton, Text } from '@shared/components';
 import { useFormat } from '@shared/format';
@@ -62,7 +68,12 @@ function Unfinished({ query, hasRecords }) {
   const cause = query.error.unreachable ? t('notDownloaded') : errorMessage(query.error);
   return (
     <>
-      <Notice role="alert" icon={mdiAlertCircleOutline} tone="danger" message={`${t(hasRecords ? 'mayBeMore' : 'notChecked')} ${cause}`} />
+      <Notice
+        role="alert"
+        icon={mdiAlertCircleOutline}
+        tone="danger"
+        message={`${t(hasRecords ? 'mayBeMore' : 'notChecked')} ${cause}`}
+      />
       <Button variant="secondary" title={t('retry')} onPress={() => query.refetch()} />
     </>
   );

@@ -14,11 +14,15 @@ import { useOrders } from './queries';
 import { useT } from './translations';
 
 const NEW_ORDER = 'new';
-// The name counts only while its field is shown.
-const schema = z.preprocess(
-  ({ title, ...values }) => (values.orderId === NEW_ORDER ? { ...values, title } : values),
-  lineFieldsSchema.extend({ orderId: z.string(), title: titleSchema.shape.title.optional() }),
-);
+// The name counts only while its field is shown, and a draft only while it still is one.
+const schemaFor = (drafts) =>
+  z.preprocess(
+    ({ title, ...values }) => (values.orderId === NEW_ORDER ? { ...values, title } : values),
+    lineFieldsSchema.extend({
+      orderId: z.enum([NEW_ORDER, ...drafts.map(({ id }) => id)]),
+      title: titleSchema.shape.title.optional(),
+    }),
+  );
 
 function AddForm({ product, drafts }) {
   const t = useT();
@@ -36,11 +40,15 @@ function AddForm({ product, drafts }) {
     goBack();
   }
 
-  const form = useSchemaForm({ schema, defaultValues, onSubmit });
+  const form = useSchemaForm({ schema: schemaFor(drafts), defaultValues, onSubmit });
   const makesOrder = useStore(form.store, ({ values }) => values.orderId === NEW_ORDER);
   const options = [
     { value: NEW_ORDER, label: t('newOrder') },
-    ...drafts.map(({ id, title, lineCount }) => ({ value: id, label: title, detail: t('products', { count: lineCount }) })),
+    ...drafts.map(({ id, title, lineCount }) => ({
+      value: id,
+      label: title,
+      detail: t('products', { count: lineCount }),
+    })),
   ];
 
   return (

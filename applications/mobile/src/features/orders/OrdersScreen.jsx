@@ -37,7 +37,12 @@ export function OrdersScreen() {
   const hasOrders = query.data?.length > 0;
   const empty = paid
     ? { icon: mdiClipboardListOutline, title: t('noOrders'), message: t('noOrdersHint') }
-    : { icon: mdiLockOutline, title: t('locked'), message: t('lockedHint'), action: { title: t('upgrade'), onPress: openPaywall } };
+    : {
+        icon: mdiLockOutline,
+        title: t('locked'),
+        message: t('lockedHint'),
+        action: { title: t('upgrade'), onPress: openPaywall },
+      };
   const footer = paid ? (
     <Button icon={mdiPlus} title={t('newOrder')} onPress={() => setCreating(true)} />
   ) : (
@@ -56,7 +61,14 @@ export function OrdersScreen() {
       ) : (
         <PagedList query={query} empty={empty} renderItem={(order) => <OrderCard order={order} />} />
       )}
-      {creating && <TitleDialog title={t('newOrder')} submitLabel={t('create')} onSave={create} onClose={() => setCreating(false)} />}
+      {creating && (
+        <TitleDialog
+          title={t('newOrder')}
+          submitLabel={t('create')}
+          onSave={create}
+          onClose={() => setCreating(false)}
+        />
+      )}
     </Screen>
   );
 }

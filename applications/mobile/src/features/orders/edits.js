@@ -42,7 +42,8 @@ export const deleteOrder = (id) => edit(id, { method: 'delete', url: orderPath(i
 
 export const addLine = (id, data) => edit(id, { method: 'post', url: `${orderPath(id)}/lines`, data }, replaceLine);
 
-export const changeLine = (line, data) => edit(line.orderId, { method: 'patch', url: linePath(line), data }, replaceLine, { changesList: false });
+export const changeLine = (line, data) =>
+  edit(line.orderId, { method: 'patch', url: linePath(line), data }, replaceLine, { changesList: false });
 
 export const removeLine = (line) =>
   edit(

@@ -12,7 +12,9 @@ export const useRequestId = () => useState(randomUUID)[0];
 
 export function TitleField({ form, ...props }) {
   const t = useT();
-  return <TextField form={form} name="title" label={t('orderName')} onSubmitEditing={() => submitForm(form)} {...props} />;
+  return (
+    <TextField form={form} name="title" label={t('orderName')} onSubmitEditing={() => submitForm(form)} {...props} />
+  );
 }
 
 export function LineFields({ form }) {

@@ -13,7 +13,8 @@ export default {
   appliesTo: 'Applies to {{name}}: {{qualifier}}',
   noDescription: 'No description is recorded.',
   noRecord: 'No recorded interaction',
-  noRecordHint: 'This does not mean that they are safe together. The list is not exhaustive, so check a clinical reference.',
+  noRecordHint:
+    'This does not mean that they are safe together. The list is not exhaustive, so check a clinical reference.',
   asOf: 'Records as of {{date}}',
   notChecked: 'This pair could not be checked.',
   mayBeMore: 'This pair may have more records, and worse ones.',

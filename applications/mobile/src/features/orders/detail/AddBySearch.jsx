@@ -17,7 +17,12 @@ export function AddBySearch({ orderId }) {
   return (
     <>
       <Button icon={mdiPlus} title={t('addProduct')} onPress={() => setSearching(true)} />
-      <ProductPicker visible={searching} title={t('addProduct')} onSelect={setProduct} onClose={() => setSearching(false)} />
+      <ProductPicker
+        visible={searching}
+        title={t('addProduct')}
+        onSelect={setProduct}
+        onClose={() => setSearching(false)}
+      />
       {product && (
         <FormDialog
           title={tradeNameOf(product, nameLanguage)}

@@ -32,7 +32,7 @@ export function AgentHeading({ order, group }) {
         </Text>
         {paid && (
           <Text variant="caption" tone="muted">
-            {[t('subtotal', { amount: sumText(totals, t, format) }), ...caveatsOf(totals, t)].join(' · ')}
+            {[t('subtotal', { amount: sumText(totals, t, format) }), caveatsOf(totals, t)].filter(Boolean).join('\n')}
           </Text>
         )}
       </View>

@@ -1,5 +1,13 @@
 import { tradeNameOf } from '@drug-directory/core/catalogue';
-import { mdiArrowDown, mdiArrowUp, mdiCheck, mdiCheckboxBlankOutline, mdiCheckboxMarked, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
+import {
+  mdiArrowDown,
+  mdiArrowUp,
+  mdiCheck,
+  mdiCheckboxBlankOutline,
+  mdiCheckboxMarked,
+  mdiPencilOutline,
+  mdiTrashCanOutline,
+} from '@mdi/js';
 import { Chip, confirm, IconButton, Text, toastError } from '@shared/components';
 import { useNameLanguage } from '@shared/settings';
 import { useMutation } from '@tanstack/react-query';
@@ -28,17 +36,36 @@ function EditableLine({ line, name, above, below, onEdit }) {
   return (
     <Swipeable
       rowKey={line.id}
-      start={{ icon: mdiCheck, tone: 'success', label: t(line.ordered ? 'markNotOrdered' : 'markOrdered'), onPress: toggle }}
+      start={{
+        icon: mdiCheck,
+        tone: 'success',
+        label: t(line.ordered ? 'markNotOrdered' : 'markOrdered'),
+        onPress: toggle,
+      }}
       end={{ icon: mdiTrashCanOutline, tone: 'danger', label: t('remove'), onPress: remove }}
     >
       <View role="group" aria-label={name} aria-busy={busy} className={ROW}>
         <LineSummary line={line} name={name} />
         <View className="flex-row items-center pe-1 ps-4">
           <View className="flex-1 items-start">
-            <Chip label={t('qty', { qty: line.qty })} endIcon={mdiPencilOutline} onPress={() => onEdit({ ...line, name })} />
+            <Chip
+              label={t('qty', { qty: line.qty })}
+              endIcon={mdiPencilOutline}
+              onPress={() => onEdit({ ...line, name })}
+            />
           </View>
-          <IconButton icon={mdiArrowUp} label={t('moveUp')} disabled={busy || above === null} onPress={change({ position: above })} />
-          <IconButton icon={mdiArrowDown} label={t('moveDown')} disabled={busy || below === null} onPress={change({ position: below })} />
+          <IconButton
+            icon={mdiArrowUp}
+            label={t('moveUp')}
+            disabled={busy || above === null}
+            onPress={change({ position: above })}
+          />
+          <IconButton
+            icon={mdiArrowDown}
+            label={t('moveDown')}
+            disabled={busy || below === null}
+            onPress={change({ position: below })}
+          />
           <IconButton
             role="checkbox"
             aria-checked={line.ordered}

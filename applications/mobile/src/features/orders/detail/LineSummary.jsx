@@ -40,7 +40,11 @@ export function LineSummary({ line, name }) {
   const paid = useSession((session) => session.paid);
   const { product, priority, ordered } = line;
   return (
-    <Pressable role="link" className="gap-1 px-4 pt-3 active:opacity-60" onPress={() => router.push(`/products/${line.productId}`)}>
+    <Pressable
+      role="link"
+      className="gap-1 px-4 pt-3 active:opacity-60"
+      onPress={() => router.push(`/products/${line.productId}`)}
+    >
       <View className="flex-row gap-2">
         <View className="flex-1">
           <Text bold tone={ordered ? 'muted' : 'heading'}>

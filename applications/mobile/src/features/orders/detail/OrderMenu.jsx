@@ -1,4 +1,11 @@
-import { mdiArchiveCheckOutline, mdiContentCopy, mdiDotsVertical, mdiPencilOutline, mdiSendCheckOutline, mdiTrashCanOutline } from '@mdi/js';
+import {
+  mdiArchiveCheckOutline,
+  mdiContentCopy,
+  mdiDotsVertical,
+  mdiPencilOutline,
+  mdiSendCheckOutline,
+  mdiTrashCanOutline,
+} from '@mdi/js';
 import { confirm, HeaderButton, ListRow, Sheet, toastError } from '@shared/components';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -23,7 +30,12 @@ export function OrderMenu({ order }) {
       if (await confirm(question)) saving.mutate(() => changeOrder(order.id, { status: 'closed' }));
     },
     async deleteOrder() {
-      const question = { title: t('deleteOrder'), message: t('deleteHint'), confirmLabel: t('delete'), destructive: true };
+      const question = {
+        title: t('deleteOrder'),
+        message: t('deleteHint'),
+        confirmLabel: t('delete'),
+        destructive: true,
+      };
       if (await confirm(question)) saving.mutate(() => deleteOrder(order.id).then(() => router.dismissTo(LIST_PATH)));
     },
   };
@@ -57,10 +69,21 @@ export function OrderMenu({ order }) {
         {row('deleteOrder', mdiTrashCanOutline, 'danger')}
       </Sheet>
       {shown === 'rename' && (
-        <TitleDialog title={t('rename')} initial={order.title} onSave={(changes) => changeOrder(order.id, changes)} onClose={hide} />
+        <TitleDialog
+          title={t('rename')}
+          initial={order.title}
+          onSave={(changes) => changeOrder(order.id, changes)}
+          onClose={hide}
+        />
       )}
       {shown === 'duplicate' && (
-        <TitleDialog title={t('duplicate')} initial={order.title} submitLabel={t('create')} onSave={duplicate} onClose={hide} />
+        <TitleDialog
+          title={t('duplicate')}
+          initial={order.title}
+          submitLabel={t('create')}
+          onSave={duplicate}
+          onClose={hide}
+        />
       )}
     </>
   );

@@ -48,18 +48,26 @@ function OpenOrder({ order, query }) {
     <Screen
       scroll={false}
       title={order.title}
-      subtitle={[t(`statuses.${order.status}`), t('products', { count: order.lines.length }), format.date(order.createdAt)].join(' · ')}
+      subtitle={[
+        t(`statuses.${order.status}`),
+        t('products', { count: order.lines.length }),
+        format.date(order.createdAt),
+      ].join(' · ')}
       actions={paid && <OrderMenu order={order} />}
       footer={footer}
     >
-      {query.isError && !query.error.unreachable && <Notice role="alert" tone="danger" className="py-1" message={query.error.message} />}
+      {query.isError && !query.error.unreachable && (
+        <Notice role="alert" tone="danger" className="py-1" message={query.error.message} />
+      )}
       <FlashList
         data={rows}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<EmptyState icon={mdiCartOutline} title={t('noLines')} message={editable && t('noLinesHint')} />}
+        ListEmptyComponent={
+          <EmptyState icon={mdiCartOutline} title={t('noLines')} message={editable && t('noLinesHint')} />
+        }
       />
       {edited && (
         <FormDialog
@@ -80,7 +88,10 @@ export function OrderScreen() {
   const t = useT();
   const query = useOrder(useLocalSearchParams().id);
   if (query.data) return <OpenOrder order={query.data} query={query} />;
-  const missing = { title: t('missing'), action: { title: t('tabs.orders'), onPress: () => router.dismissTo(LIST_PATH) } };
+  const missing = {
+    title: t('missing'),
+    action: { title: t('tabs.orders'), onPress: () => router.dismissTo(LIST_PATH) },
+  };
   return (
     <Screen title={t('order')}>
       <SignInRequired>

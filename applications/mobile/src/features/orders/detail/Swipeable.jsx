@@ -2,25 +2,18 @@ import { Icon, Text } from '@shared/components';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
+import { useT } from '../translations';
 
 const ACTION_WIDTH = 96;
 
-/**
- * A row with an action behind each edge. SwipeRow knows only left and right, so it opens equally far both ways, and
- * the layout's direction decides which action lies where. The list reuses rows: `rowKey` says when to start closed.
- */
-export function Swipeable({ rowKey, start, end, children }) {
-  const row = useRef(null);
-  const [swipedKey, setSwipedKey] = useState(null);
-  useEffect(() => row.current.closeRowWithoutAnimation(), [rowKey]);
-
-  const actionOf = ({ icon, label, tone, onPress }, ground) => (
+function Action({ icon, label, tone, ground, onPress, close }) {
+  return (
     <Pressable
       role="button"
       className={`items-center justify-center gap-1 px-1 active:opacity-70 ${ground}`}
       style={{ width: ACTION_WIDTH }}
       onPress={() => {
-        row.current.closeRow();
+        close();
         onPress();
       }}
     >
@@ -30,6 +23,18 @@ export function Swipeable({ rowKey, start, end, children }) {
       </Text>
     </Pressable>
   );
+}
+
+/**
+ * A row with an action behind each edge. SwipeRow knows only left and right, so it opens equally far both ways, and
+ * the layout's direction decides which action lies where. The list reuses rows: `rowKey` says when to start closed.
+ */
+export function Swipeable({ rowKey, start, end, children }) {
+  const t = useT();
+  const row = useRef(null);
+  const [swiped, setSwiped] = useState(false);
+  const close = () => row.current.closeRow();
+  useEffect(() => row.current.closeRowWithoutAnimation(), [rowKey]);
 
   return (
     <SwipeRow
@@ -42,14 +47,18 @@ export function Swipeable({ rowKey, start, end, children }) {
       closeOnRowPress={false}
       disableHiddenLayoutCalculation
       useNativeDriver={Platform.OS !== 'web'}
-      swipeGestureBegan={() => setSwipedKey(rowKey)}
-      onRowDidClose={() => setSwipedKey(null)}
+      swipeGestureBegan={() => setSwiped(true)}
+      onRowDidClose={() => setSwiped(false)}
     >
       <View className="flex-1 flex-row justify-between">
-        {swipedKey === rowKey && actionOf(start, 'bg-success-tint')}
-        {swipedKey === rowKey && actionOf(end, 'bg-danger-tint')}
+        {swiped && <Action {...start} ground="bg-success-tint" close={close} />}
+        {swiped && <Action {...end} ground="bg-danger-tint" close={close} />}
       </View>
-      <View>{children}</View>
+      <View className="select-none">
+        {children}
+        {/* The cover also keeps the end of a mouse's drag from pressing what is under it. */}
+        {swiped && <Pressable role="button" aria-label={t('close')} className="absolute inset-0" onPress={close} />}
+      </View>
     </SwipeRow>
   );
 }

@@ -7,10 +7,9 @@ import { useT } from '../translations';
 export const sumText = ({ total }, t, format) => (total === 0 ? t('unknown') : format.price(total));
 
 export const caveatsOf = ({ unpricedLines, staleLines }, t) =>
-  [
-    unpricedLines > 0 && t('unpriced', { count: unpricedLines }),
-    staleLines > 0 && t('stale', { count: staleLines }),
-  ].filter(Boolean);
+  [unpricedLines > 0 && t('unpriced', { count: unpricedLines }), staleLines > 0 && t('stale', { count: staleLines })]
+    .filter(Boolean)
+    .join(' · ');
 
 export function Total({ totals }) {
   const t = useT();
@@ -22,9 +21,9 @@ export function Total({ totals }) {
         <Text bold>{t('total')}</Text>
         <Text variant="title">{sumText(totals, t, format)}</Text>
       </View>
-      {caveats.length > 0 && (
+      {caveats !== '' && (
         <Text variant="caption" tone="warning" align="end">
-          {caveats.join(' · ')}
+          {caveats}
         </Text>
       )}
     </View>

@@ -7,10 +7,17 @@ import { useEffect, useMemo } from 'react';
 /** One row for each agent and each line. A line moves only among those of its own priority. */
 function rowsOf(group) {
   const { lines } = group;
-  const neighbour = (index, step) => (lines[index + step]?.priority === lines[index].priority ? lines[index + step].position : null);
+  const neighbour = (index, step) =>
+    lines[index + step]?.priority === lines[index].priority ? lines[index + step].position : null;
   return [
     { type: 'agent', key: `agent ${group.agencyId}`, group },
-    ...lines.map((line, index) => ({ type: 'line', key: line.id, line, above: neighbour(index, -1), below: neighbour(index, 1) })),
+    ...lines.map((line, index) => ({
+      type: 'line',
+      key: line.id,
+      line,
+      above: neighbour(index, -1),
+      below: neighbour(index, 1),
+    })),
   ];
 }
 
@@ -27,7 +34,13 @@ export function usePricedOrder(order) {
     const lines = order.lines.map((line) => {
       const product = products.get(line.productId);
       const behind = !(product?.version >= line.productVersion);
-      return { ...line, product, behind, price: behind ? undefined : priceOf(product), stale: !behind && isStale(product) };
+      return {
+        ...line,
+        product,
+        behind,
+        price: behind ? undefined : priceOf(product),
+        stale: !behind && isStale(product),
+      };
     });
     return {
       rows: groupLines(lines, agencies, language).flatMap(rowsOf),

@@ -22,7 +22,7 @@ export default {
   menu: 'خيارات الطلبية',
   rename: 'تغيير الاسم',
   duplicate: 'تكرار',
-  markSent: 'تعليمها مُرسلة',
+  markSent: 'تحديدها كمُرسلة',
   closeOrder: 'إغلاق الطلبية',
   closeHint: 'لن تستطيع تعديل أصنافها بعد ذلك، ويبقى بوسعك قراءتها وتكرارها.',
   deleteOrder: 'حذف الطلبية',
