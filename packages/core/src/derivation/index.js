@@ -1,4 +1,4 @@
-export { splitIngredients } from './ingredients.js';
+export { splitIngredients } from './joints.js';
 export { readProduct } from './product.js';
 export { substanceKey } from './spelling.js';
 export { memoised } from './tables.js';

@@ -1,33 +1,7 @@
 import { hasArabic, tidy } from '../text/index.js';
+import { splitIngredients } from './joints.js';
 import { saltOf } from './salts.js';
 import { AMOUNT } from './substances.js';
-
-// A comma between digits, and a slash beside a digit or a unit, belong to a number or a name.
-const SEPARATOR = /[+،;؛&]|,(?!\d)|(?<!\d),|\s(?:and|with|و|-)\s|(?<=[^\d\s/]{4}\s?)\/(?=\s?[^\d\s/]{5})|[()[\]]/gi;
-// What is left of "A, B, and C" after the comma has split it.
-const LOOSE_JOINT = /^(?:(?:and|with|و|-)(?:\s+|$))+|(?:\s(?:and|with|و|-))+$/gi;
-const MORE_THAN_PLUS = /[^a-z\d +.]|\b(?:and|with)\b/i;
-
-/** Splits a list of ingredients, never inside brackets. */
-export function splitIngredients(text) {
-  if (!MORE_THAN_PLUS.test(text))
-    return text
-      .split('+')
-      .map((part) => part.trim())
-      .filter(Boolean);
-  const parts = [];
-  let depth = 0;
-  let start = 0;
-  for (const { 0: sign, index } of text.matchAll(SEPARATOR)) {
-    if (sign === '(' || sign === '[') depth++;
-    else if (sign === ')' || sign === ']') depth = Math.max(0, depth - 1);
-    else if (depth === 0) {
-      parts.push(text.slice(start, index));
-      start = index + sign.length;
-    }
-  }
-  return [...parts, text.slice(start)].map((part) => part.trim().replace(LOOSE_JOINT, '')).filter(Boolean);
-}
 
 /** Amounts that stand beside their substances, rewritten as a strength column. All must have one, in the same volume. */
 function adjacentAmounts(parts) {
@@ -42,7 +16,7 @@ function adjacentAmounts(parts) {
 const columnOf = (substances, field) =>
   substances.some((substance) => substance[field]) ? substances.map((substance) => substance[field]) : null;
 
-/** The distinct substances of an ingredients cell. `shape` holds all that the rest of the reading depends on. */
+/** The distinct substances of an ingredients cell. */
 export function readIngredients(text, readSubstance) {
   const parts = splitIngredients(text);
   const substances = [];
@@ -63,7 +37,6 @@ export function readIngredients(text, readSubstance) {
     qualifiers: columnOf(substances, 'qualifier'),
     repeats,
     amounts,
-    shape: `${substances.length} ${repeats} ${amounts}`,
   };
 }
 

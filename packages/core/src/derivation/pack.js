@@ -15,7 +15,7 @@ const isPoured = (form) => FORMS[form]?.measure === 'g' || FORMS[form]?.measure 
 /** Whether a quantity is how much a container holds. Grams are a tube's size but a tablet's strength. */
 function isSize(quantity, form) {
   if (!isSingle(quantity)) return false;
-  const [unit] = quantity.written;
+  const unit = quantity.written[0];
   if (unit === 'g' || unit === 'kg') return !form || isPoured(form) || form === 'spray' || quantity.multiplied;
   return quantity.units[0] === 'ml' || unit === 'dose';
 }
@@ -45,7 +45,8 @@ function sizeOf(quantities, form) {
   const sizes = [];
   const doses = [];
   for (const quantity of quantities) {
-    const [[amount], [unit]] = [quantity.amounts, quantity.units];
+    const amount = quantity.amounts[0];
+    const unit = quantity.units[0];
     if (form === 'injection' && quantity.volume) sizes.push({ size: quantity.volume, sizeUnit: 'ml' });
     else if (!isSize(quantity, form)) continue;
     else if (unit === 'mg') sizes.push({ size: amount / 1000, sizeUnit: 'g' });

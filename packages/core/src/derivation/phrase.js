@@ -48,7 +48,7 @@ export function readPhrase(text) {
       phrase.facts.push(...facts);
       phrase.gist += `${word} `;
       const last = phrase.quantities.at(-1);
-      if (last) last.counts ??= facts.find(([topic]) => topic === 'form' || topic === 'container') ?? null;
+      if (last) last.counts ??= facts.find((fact) => fact[0] === 'form' || fact[0] === 'container') ?? null;
     } else phrase.words.push(tokens[at]);
     at = end;
   }

@@ -16,7 +16,9 @@ const UNIT_WORDS = wordTable({
   dose: 'dose doses df actuation actuations act puff puffs metered جرعة جرعات بخة',
   h: 'h hr hrs hour hours ساعة',
 });
-const SCALES = { mcg: ['mg', 0.001], g: ['mg', 1000], kg: ['mg', 1e6], MIU: ['IU', 1e6], l: ['ml', 1000] };
+const SCALES = new Map(
+  Object.entries({ mcg: ['mg', 0.001], g: ['mg', 1000], kg: ['mg', 1e6], MIU: ['IU', 1e6], l: ['ml', 1000] }),
+);
 const BASES = { ml: ['ml', 1], l: ['ml', 1000], g: ['g', 1], dose: ['dose', 1], h: ['h', 1] };
 const LIST_SIGNS = wordSet('/ \\ - + , & ; :');
 const TIMES = wordSet('x * ×');
@@ -59,29 +61,35 @@ function basisAt(tokens, at, amountUnit) {
  * `volume` is the 3 of `75 mg/3 ml`, which for an injection is also its size.
  */
 export function quantityAt(tokens, start) {
-  const terms = [];
+  const numbers = [];
+  const written = [];
   let end = start - 1;
   let basis;
   do {
-    const text = tokens[end + 1];
     const { unit, end: next } = unitAt(tokens, end + 2);
     // In "100 mg - 20 tablets" and "0.9% - 500 ml" the second number is no part of the strength.
     const continues = unit ? unit !== 'ml' : LIST_SIGNS.has(tokens[next]) || next === tokens.length;
-    if (terms.at(-1)?.unit && !continues) break;
-    terms.push({ text, unit });
+    if (!continues && written.length > 0 && written.at(-1)) break;
+    numbers.push(tokens[end + 1]);
+    written.push(unit);
     basis = basisAt(tokens, (end = next), unit);
   } while (!basis && LIST_SIGNS.has(tokens[end]) && isNumber(tokens[end + 1]));
 
+  const amounts = numbers.slice();
+  const units = written.slice();
   // In "5/160 mg" the last unit serves both.
-  const written = terms.map(
-    ({ unit }, index) => unit ?? terms.find((term, at) => at > index && term.unit)?.unit ?? null,
-  );
-  const numbers = terms.map(({ text }, index) => numberOf(text, written[index]));
+  for (let at = numbers.length - 1, unit = null; at >= 0; at--) {
+    unit = written[at] ??= unit;
+    const scale = SCALES.get(unit);
+    numbers[at] = numberOf(numbers[at], unit);
+    amounts[at] = scale ? rounded(numbers[at] * scale[1]) : numbers[at];
+    units[at] = scale ? scale[0] : unit;
+  }
   return {
     numbers,
     written,
-    amounts: numbers.map((number, index) => rounded(number * (SCALES[written[index]]?.[1] ?? 1))),
-    units: written.map((unit) => SCALES[unit]?.[0] ?? unit),
+    amounts,
+    units,
     per: basis?.per ?? null,
     basis: basis?.basis ?? 1,
     volume: basis?.counted && basis.per === 'ml' && basis.basis !== 1 ? basis.basis : null,

@@ -60,7 +60,7 @@ function fitted(quantity, form) {
       ? { amounts: quantity.amounts, units, per: basis === 1 ? 'h' : `${basis} h` }
       : UNKNOWN;
   }
-  const amounts = quantity.amounts.map((amount) => rounded(amount / basis));
+  const amounts = quantity.amounts.map((amount) => (basis === 1 ? amount : rounded(amount / basis)));
   const percent = units.includes('%');
   const per = percent ? (measure === 'g' ? 'g' : 'ml') : quantity.per === 'dose' ? null : quantity.per;
   const impossible = percent
@@ -71,11 +71,12 @@ function fitted(quantity, form) {
 }
 
 function fromNameAlone(named, { form, size }) {
-  const [first, ...others] = named.filter(hasUnits);
+  const first = named.find(hasUnits);
   if (!first || first.amounts.length > 1) return UNKNOWN;
   // The grams of a sachet are as often its weight as its dose.
   if (form === 'sachet' && first.written[0] === 'g') return UNKNOWN;
-  const chosen = [first, ...others].find(isConcentration) ?? first;
+  if (named.length === 1) return fitted(first, form);
+  const chosen = named.find((each) => hasUnits(each) && isConcentration(each)) ?? first;
   const consistent = named.every((other) =>
     hasUnits(other) ? agrees(other, chosen, { form, size }) : !other.numbers[1],
   );

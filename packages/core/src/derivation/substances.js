@@ -1,4 +1,5 @@
 import { hasArabic, latinDigits, tidy } from '../text/index.js';
+import { splitIngredients } from './joints.js';
 import { isMarked } from './marks.js';
 import { nameTable } from './nameTable.js';
 import { saltOf, withoutHydrate, withoutSalt } from './salts.js';
@@ -11,6 +12,7 @@ export const AMOUNT = new RegExp(`(?<![\\d.,]|\\b[a-z])\\d[\\d.,]*\\s*${UNIT}${B
 
 const BRACKET = /[([]([^()[\]]*)[)\]]?/g;
 const FORMULATION = /\b(?:(?:pegylated )?liposomal|microni[sz]ed)\b/i;
+const NOT_PLAIN = /[^ -~]/;
 const NO_SYNONYMS = Object.freeze([]);
 
 function identify(text, table) {
@@ -52,26 +54,32 @@ function identifyWithBrackets(text, table) {
   return { ...found, qualifiers };
 }
 
+function identifyWritten(written, table, passes = 3) {
+  const text = written.replace(AMOUNT, ' ').replace(/=([^=]*)/g, '($1)');
+  const found = (/[([]/.test(text) ? identifyWithBrackets : identify)(text, table);
+  if (found.entry?.known || !/[()%+&/]/.test(text)) return found;
+  // An export must read back as the same names, also where a stray bracket hid amounts or joints the first time.
+  const rest = splitIngredients(found.words.join(' ')).join(', ');
+  if (passes === 0 || rest === written) return found;
+  const again = identifyWritten(rest, table, passes - 1);
+  return {
+    ...again,
+    salts: [...again.salts, ...found.salts],
+    qualifiers: [again, found].flatMap((each) => each.qualifiers ?? []),
+  };
+}
+
 function readSubstance(written, table) {
-  const plain = latinDigits(tidy(written))
-    .replace(AMOUNT, ' ')
-    .replace(/=([^=]*)/g, '($1)');
+  const plain = NOT_PLAIN.test(written) ? latinDigits(tidy(written)) : written;
   const formulation = FORMULATION.exec(plain)?.[0].toLowerCase();
-  const text = formulation ? plain.replace(FORMULATION, ' ') : plain;
-  const {
-    key,
-    entry,
-    words,
-    salts,
-    qualifiers = [],
-  } = (/[([]/.test(text) ? identifyWithBrackets : identify)(text, table);
+  const { key, entry, words, salts, qualifiers = [] } = identifyWritten(plain.replace(FORMULATION, ' '), table);
   const name = entry ? null : displayName(words);
   return {
     key,
     nameEn: entry ? entry.nameEn : hasArabic(name) ? null : name,
     nameAr: entry ? entry.nameAr : hasArabic(name) ? name : null,
-    salt: [...new Set(salts)].join(' ') || null,
-    qualifier: [formulation, ...qualifiers].filter(Boolean).join(', ') || null,
+    salt: salts.length > 0 ? [...new Set(salts)].join(' ') : null,
+    qualifier: (formulation ? [formulation, ...qualifiers] : qualifiers).join(', ') || null,
     known: entry?.known ?? false,
     synonyms: entry?.synonyms ?? NO_SYNONYMS,
     interchangeable: entry?.interchangeable ?? !isMarked(name),
