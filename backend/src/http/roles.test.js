@@ -9,7 +9,13 @@ test('each route answers each kind of user as its row says, and shows paid data 
   const table = await readRoleTable();
   const { routes, prepare, send } = await startStage(t);
 
-  for (const route of routes) {
+  assert.deepEqual(
+    Object.keys(table).filter((route) => !routes.has(route)),
+    [],
+    'These rows have no route.',
+  );
+
+  for (const route of routes.keys()) {
     await t.test(route, async () => {
       const row = table[route];
       assert.ok(row, "The route needs a row in its domain's testing/roles.js.");

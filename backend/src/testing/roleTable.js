@@ -23,7 +23,7 @@ export async function readRoleTable() {
   return Object.assign({}, ...files.map((file) => file.default));
 }
 
-/** The demo's server, with what the rows need to prepare their calls. */
+/** The demo's server, with what the rows need to prepare their calls. `routes` maps each to its OpenAPI operation. */
 export async function startStage(t) {
   const server = await startTestApp(t, { demo: true, RATE_LIMIT_PER_MINUTE: 1e9 });
   const [product, otherProduct] = await server.addProducts([
@@ -62,8 +62,11 @@ export async function startStage(t) {
   }
 
   const { paths } = (await server.call('GET', '/openapi.json')).body;
-  const routes = Object.entries(paths).flatMap(([path, operations]) =>
-    Object.keys(operations).map((method) => `${method.toUpperCase()} ${path.replace(/^\/api/, '')}`),
+  const routeOf = (method, path) => `${method.toUpperCase()} ${path.replace(/^\/api/, '')}`;
+  const routes = new Map(
+    Object.entries(paths).flatMap(([path, operations]) =>
+      Object.entries(operations).map(([method, operation]) => [routeOf(method, path), operation]),
+    ),
   );
   return { routes, prepare, send };
 }

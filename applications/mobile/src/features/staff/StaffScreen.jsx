@@ -1,6 +1,8 @@
+import { ProductPicker } from '@features/search';
 import { mdiAccountMultipleOutline, mdiFlagOutline, mdiForumOutline, mdiHospitalBuilding, mdiPill } from '@mdi/js';
 import { Card, ListRow } from '@shared/components';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { ModeratorScreen } from './ModeratorScreen';
 import { useT } from './translations';
 
@@ -14,6 +16,8 @@ const SECTIONS = {
 
 export function StaffScreen() {
   const t = useT();
+  const [picking, setPicking] = useState(false);
+  const open = (section) => (section === 'products' ? setPicking(true) : router.push(`/staff/${section}`));
   return (
     <ModeratorScreen title={t('title')}>
       <Card flush>
@@ -23,10 +27,16 @@ export function StaffScreen() {
             {...look}
             title={t(`${section}.title`)}
             subtitle={t(`${section}.about`)}
-            onPress={() => router.push(`/staff/${section}`)}
+            onPress={() => open(section)}
           />
         ))}
       </Card>
+      <ProductPicker
+        visible={picking}
+        title={t('products.title')}
+        onSelect={({ id }) => router.push(`/staff/products/${id}`)}
+        onClose={() => setPicking(false)}
+      />
     </ModeratorScreen>
   );
 }

@@ -1,5 +1,4 @@
 export { CorrectAgencyScreen, CorrectManufacturerScreen, CorrectProductScreen } from './CorrectionScreens';
-export { FindProductScreen } from './FindProductScreen';
 export { HistoryScreen } from './HistoryScreen';
 export { ReportsScreen } from './ReportsScreen';
 export { StaffScreen } from './StaffScreen';

@@ -55,5 +55,6 @@ export function RecordField({ name, form, record, save }) {
     ];
     return <ChoiceField {...field} options={options} />;
   }
-  return <TextField {...field} multiline={name === 'leafletText'} inputMode={name === 'phone' ? 'tel' : 'text'} />;
+  if (name === 'leafletText') return <TextField {...field} multiline rows={10} />;
+  return <TextField {...field} inputMode={name === 'phone' ? 'tel' : 'text'} />;
 }

@@ -6,7 +6,7 @@ export default {
   sources: { import: 'استيراد', official: 'مسؤول وكالة', moderator: 'مشرف' },
   facilities: { title: 'المنشآت', about: 'اعتماد المنشآت الجديدة' },
   posts: { title: 'المنشورات', about: 'إخفاء منشورات المجتمع أو إظهارها' },
-  products: { title: 'الأصناف', about: 'تصحيح صنف أو قراءة سجل تعديلاته', search: 'الاسم التجاري أو العلمي' },
+  products: { title: 'الأصناف', about: 'تصحيح صنف أو قراءة سجل تعديلاته' },
   correction: { products: 'تصحيح الصنف', agencies: 'تصحيح بيانات الوكيل', manufacturers: 'تصحيح بيانات الشركة' },
   history: { title: 'سجل التعديلات', added: 'أُضيف إلى الدليل', unchanged: 'حُفظ دون تغيير' },
   reports: {

@@ -4,7 +4,7 @@ export default {
   sources: { import: 'Import', official: 'Agency official', moderator: 'Moderator' },
   facilities: { title: 'Facilities', about: 'Approve new entries' },
   posts: { title: 'Posts', about: 'Hide or restore community posts' },
-  products: { title: 'Products', about: 'Correct a product, or read its history', search: 'Trade or scientific name' },
+  products: { title: 'Products', about: 'Correct a product, or read its history' },
   correction: { products: 'Correct product', agencies: 'Correct agency', manufacturers: 'Correct manufacturer' },
   history: { title: 'History', added: 'Added to the directory', unchanged: 'Saved without a change' },
   reports: {

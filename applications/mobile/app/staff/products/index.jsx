@@ -1,1 +1,0 @@
-export { FindProductScreen as default } from '@features/staff';
