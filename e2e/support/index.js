@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from '@drug-directory/backend/demo/sample.js';
+import { TEST_PASSWORD } from '@drug-directory/backend/testing/helpers.js';
 import { startStandIn } from '@drug-directory/backend/testing/standIn.js';
 import { test as base, expect } from '@playwright/test';
 import { keepToken } from './browser.js';
@@ -38,6 +39,17 @@ export const test = base.extend({
 
 /** Text on the present screen. The screens behind it stay in the page, hidden. */
 export const shown = (scope, text, options) => scope.getByText(text, options).filter({ visible: true });
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+
+/** Fills in the open sign-in screen for a user from `server.addUser`. */
+export async function signInWithForm(page, { login }, password = TEST_PASSWORD) {
+  await field(page, 'Phone number or e-mail').fill(login);
+  await field(page, 'Password').fill(password);
+  await field(page, 'Password').press('Enter');
+}
 
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();

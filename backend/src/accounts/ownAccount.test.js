@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { SECTION_NAMES, startCommunity } from '../community/testing/posts.js';
+import { addPhoto } from '../photos/testing/images.js';
 import { daysFromNow, TEST_PASSWORD as currentPassword } from '../testing/helpers.js';
 import { startTestApp } from '../testing/testApp.js';
 
@@ -40,4 +42,19 @@ test('a deleted account is signed out, and its login is free for a new one', asy
   const account = { login: as.login, password: currentPassword, displayName: 'Again' };
   const { body } = await call('POST', '/auth/sign-up', { body: account });
   assert.equal(app.jwt.decode(body.token).entitlement, 'free');
+});
+
+test("deleting an account takes its posts and photos, and leaves other people's", async (t) => {
+  const { db, call, add, author, other } = await startCommunity(t);
+  for (const section of SECTION_NAMES) await add(author, section);
+  const { id: questionId } = await add(author, 'questions', { photoUrls: [await addPhoto(call, author)] });
+  await add(other, 'answers', { questionId });
+  await addPhoto(call, author);
+  await add(other, 'questions', { photoUrls: [await addPhoto(call, other)] });
+
+  await call('POST', '/account/deletion', { as: author, body: { currentPassword } });
+  const ownersOf = async (table) => (await db.selectFrom(table).select('userId').execute()).map((row) => row.userId);
+  // Theirs are two questions and a job; their answer went with the question that it answered.
+  assert.deepEqual(await ownersOf('posts'), Array(3).fill(other.id));
+  assert.deepEqual(await ownersOf('photos'), [other.id]);
 });

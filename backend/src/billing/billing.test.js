@@ -1,21 +1,22 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildApp } from '../app.js';
-import { readConfig } from '../config.js';
 import { daysFromNow } from '../testing/helpers.js';
+import { startServerProcess } from '../testing/serverProcess.js';
 import { startTestApp } from '../testing/testApp.js';
 import { setGrantedPeriod } from './entitlement.js';
 import { DAY_MS, startShop } from './testing/shop.js';
 
 const RECEIPT = 'paid_monthly:1';
 
-test('a server as `serve` sets it up takes no local receipt, and no store that is not configured', async (t) => {
-  const { call, addUser } = await startTestApp(t, readConfig({ demo: 'true', DEMO: 'true', LOG_LEVEL: 'error' }));
+test('`serve` takes no local receipt, and no store that is not configured', async (t) => {
+  const { call, addUser, settings } = await startTestApp(t);
   const as = await addUser();
-  for (const store of ['local', 'apple', 'google']) {
-    const { status, body } = await call('POST', '/purchases/verify', { as, body: { store, receipt: RECEIPT } });
-    assert.deepEqual([status, body.code], [422, 'store_not_accepted']);
-  }
+  const served = await startServerProcess({ ...settings, demo: 'true' });
+  const verify = async (store) =>
+    (await served.call('POST', '/purchases/verify', { as, body: { store, receipt: RECEIPT } })).body.code;
+  const codes = await Promise.all(['local', 'apple', 'google'].map(verify)).finally(() => served.stop());
+  assert.deepEqual(codes, Array(3).fill('store_not_accepted'));
   assert.equal((await call('GET', '/catalogue/prices', { as })).status, 403);
 });
 

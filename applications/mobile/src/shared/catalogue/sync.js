@@ -22,7 +22,8 @@ function openCatalogue() {
     useSession.subscribe((now, before) => {
       if (payerOf(now) === payerOf(before)) return;
       replica.keepPaidDataFor(payerOf(now));
-      if (now.paid) syncNow();
+      // A plan that seems to have run out may have been renewed.
+      if (now.user) syncNow();
     });
     replica.keepPaidDataFor(payerOf(useSession.getState()));
     await Promise.all(['directory', 'prices', 'clinical'].map(replica.load));
