@@ -32,6 +32,8 @@ const DIFFERENT = {
   'eye and ear': ['A eye drops | Ofloxacin | 0.3%', 'B ear drops | Ofloxacin | 0.3%'],
   'a vaginal tablet': ['A | Metronidazole | 500 mg | Tab', 'Gyno-B | Metronidazole | 500 mg | Tab'],
   salts: ['A | Diclofenac sodium | 50 mg | Tab', 'B | Diclofenac potassium | 50 mg | Tab'],
+  'an acid that is dosed apart from its salt': ['A | Valproic acid | 250 mg/5 ml | Syrup', 'B | Sodium valproate | 250 mg/5 ml | Syrup'],
+  'dialysis bags': ['A | Glucose | 1.5% | Solution | Intraperitoneal | 1 | 2 l', 'A | Glucose | 1.5% | Solution | Intraperitoneal | 1 | 5 l'],
   'a salt in the name': ['A | Diclofenac sodium | 50 mg | Tab', 'B potassium | Diclofenac sodium | 50 mg | Tab'],
   'salts that are substances': ['A | Ferrous sulfate | 200 mg | Tab', 'B | Ferrous fumarate | 200 mg | Tab'],
   'a bracketed qualifier': ['A 50 mg vial | Irinotecan', 'B 50 mg vial | Irinotecan (liposome)'],

@@ -8,12 +8,12 @@ export const SPOONFUL_ML = 5;
 export const rounded = (number, digits = 9) => (Number.isInteger(number) ? number : Number(number.toPrecision(digits)));
 
 /**
- * Each substance's amount in a form that is equal for equal strengths: 1% is 10 mg per ml or g. For an injection it is
- * the amount in one container, and its volume. Null if that is not known.
+ * Each substance's amount in a form that is equal for equal strengths: 1% is 10 mg per ml or g. Where a whole container
+ * is the dose, as with an injection, it is the amount in it and its volume. Null if that is not known.
  */
-export const doseKeysOf = oncePer(({ amounts, units, per, form, size, sizeUnit }) => {
+export const doseKeysOf = oncePer(({ amounts, units, per, form, route, size, sizeUnit }) => {
   if (!amounts) return null;
-  const whole = form === 'injection';
+  const whole = form === 'injection' || form === 'enema' || route === 'peritoneal';
   if (whole && ((per && sizeUnit !== per) || (sizeUnit && !size))) return null;
   return amounts.map((amount, index) => {
     const percent = units[index] === '%';

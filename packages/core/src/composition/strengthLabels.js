@@ -62,7 +62,7 @@ export function strengthLabel({ composition, strength }, language) {
 }
 
 const saltLabel = (salt, language) =>
-  language === 'ar' ? salt.replace(/[a-z]+/g, (word) => SALT_NAMES[word] ?? word) : salt;
+  language === 'ar' ? salt.replace('free acid', 'حمض حر').replace(/[a-z]+/g, (word) => SALT_NAMES[word] ?? word) : salt;
 
 /** Each substance's `{ id, name, salt, amount }`. Salt and amount are null where they are not known. */
 export function ingredientsOf(catalogue, { composition, scientificNameIds }, language) {

@@ -12,6 +12,8 @@ export const AMOUNT = new RegExp(`(?<![\\d.,]|\\b[a-z])\\d[\\d.,]*\\s*${UNIT}${B
 
 const BRACKET = /[([]([^()[\]]*)[)\]]?/g;
 const FORMULATION = /\b(?:(?:pegylated )?liposomal|microni[sz]ed)\b/i;
+/** Other acids' salts are dosed as the acid. These are not, so writing the acid rules its salts out. */
+const FREE_ACID = /(?:valproic|mycophenolic) acid/i;
 const NOT_PLAIN = /[^ -~]/;
 const NO_SYNONYMS = Object.freeze([]);
 
@@ -78,7 +80,7 @@ function readSubstance(written, table) {
     key,
     nameEn: entry ? entry.nameEn : hasArabic(name) ? null : name,
     nameAr: entry ? entry.nameAr : hasArabic(name) ? name : null,
-    salt: salts.length > 0 ? [...new Set(salts)].join(' ') : null,
+    salt: salts.length > 0 ? [...new Set(salts)].join(' ') : FREE_ACID.test(plain) ? 'free acid' : null,
     qualifier: (formulation ? [formulation, ...qualifiers] : qualifiers).join(', ') || null,
     known: entry?.known ?? false,
     synonyms: entry?.synonyms ?? NO_SYNONYMS,
