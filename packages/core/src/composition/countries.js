@@ -26,6 +26,8 @@ function codeOf(text) {
       Object.entries(table).flatMap(([code, names]) => [code, names].flat().map((name) => [keyOf(name), code])),
     ),
   );
+  // In a list, "NA" is a missing country far more often than Namibia.
+  codeByKey.delete('na');
   if (!codeByText.has(text)) codeByText.set(text, codeByKey.get(keyOf(text)));
   return codeByText.get(text);
 }

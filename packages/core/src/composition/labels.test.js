@@ -73,5 +73,5 @@ test("a country's names are one, and an unknown one stays as written", () => {
   const keys = ['UK', 'United Kingdom', 'england', 'بريطانيا', 'المملكه المتحده'].map(countryKey);
   assert.deepEqual(new Set(keys), new Set(['GB']));
   assert.deepEqual([countryLabel('U.S.A.', 'en'), countryLabel('Yemen', 'ar')], ['United States', 'اليمن']);
-  assert.deepEqual([countryLabel('Atlantis', 'ar'), countryLabel(null, 'ar')], ['Atlantis', null]);
+  assert.deepEqual([countryLabel('NA', 'ar'), countryLabel(null, 'ar')], ['NA', null]);
 });

@@ -39,14 +39,15 @@ const ACID_SALTS = { sulfate: 'bisulfate', tartrate: 'bitartrate' };
 /** With only these before it, the salt is the substance: ferrous sulfate, dimethyl fumarate. */
 const HEADS = wordSet(`aluminium aluminum ammonium barium bismuth chromic chromium cobalt copper cupric ferric ferrous
   gallium iron lanthanum lithium manganese mercuric nickel selenium silver stannous strontium tin zinc hydrogen dihydrogen
-  acid methyl dimethyl ethyl benzyl glyceryl amyl isopropyl cetyl choline dried compound dibasic monobasic حديد الحديد زنك الزنك`);
+  acid methyl dimethyl ethyl benzyl glyceryl amyl isopropyl cetyl
+  retinyl ascorbyl lauryl laureth menthyl thallous boron dicalcium mono tri choline dried compound dibasic monobasic حديد الحديد زنك الزنك`);
 
 export const saltOf = (word) => lookUp(SALTS, fold(word));
 
 /** A name's words without its water, since a hydrate is no salt. */
 export const withoutHydrate = (text) => wordsOf(text.replace(HYDRATE, ' ')).filter((word) => !FILLERS.has(word));
 
-const namesSubstance = (word) => !saltOf(word) && !HEADS.has(fold(word)) && !/^\(?i+\)?$/.test(word);
+const namesSubstance = (word) => word.length > 2 && !saltOf(word) && !HEADS.has(fold(word)) && !/^\(?i+\)?$/.test(word);
 
 /** Takes the salt off the end of a name's words, unless what stays would be no substance. */
 export function withoutSalt(allWords) {
