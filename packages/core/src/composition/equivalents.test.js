@@ -18,6 +18,7 @@ const EQUIVALENT = {
   'amounts beside their substances': ['A | Losartan 50 mg + HCTZ 12.5 mg | | Tab', 'B | Losartan, Hydrochlorothiazide | 50/12.5 mg | Tab'],
   'a qualifier in the name and in the column': ['A XR | Metformin | 500 mg | Tab', 'B | Metformin | 500 mg | Prolonged-release tablet'],
   'one ampoule, written two ways': ['A 75MG/3ML 5 I.M. AMP. | Diclofenac sodium', 'B | Diclofenac Na | 25 mg/ml | Solution | Intramuscular | 10 | 3 ml'],
+  'two pressurised inhalers': ['A Evohaler | Salbutamol | 100 mcg | Inhaler', 'B | Salbutamol | 100 mcg/dose | Metered-dose inhaler'],
   'a powder, whatever its solvent': ['A 1 GM I.V. VIAL | Ceftriaxone', 'B | Ceftriaxone | 1000 mg | Powder for injection | Intravenous | 1 | 10 ml'],
 };
 
@@ -42,6 +43,8 @@ const DIFFERENT = {
   'the volume that holds it': ['A 80MG/2ML AMP | Gentamicin', 'B 80MG/80ML VIAL | Gentamicin'],
   'muscle and vein': ['A 1 GM I.M. VIAL | Ceftriaxone', 'B 1 GM I.V. VIAL | Ceftriaxone'],
   'a solvent with an anaesthetic': ['A 1 GM I.M. VIAL | Ceftriaxone', 'B 1 GM I.M. VIAL + LIDOCAINE | Ceftriaxone'],
+  'an anaesthetic in the pack': ['A 1 GM I.M. VIAL | Ceftriaxone', 'B 1 GM I.M. | Ceftriaxone | | | | Vial + lidocaine'],
+  'a coating named in Arabic': [TABLET, 'B | Metformin | 500 mg | أقراص مقاومة لعصارة المعدة'],
   'a depot': ['Depo-A 40 MG VIAL | Methylprednisolone', 'Solu-A 40 MG VIAL | Methylprednisolone'],
   'a concentrate and a powder': ['A 100 MG VIAL CONCENTRATE | Remdesivir', 'B 100 MG VIAL POWDER | Remdesivir'],
   inhalers: ['A Diskus | Salbutamol | 100 mcg | Inhaler', 'B Evohaler | Salbutamol | 100 mcg | Inhaler'],

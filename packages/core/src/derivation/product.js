@@ -30,7 +30,7 @@ export function readProduct(written, readSubstance) {
 
   const name = readPhrase(withoutBrand(written));
   const composition = describe(name, columns, ingredients, phraseOf);
-  const hints = readNameHints(name.words, readSubstance);
+  const hints = readNameHints(name.words.concat(columns.pack.words), readSubstance);
   return {
     substances: withArabicName(ingredients.substances, written.scientificNameAr),
     composition: hints ? checkedByName(composition, ingredients.substances, hints) : composition,

@@ -21,7 +21,7 @@ const FACTS = wordTable({
   'form:drops': 'drop drops dps قطرة قطرات نقط قطارة',
   'form:spray': 'spray sprays بخاخ رذاذ سبراي',
   'form:inhaler route:inhaled': 'inhaler inhalers منشقة',
-  'form:inhaler route:inhaled device:aerosol': 'mdi pressurisedinhalation',
+  'form:inhaler route:inhaled device:aerosol': 'mdi metereddoseinhaler pressurisedinhalation',
   'form:injection': 'injection injections inj injectable حقن حقنة إبر إبرة',
   'form:injection route:infused': 'infusion infusions inf infu drip تسريب',
   'form:cream': 'cream creams crm كريم',
@@ -50,7 +50,7 @@ const FACTS = wordTable({
   'state:emulsion': 'emulsion مستحلب',
   'state:oil': 'oil زيت',
   'state:powder': `powder pd pwd pow pdr lyophilisate lyophilized lyophilised lyoph lyop granules granule gran granul
-    بودرة مسحوق حبيبات`,
+    بودرة باودر مسحوق حبيبات`,
 
   'container:vial': 'vial flacon فيال',
   'container:vial container:several': 'vials فيالات',
@@ -95,9 +95,10 @@ const FACTS = wordTable({
   'release:sustained': 'sr retard slow sustained sustain sust ريتارد اسار',
   'release:extended': `xr xl er cr mr la pr cd tr lp xc ocas hbs mmx oros zok gits extended extrel prolonged prol modified controlled contrel chrono
     continus depo depot lar longacting timerelease timedrelease ممتد ممتدة مديد مديدة طويلالمفعول طويلةالمفعول اكسار اكسال`,
-  'release:delayed': 'ec dr enteric gast gastro gastroresistant delayed del dela معوي معوية معويا',
+  'release:delayed':
+    'ec dr enteric gast gastro gastroresistant delayed del dela معوي معوية معويا مقاوم مقاومة منالمعدة',
 
-  'release:unnamed': 'od',
+  'release:unnamed': 'od protect',
   'release:immediate': 'immediate',
 
   'trait:chewable': 'chewable chew chewing مضغ',
