@@ -10,7 +10,7 @@ export const MATCHES = ['exact', 'partial', 'pattern', 'similar'];
 export const [EXACT, PARTIAL, PATTERN, SIMILAR] = MATCHES.keys();
 
 /** How far a search looks beyond the letters typed. */
-export const REACH = { letters: 0, sounds: 1, anything: 2 };
+export const REACH = { letters: 0, sameConsonants: 1, sounds: 2, anything: 3 };
 
 const THOROUGH_TERMS = 2;
 
@@ -68,7 +68,7 @@ export function termHits(lexicon, term, reach, early) {
     for (const word of wordsLike(lexicon, text)) note(hits, word, FIT.pattern, PATTERN);
     return hits;
   }
-  const thorough = early && hits.size === 0;
+  const thorough = early && reach >= REACH.sounds && hits.size === 0;
   if (text.length > 1) noteSpelling(hits, lexicon, text, text.length < SHORTEST_INSIDE);
   noteWhole(hits, lexicon, [withoutArticle(text)], FIT.start, PARTIAL);
   if (reach === REACH.letters || term.role === 'chatter') return hits;
@@ -84,7 +84,7 @@ function noteJoined(lexicon, first, second, [firstHits, secondHits], reach) {
   const joined = new Map();
   noteSpelling(joined, lexicon, text, true);
   if (reach > REACH.letters && first.role === 'firstName') {
-    const thorough = joined.size === 0 && lexicon.get(first.text) === null;
+    const thorough = reach >= REACH.sounds && joined.size === 0 && lexicon.get(first.text) === null;
     for (const { word, fit } of wordsSounding(lexicon, text, thorough)) note(joined, word, fit, SIMILAR);
   }
   joined.forEach((hit, word) => {

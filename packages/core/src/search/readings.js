@@ -30,7 +30,8 @@ export function answer(typed, limit, candidatesFor, adapt = (query) => query) {
     const retyped = inOtherLayout(plain);
     // Letters in the wrong layout fall apart into short words, which would match by chance.
     const plausible = typedWords(retyped)[0]?.length >= SHORTEST_RETYPED;
-    if (plausible) results.push(...read(retyped, results.length === 0 ? REACH.sounds : REACH.letters).map(asGuess));
+    if (plausible)
+      results.push(...read(retyped, results.length === 0 ? REACH.sameConsonants : REACH.letters).map(asGuess));
     if (results.length === 0) results.push(...read(plain, REACH.anything));
   }
   return rank(results, limit).map(({ record, match }) => ({ record, match: MATCHES[match] }));

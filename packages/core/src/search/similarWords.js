@@ -7,7 +7,7 @@ import { FIT } from './weights.js';
 
 const SHORTEST = 3;
 /** The share of a word's sounds that may be slips. */
-const TOLERANCE = 0.27;
+const TOLERANCE = 0.33;
 /** Spellings that cost this much more than the best one are not offered. */
 const MARGIN = 16;
 /** A spelling this close ends the search before words with other consonants are tried. */

@@ -2,7 +2,7 @@ import { ALPHABET, codesOf } from './sounds.js';
 
 /** The cost of one plainly wrong, missing or extra consonant. */
 export const SLIP = 20;
-const SWAP = 12;
+const SWAP = 15;
 const UNFINISHED = { start: 10, perSound: 1 };
 const TRAILING = { start: 10, perSound: 5 };
 const SHORTEST_PART = 4;
