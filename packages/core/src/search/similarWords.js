@@ -20,8 +20,8 @@ const FUSE = { shortlist: 200, options: { threshold: 0.34, ignoreLocation: true,
  * that `text` only starts or runs past.
  */
 export function wordsSounding(lexicon, text, thorough) {
-  if (text.length < SHORTEST) return [];
   const sounds = soundsOf(text);
+  if (sounds.length < SHORTEST) return [];
   const costs = new Map();
   let limit = sounds.length * SLIP * TOLERANCE;
   let best = Infinity;

@@ -67,6 +67,7 @@ export function nodesNear(root, sounds, wide) {
       finish(child, at + 1); // one is wrong
     }
     finish(node, at + 1); // one too many
+    if (skeleton.length >= DEPTH) finish(node, at + 2); // a syllable too many
     if (at + 1 < skeleton.length) finish(step(step(node, at + 1), at), at + 2); // two changed places
   }
   return nodes;

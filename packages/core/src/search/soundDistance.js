@@ -3,6 +3,8 @@ import { ALPHABET, codesOf } from './sounds.js';
 /** The cost of one plainly wrong, missing or extra consonant. */
 export const SLIP = 20;
 const SWAP = 15;
+/** People seldom mistake how a word begins. */
+const OTHER_OPENING = 8;
 const UNFINISHED = { start: 10, perSound: 1 };
 const TRAILING = { start: 10, perSound: 5 };
 const SHORTEST_PART = 4;
@@ -10,7 +12,7 @@ const SHORTEST_PART = 4;
 /** The cost of writing one sound for another of the same group. A later line overrides an earlier one. */
 const CONFUSIONS = [
   [12, 'aeiouywAIUEHY'],
-  [14, 'mn td bf pf bv kg ks sS jS jz lr vw vU'],
+  [16, 'mn td bf pf bv kg ks sS jS jz lr vw vU'],
   [8, 'aeiy aeou Ao Au Ae Iu YA Ye Ya'],
   [5, 'sz tT sT zT eiy ouw EA Eo Eu AH YI'],
   [2, 'Ie Ee Ei Ha Hh CS Ck'],
@@ -48,7 +50,7 @@ export function soundDistance(typed, listed, limit, loose) {
   let above = rows[1];
   let row = rows[2];
   let best = Infinity;
-  above[0] = 0;
+  above[0] = REPLACE[typed[0]][listed[0]] < SLIP ? 0 : OTHER_OPENING;
   for (let j = 0; j < width; j++) above[j + 1] = above[j] + OMIT[listed[j]];
 
   for (let i = 0; i < typed.length; i++) {

@@ -26,7 +26,7 @@ export default {
   recent: 'Recent searches',
   forget: 'Clear all',
   similar: 'Similar spellings',
-  similarHint: 'Not what you typed. Check the name, strength and form.',
+  similarHint: 'Not what you typed. Check name and strength.',
   noMatchesHint: 'Try fewer letters, or the scientific name.',
   reportMissing: 'Report it as missing',
   showMore: 'Show more',
