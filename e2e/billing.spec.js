@@ -63,7 +63,9 @@ test('buying a plan shows the price and removes the ads, without a restart', asy
   expect(await page.evaluate(() => window.sameLoad)).toBe(true);
 });
 
-test('a visitor signs in to buy, and comes back to the product', async ({ page, server }) => {
+test('a visitor on plain HTTP signs in to buy, and comes back to the product', async ({ page, server }) => {
+  // Loopback counts as secure, so this takes away what other addresses lack.
+  await page.addInitScript(() => delete Crypto.prototype.randomUUID);
   await page.goto(await addProducts(server));
   await button(page, 'Upgrade').click();
   await button(page, 'Subscribe yearly').click();

@@ -1,6 +1,6 @@
 import { addPost } from '@drug-directory/backend/community/testing/posts.js';
-import { button, chooseCity, field, openForm } from './support/community.js';
-import { expect, expectAccessible, shown, test } from './support/index.js';
+import { chooseCity, openForm } from './support/community.js';
+import { button, expect, expectAccessible, field, shown, test } from './support/index.js';
 
 test.use({ standIn: { sample: false } });
 

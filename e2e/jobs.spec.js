@@ -1,7 +1,7 @@
 import { addPost } from '@drug-directory/backend/community/testing/posts.js';
 import { plainImage } from '@drug-directory/backend/photos/testing/images.js';
-import { button, chooseCity, choosePhoto, field, openForm, photoWidth } from './support/community.js';
-import { expect, expectAccessible, shown, test } from './support/index.js';
+import { chooseCity, choosePhoto, openForm, photoWidth } from './support/community.js';
+import { button, expect, expectAccessible, field, shown, test } from './support/index.js';
 
 test.use({ standIn: { sample: false } });
 

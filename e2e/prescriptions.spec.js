@@ -3,8 +3,8 @@ import { addPost } from '@drug-directory/backend/community/testing/posts.js';
 import { plainImage } from '@drug-directory/backend/photos/testing/images.js';
 import { MAX_PHOTO_BYTES } from '@drug-directory/core/community';
 import sharp from 'sharp';
-import { button, choosePhoto, field, openForm, photoWidth, pressAndConfirm } from './support/community.js';
-import { expect, expectAccessible, shown, test } from './support/index.js';
+import { choosePhoto, openForm, photoWidth, pressAndConfirm } from './support/community.js';
+import { button, expect, expectAccessible, field, shown, test } from './support/index.js';
 
 test.use({ standIn: { sample: false } });
 

@@ -1,6 +1,4 @@
-export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+import { button } from './index.js';
 
 /** Presses a button, and its namesake in the question that follows. */
 export async function pressAndConfirm(page, name, confirmation = name) {
