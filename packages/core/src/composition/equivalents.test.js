@@ -46,6 +46,7 @@ const DIFFERENT = {
   'an anaesthetic in the pack': ['A 1 GM I.M. VIAL | Ceftriaxone', 'B 1 GM I.M. | Ceftriaxone | | | | Vial + lidocaine'],
   'a coating named in Arabic': [TABLET, 'B | Metformin | 500 mg | أقراص مقاومة لعصارة المعدة'],
   'a depot': ['Depo-A 40 MG VIAL | Methylprednisolone', 'Solu-A 40 MG VIAL | Methylprednisolone'],
+  'a solution and a powder that makes it': ['A | Gemcitabine | 40 mg/ml | Solution | IV | 1 | 25 ml', 'B lyophilisate | Gemcitabine | 40 mg/ml | Solution | IV | 1 | 25 ml'],
   'a concentrate and a powder': ['A 100 MG VIAL CONCENTRATE | Remdesivir', 'B 100 MG VIAL POWDER | Remdesivir'],
   inhalers: ['A Diskus | Salbutamol | 100 mcg | Inhaler', 'B Evohaler | Salbutamol | 100 mcg | Inhaler'],
   'a qualifier in the Arabic name alone': [TABLET, ['B | Metformin | 500 mg | Tab', { tradeNameAr: 'بلقيس ريتارد' }]],

@@ -6,8 +6,8 @@ import { asOneList, readStrength } from './strength.js';
 const COLUMNS = ['form', 'route', 'unit', 'pack', 'size'];
 
 /** A powder's volume is only its solvent's. A liquid keeps `ml` without a size, to say that its volume is unknown. */
-function injectionSize({ size, sizeUnit }, { per }, state) {
-  if (state === 'powder' && !per) return { size: null, sizeUnit: null };
+function injectionSize({ size, sizeUnit }, state) {
+  if (state === 'powder') return { size: null, sizeUnit: null };
   return { size, sizeUnit: sizeUnit ?? (state === 'liquid' ? 'ml' : null) };
 }
 
@@ -40,7 +40,7 @@ export function describe(name, columns, ingredients, phraseOf) {
   const strength = readStrength(named, listed, repeats ? 0 : substances.length || 1, { form, size: pack.size });
 
   const { amounts, units, per } = strength;
-  const { size, sizeUnit } = form === 'injection' ? injectionSize(pack, strength, state) : pack;
+  const { size, sizeUnit } = form === 'injection' ? injectionSize(pack, state) : pack;
   const route = presentation.route ?? (isSpooned(presentation, listed, named) ? 'oral' : null);
   return { salts, qualifiers, amounts, units, per, form, route, release, traits, count: pack.count, size, sizeUnit };
 }
