@@ -1,4 +1,5 @@
 import { dayOf } from '@drug-directory/core/dates';
+import { TEST_PASSWORD } from '@drug-directory/backend/testing/helpers.js';
 import { expect, expectAccessible, shown, test as base } from './support/index.js';
 
 const written = { scientificName: 'Paracetamol', form: 'Tablet', pack: '20', price: 125_000 };
@@ -13,9 +14,9 @@ const test = base.extend({
       { ...written, tradeNameEn: 'Sabafen', agency: 'Saba Trading', price: 70_000 },
       { ...written, tradeNameEn: 'Tihamol', agency: 'Tihama Medical' },
     ]);
-    await signInAs(await server.addUser({ role: 'official', agencyId: own.agencyId }));
+    const official = await signInAs(await server.addUser({ role: 'official', agencyId: own.agencyId }));
     const stored = () => server.db.selectFrom('products').selectAll().where('id', '=', own.id).executeTakeFirst();
-    await provide({ own, foreign, stored });
+    await provide({ own, foreign, official, stored });
   },
 });
 
@@ -91,4 +92,19 @@ test('an edit over a newer one shows the newer values, and the next save keeps b
 
   await press(page, 'Save');
   await expect.poll(agency.stored).toMatchObject({ price: 130_000, leafletText: 'Take after food.' });
+});
+
+test('typed text waits while an official whose sign-in ended signs in again', async ({ page, server, agency }) => {
+  await page.goto(`/agency/products/${agency.own.id}`);
+  await box(page, 'Leaflet').fill('Take after food.');
+  await server.db.updateTable('users').set({ tokenGeneration: 1 }).execute();
+  await press(page, 'Save');
+  await expect(box(page, 'Price in rials')).toHaveCount(0);
+
+  await press(page, 'Sign in');
+  await box(page, /phone/i).fill(agency.official.login);
+  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+  await press(page, 'Sign in');
+  await press(page, 'Save');
+  await expect.poll(agency.stored).toMatchObject({ leafletText: 'Take after food.' });
 });

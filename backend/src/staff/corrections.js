@@ -29,7 +29,9 @@ async function saveProduct(draft, product, fields) {
   if (!tradeNameEn && !tradeNameAr) throw nameRequired();
   await requireCompany(draft.db, 'agencies', fields.agencyId);
   await requireCompany(draft.db, 'manufacturers', fields.manufacturerId);
-  return editedProducts.save(draft, product, fields);
+  // Left in place, the old substance's Arabic name could become the new one's.
+  const renamed = product.scientificName && fields.scientificName && fields.scientificName !== product.scientificName;
+  return editedProducts.save(draft, product, renamed ? { scientificNameAr: null, ...fields } : fields);
 }
 
 /** Imports find a company by either of its names, so two must never share one. */

@@ -102,3 +102,13 @@ test("a company is corrected, but keeps a name and never takes another's", async
     ['SABA', 'سبأ', '01 234 567', 'Yemen'],
   );
 });
+
+test("a corrected scientific name does not take the old one's Arabic name", async (t) => {
+  const { call, staff, addProducts } = await start(t);
+  const [{ id }] = await addProducts([
+    { tradeNameEn: 'Adenol', scientificName: 'Hydroxyzine', scientificNameAr: 'هيدروكسيزين' },
+  ]);
+  await staff('PATCH', `/products/${id}`, { scientificName: 'Hydralazine' });
+  const [{ nameEn, nameAr }] = (await call('GET', `/products/${id}`)).body.scientificNames;
+  assert.deepEqual([nameEn, nameAr], ['Hydralazine', null]);
+});
