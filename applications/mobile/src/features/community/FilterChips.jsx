@@ -1,10 +1,9 @@
-import { Chip } from '@shared/components';
-import { View } from 'react-native';
+import { Chip, ChipRow } from '@shared/components';
 
 /** One choice among a list's filters, above the list. `children` are further chips in the same row. */
 export function FilterChips({ options, value, onChange, children }) {
   return (
-    <View className="flex-row flex-wrap gap-x-1.5">
+    <ChipRow className="-mx-3">
       {children}
       {options.map((option) => (
         <Chip
@@ -14,6 +13,6 @@ export function FilterChips({ options, value, onChange, children }) {
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </ChipRow>
   );
 }

@@ -1,6 +1,6 @@
 import { mdiFlagOutline } from '@mdi/js';
 import { usePagedQuery } from '@shared/api';
-import { Button, PagedList, Screen, SignInRequired } from '@shared/components';
+import { Button, PagedList, RoleRequired, Screen } from '@shared/components';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { FilterChips } from './FilterChips';
@@ -51,9 +51,9 @@ export function FlaggedPostsScreen() {
   const t = useT();
   return (
     <Screen title={t('flagged.title')} scroll={false}>
-      <SignInRequired>
+      <RoleRequired role="moderator">
         <FlaggedPosts />
-      </SignInRequired>
+      </RoleRequired>
     </Screen>
   );
 }

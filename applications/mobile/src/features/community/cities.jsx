@@ -26,6 +26,7 @@ export function CityField({ form }) {
       name="city"
       label={t('city')}
       hint={t('cityHint')}
+      invalid={t('cityMissing')}
       placeholder={written}
       options={useCityOptions()}
     />

@@ -8,4 +8,5 @@ export { PostActions } from './PostActions';
 export { joinFacts, PostCard } from './PostCard';
 export { PostQueryState, takesReplies, usePost, usePostChange } from './posts';
 export { PermissionNotice } from './PermissionNotice';
+export { forgetDrafts } from './writing/drafts';
 export { PostFormScreen } from './writing/PostFormScreen';

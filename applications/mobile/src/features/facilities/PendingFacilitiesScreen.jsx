@@ -1,7 +1,7 @@
 import { usePostChange } from '@features/community';
 import { mdiHospitalBuilding } from '@mdi/js';
 import { usePagedQuery } from '@shared/api';
-import { Button, PagedList, Screen, SignInRequired } from '@shared/components';
+import { Button, PagedList, RoleRequired, Screen } from '@shared/components';
 import { View } from 'react-native';
 import { FacilityCard } from './FacilityCard';
 import { FacilityPlace } from './FacilityPlace';
@@ -55,9 +55,9 @@ export function PendingFacilitiesScreen() {
   const t = useT();
   return (
     <Screen title={t('pendingTitle')} scroll={false}>
-      <SignInRequired>
+      <RoleRequired role="moderator">
         <PendingFacilities />
-      </SignInRequired>
+      </RoleRequired>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { signIn, signOut, useSession } from '@shared/session';
+import { restoreSession, signIn, signOut, useSession } from '@shared/session';
 import { useSettings } from '@shared/settings';
 import { setOnline } from './connection';
 
@@ -34,7 +34,9 @@ export async function renewSession() {
   if (carriedPresentToken(config)) await signIn(data.token);
 }
 
-api.interceptors.request.use((config) => {
+api.interceptors.request.use(async (config) => {
+  // A screen that is opened by its link calls before the stored token has been read.
+  await restoreSession();
   config.headers['Accept-Language'] = useSettings.getState().uiLanguage;
   if (bearer() && !config.signedOut) config.headers.Authorization = bearer();
   return config;

@@ -26,13 +26,16 @@ function adopt(token) {
   useSession.setState({ ready: true, token, paid, user: { id, displayName, role, agencyId, entitlementExpires } });
 }
 
-export async function restoreSession() {
-  if (useSession.getState().ready) return;
+async function readSession() {
   onTokenChangedElsewhere(adopt);
   await readToken()
     .then(adopt)
     .catch(() => adopt(null));
 }
+
+let restoring;
+
+export const restoreSession = async () => useSession.getState().ready || (restoring ??= readSession());
 
 export function signIn(token) {
   adopt(token);

@@ -1,35 +1,32 @@
-import { photoIdOf } from '@drug-directory/core/community';
 import { mdiImageOffOutline, mdiLockOutline } from '@mdi/js';
-import { api } from '@shared/api';
 import { Button } from '@shared/components';
 import { useSession } from '@shared/session';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
-import { memo, useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Pressable, ScrollView } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { useT } from '../translations';
+import { usePhoto } from './usePhoto';
 
 const FITTED = { width: '100%', height: 240 };
-const ENLARGED = { width: 900, height: 900 };
-const FILLING = { width: '100%', height: '100%' };
+const ENLARGED_WIDTH = 720;
+const FILLING = { flex: 1 };
 
-/** Memoised, because on the web each render fetches again. It stays off the disk, since it may show a patient or a CV. */
-export const ServerImage = memo(function ServerImage({ url, ...props }) {
-  const token = useSession((session) => session.token);
-  const source = {
-    uri: api.getUri({ url: `/photos/${photoIdOf(url)}` }),
-    headers: { Authorization: `Bearer ${token}` },
-  };
-  return <Image source={source} cachePolicy="memory" style={FILLING} {...props} />;
-});
+/** Fills its parent, with a spinner until there is a `uri`. */
+export function Picture({ uri, ...props }) {
+  const t = useT();
+  if (!uri) return <ActivityIndicator aria-label={t('loading')} style={FILLING} />;
+  return <Image source={uri} accessibilityLabel={t('photo.name')} cachePolicy="none" style={FILLING} {...props} />;
+}
 
 /** A post's photo. A tap enlarges it, to be read by scrolling. */
 export function Photo({ url }) {
   const t = useT();
   const signedIn = useSession((session) => Boolean(session.user));
+  const photo = usePhoto(url, signedIn);
   const [enlarged, setEnlarged] = useState(false);
-  const [failed, setFailed] = useState(false);
-  const fail = useCallback(() => setFailed(true), []);
+  const [aspectRatio, setAspectRatio] = useState(1);
 
   if (!signedIn) {
     return (
@@ -41,14 +38,9 @@ export function Photo({ url }) {
       />
     );
   }
-  if (failed) {
+  if (photo.isError) {
     return (
-      <Button
-        variant="secondary"
-        icon={mdiImageOffOutline}
-        title={t('photo.failed')}
-        onPress={() => setFailed(false)}
-      />
+      <Button variant="secondary" icon={mdiImageOffOutline} title={t('photo.failed')} onPress={() => photo.refetch()} />
     );
   }
   return (
@@ -56,10 +48,14 @@ export function Photo({ url }) {
       <Pressable
         role="button"
         aria-label={t(enlarged ? 'photo.reduce' : 'photo.enlarge')}
-        style={enlarged ? ENLARGED : FITTED}
+        style={enlarged ? { width: ENLARGED_WIDTH, aspectRatio } : FITTED}
         onPress={() => setEnlarged(!enlarged)}
       >
-        <ServerImage url={url} accessibilityLabel={t('photo.name')} contentFit="contain" onError={fail} />
+        <Picture
+          uri={photo.data}
+          contentFit="contain"
+          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+        />
       </Pressable>
     </ScrollView>
   );

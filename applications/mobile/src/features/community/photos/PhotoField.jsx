@@ -4,31 +4,23 @@ import { Button, IconButton, Labelled } from '@shared/components';
 import { useUiLanguage } from '@shared/settings';
 import { useStore } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { PermissionNotice } from '../PermissionNotice';
 import { useT } from '../translations';
-import { ServerImage } from './Photo';
+import { Picture } from './Photo';
 import { pickPhoto } from './pickPhoto';
+import { usePhoto } from './usePhoto';
 
 const SOURCE_ICONS = { camera: mdiCameraOutline, gallery: mdiImageOutline };
 
 function Thumbnail({ url, base64, onRemove }) {
   const t = useT();
+  const stored = usePhoto(url, !base64);
   return (
     <View className="items-center">
       <View className="h-24 w-24 overflow-hidden rounded-xl bg-tint">
-        {base64 ? (
-          <Image
-            source={`data:image/jpeg;base64,${base64}`}
-            accessibilityLabel={t('photo.name')}
-            cachePolicy="none"
-            style={{ flex: 1 }}
-          />
-        ) : (
-          <ServerImage url={url} accessibilityLabel={t('photo.name')} />
-        )}
+        <Picture uri={base64 ? `data:image/jpeg;base64,${base64}` : stored.data} />
       </View>
       <IconButton icon={mdiDeleteOutline} tone="danger" label={t('photo.remove')} onPress={onRemove} />
     </View>

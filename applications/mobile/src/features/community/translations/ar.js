@@ -3,6 +3,7 @@ import { arabicPlural } from '@shared/translations/arabicPlural';
 export default {
   city: 'المدينة',
   cityHint: 'أو أقرب مدينة.',
+  cityMissing: 'اختر مدينة.',
   status: {
     open: 'مفتوح',
     answered: 'تمت الإجابة',

@@ -1,6 +1,7 @@
 export default {
   city: 'City',
   cityHint: 'Or the nearest one.',
+  cityMissing: 'Choose a city.',
   status: {
     open: 'Open',
     answered: 'Answered',

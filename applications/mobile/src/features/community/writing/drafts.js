@@ -16,3 +16,8 @@ export function draftOf(userId, name) {
     },
   };
 }
+
+export async function forgetDrafts(userId) {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefixOf(userId))));
+}
