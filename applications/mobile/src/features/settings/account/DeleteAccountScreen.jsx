@@ -1,5 +1,6 @@
 import { accountDeletionSchema } from '@drug-directory/core/accounts';
 import { PasswordField } from '@features/auth';
+import { forgetDrafts } from '@features/community';
 import { mdiAlertOutline } from '@mdi/js';
 import { api } from '@shared/api';
 import {
@@ -14,7 +15,7 @@ import {
   toast,
   useSchemaForm,
 } from '@shared/components';
-import { signOut } from '@shared/session';
+import { signOut, useSession } from '@shared/session';
 import { useT } from '../translations';
 import { PlanCard } from './PlanCard';
 
@@ -26,7 +27,7 @@ function DeletionForm() {
     async onSubmit(values) {
       if (!(await confirm({ title: t('deletion.question'), confirmLabel: t('delete'), destructive: true }))) return;
       await api.post('/account/deletion', values);
-      await signOut();
+      await Promise.all([forgetDrafts(useSession.getState().user.id), signOut()]);
       toast(t('deletion.done'));
       goHome();
     },
