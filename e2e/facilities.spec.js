@@ -48,6 +48,9 @@ test.describe('with location allowed', () => {
     await expect(button(page, 'Remove the location')).toBeVisible();
     await button(page, 'Send').click();
     await shown(page, 'Pending review').click();
+    await page.waitForURL(/facilities\/[\w-]{36}/);
+    // Opened by its link, the screen must ask as its author from the first call.
+    await page.reload();
     await expect(shown(page, '13.57890, 44.02190')).toBeVisible();
     await expect(button(page, 'Open in the map app')).toBeVisible();
   });
