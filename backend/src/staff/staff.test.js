@@ -108,7 +108,7 @@ test("a corrected scientific name does not take the old one's Arabic name", asyn
   const [{ id }] = await addProducts([
     { tradeNameEn: 'Adenol', scientificName: 'Hydroxyzine', scientificNameAr: 'هيدروكسيزين' },
   ]);
-  await staff('PATCH', `/products/${id}`, { scientificName: 'Hydralazine' });
+  await staff('PATCH', `/products/${id}`, { scientificName: 'Zorbatidine' });
   const [{ nameEn, nameAr }] = (await call('GET', `/products/${id}`)).body.scientificNames;
-  assert.deepEqual([nameEn, nameAr], ['Hydralazine', null]);
+  assert.deepEqual([nameEn, nameAr], ['Zorbatidine', null]);
 });
