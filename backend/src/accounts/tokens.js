@@ -1,6 +1,7 @@
 import { isPaid } from '@drug-directory/core/accounts';
 import jwt from '@fastify/jwt';
 import { z } from 'zod';
+import { prepared } from '../database/prepared.js';
 import { signInRequired } from '../http/refusals.js';
 
 export const tokenResponse = { 200: z.object({ token: z.string() }) };
@@ -10,8 +11,9 @@ export async function registerTokens(app) {
   await app.register(jwt, {
     secret: app.config.JWT_SECRET ?? stored.value,
     sign: { algorithm: 'HS256', expiresIn: '90d' },
-    verify: { algorithms: ['HS256'] },
+    verify: { algorithms: ['HS256'], cache: true },
   });
+  app.decorate('authenticate', createAuthenticator(app));
 }
 
 /** The claims beside `sub` and `generation` are for display: the server reads them from the database at each call. */
@@ -34,10 +36,14 @@ function claimsOf(app, authorization) {
   }
 }
 
-/** The user as they are now. Raising a user's `tokenGeneration` ends all of their sign-ins. */
-export async function authenticate(app, authorization) {
-  const { sub, generation } = claimsOf(app, authorization);
-  const user = await app.db.selectFrom('users').selectAll().where('id', '=', sub).executeTakeFirst();
-  if (!user || user.tokenGeneration !== generation) throw signInRequired();
-  return { ...user, paid: isPaid(user.paidUntil) };
+/** Makes the function from a token to its user as they are now. Raising `tokenGeneration` ends a user's sign-ins. */
+function createAuthenticator(app) {
+  const usersWithId = prepared(app.db, (db) => db.selectFrom('users').selectAll().where('id', '=', 'placeholder'));
+  return async (authorization) => {
+    const { sub, generation } = claimsOf(app, authorization);
+    const [user] = await usersWithId(sub);
+    if (!user || user.tokenGeneration !== generation) throw signInRequired();
+    user.paid = isPaid(user.paidUntil);
+    return user;
+  };
 }

@@ -2,7 +2,7 @@ import { isPaid } from '@drug-directory/core/accounts';
 import { receiptSchema } from '@drug-directory/core/billing';
 import { z } from 'zod';
 import { takeAttempt, tooManyAttempts } from '../accounts/attempts.js';
-import { authenticate, issueToken, tokenResponse } from '../accounts/tokens.js';
+import { issueToken, tokenResponse } from '../accounts/tokens.js';
 import { inactivePurchase, otherAccountsPurchase, storeNotAccepted } from './refusals.js';
 import { openStores } from './stores/index.js';
 
@@ -28,7 +28,7 @@ export default async function billingRoutes(app) {
       const purchase = await stores[store].claim(receipt, user.id);
       if (purchase.userId !== user.id) throw otherAccountsPurchase();
       if (!isPaid(purchase.endsAt)) throw inactivePurchase();
-      return { token: issueToken(app, await authenticate(app, headers.authorization)) };
+      return { token: issueToken(app, await app.authenticate(headers.authorization)) };
     },
   );
 

@@ -1,4 +1,3 @@
-import { authenticate } from '../accounts/tokens.js';
 import { forbidden, paidOnly, signInRequired } from './refusals.js';
 
 const hasRole = (role) => (user) => (user.role === role ? null : forbidden());
@@ -24,6 +23,12 @@ function holdsPaidFields(value) {
 const withoutPaidFields = (payload) =>
   JSON.parse(JSON.stringify(payload, (key, value) => (PAID_FIELDS.has(key) ? undefined : value)));
 
+export const seesPaidData = (request) => request.user?.paid || STAFF_ACCESS.has(request.routeOptions.config.access);
+
+/** What the caller may be sent of an answer. Every answer passes through here before it becomes JSON. */
+export const visibleTo = (request, payload) =>
+  seesPaidData(request) || !holdsPaidFields(payload) ? payload : withoutPaidFields(payload);
+
 /** The one place that decides who may call a route and who is sent paid data. */
 export function guardRoutes(api) {
   api.addHook('onRoute', ({ method, url, config }) => {
@@ -35,15 +40,14 @@ export function guardRoutes(api) {
     const { authorization } = request.headers;
     reply.header('cache-control', authorization ? 'private, no-store' : 'no-store');
     reply.header('x-content-type-options', 'nosniff');
-    if (authorization) request.user = await authenticate(api, authorization);
+    if (authorization) request.user = await api.authenticate(authorization);
     if (access === 'anyone') return;
     const refusal = request.user ? RULES[access](request.user) : signInRequired();
     if (refusal) throw refusal;
   });
 
   api.addHook('preSerialization', (request, reply, payload, done) => {
-    const allowed = request.user?.paid || STAFF_ACCESS.has(request.routeOptions.config.access);
     // A refusal may name `price` as the field at fault, and carries no record outside the staff's routes.
-    done(null, allowed || reply.statusCode >= 400 || !holdsPaidFields(payload) ? payload : withoutPaidFields(payload));
+    done(null, reply.statusCode >= 400 ? payload : visibleTo(request, payload));
   });
 }

@@ -24,8 +24,8 @@ export async function readRoleTable() {
 }
 
 /** The demo's server, with what the rows need to prepare their calls. `routes` maps each to its OpenAPI operation. */
-export async function startStage(t) {
-  const server = await startTestApp(t, { demo: true, RATE_LIMIT_PER_MINUTE: 1e9 });
+export async function startStage(t, place) {
+  const server = await startTestApp(t, { demo: true, RATE_LIMIT_PER_MINUTE: 1e9 }, place);
   const [product, otherProduct] = await server.addProducts([
     { ...PRICED, tradeNameEn: 'Sabamol', agency: 'Saba Trading', manufacturer: 'Aden Labs' },
     { ...PRICED, tradeNameEn: 'Tihamol', agency: 'Tihama Medical' },
@@ -68,5 +68,5 @@ export async function startStage(t) {
       Object.entries(operations).map(([method, operation]) => [routeOf(method, path), operation]),
     ),
   );
-  return { routes, prepare, send };
+  return { server, routes, prepare, send };
 }
