@@ -106,7 +106,7 @@ test("a company is corrected, but keeps a name and never takes another's", async
 test("a corrected scientific name does not take the old one's Arabic name", async (t) => {
   const { call, staff, addProducts } = await start(t);
   const [{ id }] = await addProducts([
-    { tradeNameEn: 'Adenol', scientificName: 'Hydroxyzine', scientificNameAr: 'هيدروكسيزين' },
+    { tradeNameEn: 'Adenol', scientificName: 'Mervazine', scientificNameAr: 'ميرفازين' },
   ]);
   await staff('PATCH', `/products/${id}`, { scientificName: 'Zorbatidine' });
   const [{ nameEn, nameAr }] = (await call('GET', `/products/${id}`)).body.scientificNames;
