@@ -8,7 +8,10 @@ import { VERSION } from '../src/version.js';
 const COMMANDS = new URL('../src/commands/', import.meta.url);
 
 program.name('drug-directory').description('The Drug Directory server and its tools.').version(VERSION);
-for (const file of readdirSync(COMMANDS).filter((name) => !name.endsWith('.test.js'))) {
+const files = readdirSync(COMMANDS).filter((name) => !name.endsWith('.test.js'));
+// A command with a file of its own name starts without loading the others.
+const own = files.filter((name) => name === `${process.argv[2]}.js`);
+for (const file of own.length > 0 ? own : files) {
   const { default: addCommand } = await import(new URL(file, COMMANDS));
   addCommand(program);
 }

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { insertRows } from '../database/bulk.js';
-import { TABLES, toRow } from './tables.js';
+import { encodersOf, TABLES } from './tables.js';
 
 const DERIVED = new Set(['version', 'modifiedAt', 'leafletVersion', 'unlisted', 'scientificNameIds', 'composition']);
 
@@ -26,15 +26,23 @@ export class ChangeSet {
     this.version = version;
   }
 
-  /** Returns the record as it will be. A new one (`before` is null) gives every column; its first version is its id. */
+  /** Returns the record as it will be. A new one (`before` is null) gives every column. */
   save(table, before, fields) {
-    const pending = before && this.#changes[table].get(before.id);
+    if (!before) return this.add(table, { ...fields });
+    const pending = this.#changes[table].get(before.id);
     if (pending) return Object.assign(pending.after, fields, { version: pending.after.version });
-    if (before && !differs(before, fields)) return before;
-    const version = ++this.version;
-    const after = before ? { ...before, ...fields, version } : { id: String(version), version, ...fields };
+    if (!differs(before, fields)) return before;
+    const after = { ...before, ...fields, version: ++this.version };
     this.#changes[table].set(after.id, { before, after });
     return after;
+  }
+
+  /** Makes `record` itself a new record, which spares a large import a copy of each. Its first version is its id. */
+  add(table, record) {
+    record.version = ++this.version;
+    record.id ??= String(record.version);
+    this.#changes[table].set(record.id, { before: null, after: record });
+    return record;
   }
 
   remove(table, id) {
@@ -61,13 +69,13 @@ export class ChangeSet {
     for (const [table, changes] of Object.entries(this.#changes)) {
       const rows = [];
       for (const { before, after } of changes.values()) {
-        rows.push(toRow(table, after));
+        rows.push(after);
         if (!TABLES[table].audited) continue;
         const logged = before && JSON.stringify(auditedChanges(before, after));
         if (logged === '{}' && before.modifiedAt === after.modifiedAt) continue;
         auditEntries.push({ version: after.version, recordId: after.id, source, actorId, createdAt, changes: logged });
       }
-      await insertRows(trx, table, rows, { replaceBy: 'id' });
+      await insertRows(trx, table, rows, { replaceBy: 'id', encoders: encodersOf(table) });
     }
     await insertRows(trx, 'auditEntries', auditEntries);
   }

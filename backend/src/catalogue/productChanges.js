@@ -1,6 +1,8 @@
 import { differs } from './changeSet.js';
 
 const UNKNOWN_PRODUCT = {
+  id: null,
+  version: null,
   code: null,
   codeScope: null,
   tradeNameEn: null,
@@ -45,7 +47,7 @@ export function saveProduct(changes, substances, before, fields, { date, confirm
 
   product.modifiedAt = before ? later(before.modifiedAt, date) : (addedAt ?? date);
   Object.assign(product, substances.derive(product));
-  const saved = changes.save('products', before, product);
+  const saved = before ? changes.save('products', before, product) : changes.add('products', product);
   if (saved.leafletText !== stored.leafletText) saved.leafletVersion = saved.version;
   return saved;
 }

@@ -32,12 +32,13 @@ export function toRecord(table, row) {
   return row;
 }
 
-export function toRow(table, record) {
+const asJson = (value) => (value === null ? null : JSON.stringify(value));
+const asFlag = (value) => (value ? 1 : 0);
+
+/** For each column that is not stored as it is, what turns a record's value into the stored one. */
+export function encodersOf(table) {
   const { json = [], flags = [] } = TABLES[table];
-  const row = { ...record };
-  for (const column of json) row[column] = record[column] === null ? null : JSON.stringify(record[column]);
-  for (const column of flags) row[column] = record[column] ? 1 : 0;
-  return row;
+  return Object.fromEntries([...json.map((column) => [column, asJson]), ...flags.map((column) => [column, asFlag])]);
 }
 
 export async function readRecords(db, table) {

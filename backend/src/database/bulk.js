@@ -1,13 +1,14 @@
 import { CompiledQuery } from 'kysely';
 
 // Far below both databases' limits, and large enough that a statement's own cost does not show.
-const PARAMETERS_PER_STATEMENT = 4000;
+const PARAMETERS_PER_STATEMENT = 800;
 
 /**
  * Inserts many rows with the same columns; with `replaceBy`, a row replaces the one with the same value in that column.
+ * `encoders` has, by column, a function that its values pass through.
  * The query builder costs more than the insert, so it runs once for each size of chunk.
  */
-export async function insertRows(db, table, rows, { replaceBy } = {}) {
+export async function insertRows(db, table, rows, { replaceBy, encoders = {} } = {}) {
   if (rows.length === 0) return;
   const columns = Object.keys(rows[0]);
   const chunkSize = Math.floor(PARAMETERS_PER_STATEMENT / columns.length);
@@ -20,11 +21,16 @@ export async function insertRows(db, table, rows, { replaceBy } = {}) {
       .$if(Boolean(replaceBy), (insert) => insert.onConflict((on) => on.column(replaceBy).doUpdateSet(newValues)))
       .compile().sql;
 
+  const encode = columns.map((column) => encoders[column]);
   const statements = {};
   for (let start = 0; start < rows.length; start += chunkSize) {
     const chunk = rows.slice(start, start + chunkSize);
     const parameters = [];
-    for (const row of chunk) for (const column of columns) parameters.push(row[column]);
+    for (const row of chunk) {
+      for (let at = 0; at < columns.length; at++) {
+        parameters.push(encode[at] ? encode[at](row[columns[at]]) : row[columns[at]]);
+      }
+    }
     await db.executeQuery(CompiledQuery.raw((statements[chunk.length] ??= compile(chunk.length)), parameters));
   }
 }

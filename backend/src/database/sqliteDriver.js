@@ -3,6 +3,8 @@ import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+// At most 64 MB. With less, a large import writes the same index pages to the log again and again.
+const CACHE = 'cache_size = -65536';
 const BUSY_RETRY_MS = 5;
 const BUSY_LIMIT_MS = 120_000;
 
@@ -14,7 +16,7 @@ class Handle {
 
   constructor(file) {
     this.#database = new Database(file);
-    for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'busy_timeout = 0']) {
+    for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'busy_timeout = 0', CACHE]) {
       this.#database.pragma(pragma);
     }
     this.#statements = new LRUCache({ max: 300, memoMethod: (sql) => this.#database.prepare(sql) });

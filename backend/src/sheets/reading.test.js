@@ -184,3 +184,11 @@ test('a file that cannot be read for certain changes nothing and names the cause
   for (const [content, cause] of refusals) await assert.rejects(load(content), cause);
   assert.equal(await version(), 0);
 });
+
+test('the template in the docs imports whole', async (t) => {
+  const { report } = await emptyDirectory(t);
+  const { added, sheets } = await report(
+    readFileSync(new URL('../../../docs/templates/products.csv', import.meta.url)),
+  );
+  assert.deepEqual([added, sheets[0].ignored], [2, []]);
+});

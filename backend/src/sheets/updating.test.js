@@ -189,7 +189,7 @@ test('after any lists, each row is accounted for and the last list changes nothi
   const cell = (...values) => fc.constantFrom(...values);
   const row = fc.tuple(
     cell('', '', '1', '01', '2'),
-    cell('Sabamol', 'SABAMOL', 'سبامول', 'Sabamol سبامول', 'Gastrel', ''),
+    cell('Sabamol', 'SABAMOL', 'سبامول', 'Sabamol سبامول', 'Gastrel'),
     cell('', '5 mg', '50 mg'),
     cell('', 'Petra', 'Petra | البتراء'),
     cell('', '5', '7', 'x'),

@@ -50,10 +50,18 @@ function textFieldsOf(values, name) {
   return text;
 }
 
-/** What one row says about a product. */
-export function listingOf(row) {
+/** What one row says about a product. `scope` is the agency that issued its code. */
+export function listingOf(row, scope, makerKey) {
   const name = bothNames(row.values.tradeName ?? row.values.description, row.values.tradeNameAr);
-  return { row, text: textFieldsOf(row.values, name), active: statusOf(row.values, name) };
+  return {
+    row,
+    text: textFieldsOf(row.values, name),
+    active: statusOf(row.values, name),
+    code: row.values.code,
+    scope,
+    makerKey,
+    stored: undefined,
+  };
 }
 
 /** Why a row is no product, whatever is stored. */

@@ -3,6 +3,7 @@ import { faultOf } from './listing.js';
 import { KEY_FIELDS, storedProducts } from './storedProducts.js';
 
 const DESCRIPTION = 'name, strength, form, pack and maker';
+const NOT_FOUND = { products: [] };
 
 const nameOf = ({ tradeNameEn, tradeNameAr }) => tradeNameEn ?? tradeNameAr;
 
@@ -13,36 +14,48 @@ function keyOf({ code, scope, text, makerKey }) {
   return key;
 }
 
+/** Whether a listing still describes the product that `claimant` has taken, once that is updated. */
+function repeats(listing, { stored, text, makerKey = stored.manufacturerId }) {
+  return storedProducts([{ ...stored, ...text, manufacturerId: makerKey }])(listing).products.length > 0;
+}
+
+/** Gives the function that sets a listing's `stored` to the one of its candidates that is free, or rejects it. */
+function pairing(tally) {
+  const claimants = new Map();
+  return (listing, candidates) => {
+    const { row, text, code } = listing;
+    const free = candidates.filter(({ id }) => !claimants.has(id));
+    const uncoded = free.filter((product) => !product.code);
+    const [stored = null, another] = uncoded.length === 1 ? uncoded : free;
+    const repeated =
+      !stored && !code && candidates.map(({ id }) => claimants.get(id)).find((other) => repeats(listing, other));
+
+    if (another)
+      tally.reject(row, `It fits ${free.length} stored products. Say which by its code, or its ${DESCRIPTION}.`);
+    else if (repeated) tally.rejectRepeat(row, repeated.row, 'product');
+    else if (!stored && !nameOf(text)) tally.reject(row, `It has no trade name, and no product has the code ${code}.`);
+    else if (stored && whollyDifferent(stored, text)) {
+      tally.reject(row, `The code ${code} belongs to "${nameOf(stored)}", a wholly different name.`);
+    } else {
+      if (stored) claimants.set(stored.id, listing);
+      listing.stored = stored;
+    }
+  };
+}
+
 /**
  * Pairs each listing with its stored product, as `listing.stored`, or with null if it is new. Returns the listings
  * that are taken, and the ids of all products that any row may mean, rejected rows included.
  */
 export function matchListings(products, listings, unread, tally) {
-  const find = products.length > 0 ? storedProducts(products) : () => ({ products: [] });
+  const find = products.length > 0 ? storedProducts(products) : () => NOT_FOUND;
+  const pair = pairing(tally);
   const mentioned = new Set();
   const rowOfKey = new Map();
-  const rowOfProduct = new Map();
-  const mention = (listing) => {
+  function mention(listing) {
     const found = find(listing);
     for (const { id } of found.products) mentioned.add(id);
     return found;
-  };
-
-  function pair(listing, candidates) {
-    const { row, text, code } = listing;
-    const free = candidates.filter(({ id }) => !rowOfProduct.has(id));
-    const uncoded = free.filter((product) => !product.code);
-    const [stored = null, another] = uncoded.length === 1 ? uncoded : free;
-    if (another) return tally.reject(row, `It fits ${free.length} stored products. Add a code, or the ${DESCRIPTION}.`);
-    if (!stored && !code && candidates.length > 0)
-      return tally.rejectRepeat(row, rowOfProduct.get(candidates[0].id), 'product');
-    if (!stored && !nameOf(text))
-      return tally.reject(row, `It has no trade name, and no product has the code ${code}.`);
-    if (stored && whollyDifferent(stored, text)) {
-      return tally.reject(row, `The code ${code} belongs to "${nameOf(stored)}", a wholly different name.`);
-    }
-    if (stored) rowOfProduct.set(stored.id, row);
-    listing.stored = stored;
   }
 
   // A row that names its product's code has the first claim on it, wherever it stands.

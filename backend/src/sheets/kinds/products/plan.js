@@ -29,14 +29,8 @@ export async function plan(draft, rows, options) {
   const agencyId = agencies.idOf(agency) ?? null;
 
   function listing(row) {
-    const { code, codeScope, manufacturer, manufacturerAr } = row.values;
-    const scope = agencies.keyOf(codeScope) ?? agencyId;
-    return Object.assign(listingOf(row), {
-      code,
-      scope,
-      makerKey: makers.keyOf(manufacturer, manufacturerAr),
-      stored: undefined,
-    });
+    const { codeScope, manufacturer, manufacturerAr } = row.values;
+    return listingOf(row, agencies.keyOf(codeScope) ?? agencyId, makers.keyOf(manufacturer, manufacturerAr));
   }
 
   const { taken, mentioned } = matchListings(products, rows.map(listing), unread.map(listing), tally);

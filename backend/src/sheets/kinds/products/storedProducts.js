@@ -19,6 +19,7 @@ function lazyIndex(products, keyOf) {
 }
 
 const preferring = (products, test) => (products.length > 1 && products.some(test) ? products.filter(test) : products);
+const isOpenTo = (scope, product) => !scope || !product.agencyId || product.agencyId === scope;
 const agrees = (a, b) => a === b || textKey(a) === textKey(b);
 
 /** Finds the stored products that a listing may mean. More than one means that the row does not say which. */
@@ -40,13 +41,12 @@ export function storedProducts(products) {
     const lacking = KEY_FIELDS.filter((field) => text[field] === undefined);
     const isWhole = (product) =>
       (makerKey !== undefined || !product.manufacturerId) && lacking.every((field) => !product[field]);
-    const found = named(text).filter(
+    return named(text).filter(
       (product) =>
         (makerKey === undefined || makerKey === product.manufacturerId) &&
         given.every((field) => agrees(text[field], product[field])) &&
         (makerKey || isOpenTo(scope, product) || isWhole(product)),
     );
-    return preferring(found, (product) => Boolean(product.tradeNameEn) === Boolean(text.tradeNameEn));
   }
 
   function byCode(listing) {
@@ -66,7 +66,9 @@ export function storedProducts(products) {
     return { products: namesakes.filter(isUncoded) };
   }
 
-  return (listing) => (listing.code ? byCode(listing) : { products: described(listing) });
-}
+  // A name in Arabic alone is first that of a product which has no other.
+  const isNamedAlike = (text) => (product) => Boolean(product.tradeNameEn) === Boolean(text.tradeNameEn);
+  const byDescription = (listing) => ({ products: preferring(described(listing), isNamedAlike(listing.text)) });
 
-const isOpenTo = (scope, product) => !scope || !product.agencyId || product.agencyId === scope;
+  return (listing) => (listing.code ? byCode(listing) : byDescription(listing));
+}
