@@ -2,6 +2,7 @@ const { version } = require('./package.json');
 const { palettes } = require('./src/shared/theme/palettes');
 
 const APP_ID = 'app.drugdirectory';
+const ARABIC_NAME = 'دليل الأدوية';
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 
 const PERMISSION_TEXTS = {
@@ -24,11 +25,20 @@ module.exports = {
   version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  locales: { en: { ios: PERMISSION_TEXTS.en }, ar: { ios: PERMISSION_TEXTS.ar } },
+  locales: {
+    en: { ios: PERMISSION_TEXTS.en },
+    ar: { ios: { ...PERMISSION_TEXTS.ar, CFBundleDisplayName: ARABIC_NAME }, android: { app_name: ARABIC_NAME } },
+  },
   extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: PERMISSION_TEXTS.en },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { ...PERMISSION_TEXTS.en, NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: APP_ID,
+    // A backup would carry paid data off the device, and could bring back a cursor without its rows.
+    allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: palettes.light.header },
   },
@@ -36,7 +46,7 @@ module.exports = {
   plugins: [
     'expo-router',
     'expo-font',
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-sqlite',
     ['expo-image-picker', { microphonePermission: false }],
     [
