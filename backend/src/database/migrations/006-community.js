@@ -13,8 +13,6 @@ const POST_INDEXES = [
   ['userId', 'section', 'createdAt', 'id'],
 ];
 
-const ownedByPostIfAny = (column) => column.references('posts.id').onDelete('cascade');
-
 // Questions, answers, facilities, jobs and applications share one table, so that one rule covers all five.
 async function createPosts(db) {
   await db.schema
@@ -22,7 +20,11 @@ async function createPosts(db) {
     .addColumn('id', 'text', primary)
     .addColumn('section', 'text', required)
     .addColumn('userId', 'text', ownedBy('users'))
-    .addColumn('parentId', 'text', ownedByPostIfAny)
+    .addColumn('parentId', 'text')
+    // Checked at commit, because a backup copies in the order of ids, and so some replies before their post.
+    .addForeignKeyConstraint('posts_parent', ['parentId'], 'posts', ['id'], (key) =>
+      key.onDelete('cascade').deferrable().initiallyDeferred(),
+    )
     .$call(withText(['status', 'text', 'photoUrls', 'name', 'type', 'city', 'cityKey', 'phone']))
     .$call(withText(['kind', 'title', 'body', 'contact', 'message', 'cvPhotoUrl', 'hiddenAt']))
     .addColumn('lat', 'double precision')
@@ -72,7 +74,7 @@ export async function up(db) {
     .createTable('photos')
     .addColumn('id', 'text', primary)
     .addColumn('userId', 'text', ownedBy('users'))
-    .addColumn('postId', 'text', ownedByPostIfAny)
+    .addColumn('postId', 'text', (column) => column.references('posts.id').onDelete('cascade'))
     .addColumn('createdAt', 'text', required)
     .addColumn('jpeg', isPostgres(db) ? 'bytea' : 'blob', required)
     .execute();
