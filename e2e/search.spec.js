@@ -70,6 +70,19 @@ test('a scientific name leads to its list, and the search is remembered until it
   await expect(shown(page, 'Recent searches')).toHaveCount(0);
 });
 
+test('a link brings its query, also when the screen already has another', async ({ page }) => {
+  await openDownloaded(page, '/search?q=calmi');
+  await box(page).fill('saba');
+  await page.getByRole('tab', { name: 'Scientific' }).click();
+  await box(page).fill('sabakor');
+  await page
+    .getByRole('main')
+    .getByRole('button', { name: /search/i })
+    .click();
+  await expect(box(page)).toHaveValue('sabakor');
+  await expect(rows(page)).toHaveCount(3);
+});
+
 test('a chip changes what is searched', async ({ page }) => {
   await openDownloaded(page, '/search?q=aden');
   await expect(shown(page, 'No matches')).toBeVisible();
@@ -90,13 +103,24 @@ test('with no data and no server, search does not say "No matches"', async ({ pa
   await expect(shown(page, 'No matches')).toHaveCount(0);
 });
 
-test('a long result is extended on request', async ({ page, server }) => {
+test('a long result grows as it is scrolled, and starts over for a new query', async ({ page, server }) => {
   await server.addProducts(Array.from({ length: 31 }, (_, at) => product('Taizvit', `${at + 1} mg`, 'Thiamine')));
-  await page.setViewportSize({ width: 360, height: 4000 });
   await openDownloaded(page, '/search?q=taizvit');
+  const scrollUntil = (locator) =>
+    expect(async () => {
+      await rows(page).last().scrollIntoViewIfNeeded();
+      await page.mouse.move(180, 400);
+      await page.mouse.wheel(0, 300);
+      await expect(locator).toBeVisible({ timeout: 200 });
+    }).toPass({ intervals: [100] });
+  const more = page.getByRole('button', { name: 'Show more' });
+  await scrollUntil(more);
   await expect(rows(page)).toHaveCount(30);
-  await page.getByRole('button', { name: 'Show more' }).click();
+  await more.click();
   await expect(rows(page)).toHaveCount(31);
+
+  await box(page).fill('taizvi');
+  await expect(rows(page).first()).toBeInViewport();
 });
 
 test.describe('in Arabic', () => {

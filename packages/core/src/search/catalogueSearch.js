@@ -51,7 +51,7 @@ export function createSearch() {
     const { table, productsOf, idsOf, othersOf } = LINKS[mode];
     const link = {
       index: indexes[table],
-      entriesOf: (id) => productsOf(catalogue, id).map((product) => indexes.products.entries.get(product.id)),
+      entriesOf: (id) => indexes.products.entriesOf(productsOf(catalogue, id)),
       idsOf: (product) => idsOf(catalogue, product),
       othersOf,
     };

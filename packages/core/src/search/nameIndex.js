@@ -1,3 +1,4 @@
+import { oncePer } from '../catalogue/index.js';
 import { Lexicon } from './lexicon.js';
 import { appended, NONE } from './lists.js';
 import { createWordReader } from './wordReader.js';
@@ -14,6 +15,8 @@ export class NameIndex {
   readWords = createWordReader((text) => this.lexicon.add(text));
   entries = new Map();
   rows = null;
+  /** The entries of a list of current records. */
+  entriesOf = null;
 
   constructor(namesOf, detailsOf = () => NONE) {
     this.namesOf = namesOf;
@@ -42,6 +45,7 @@ export class NameIndex {
       yield;
     }
     this.rows = rows;
+    this.entriesOf = oncePer((records) => records.map((record) => this.entries.get(record.id)));
   }
 
   /** An entry's `{ names, details }` as words. Keeping them for every entry would double the index's memory. */

@@ -58,7 +58,7 @@ const addsToName = ({ scientificNameIds, composition }) =>
 
 /**
  * `brief` leaves out the maker and the date. `price` and `onPress` replace the stored price and opening the product.
- * `marked` is a query to mark in the names; `catalogue` holds linked records that the device may lack.
+ * `marked` marks a search's query in the names; `catalogue` holds linked records that the device may lack.
  */
 export const ProductRow = memo(function ProductRow({
   product,

@@ -1,84 +1,76 @@
 import { QUERY_LENGTH, SEARCH_MODES } from '@drug-directory/core/search';
 import { Chip, ChipRow, Screen, SearchBox } from '@shared/components';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { memo, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { ask, useQuestion } from './question';
 import { rememberSearch } from './recentSearches';
 import { SearchResults } from './SearchResults';
 import { SearchStart } from './SearchStart';
 import { useT } from './translations';
 import { isSearchable } from './useSearch';
 
-const ModeChips = memo(function ModeChips({ mode, onChange }) {
+function QuestionBox() {
   const t = useT();
-  return (
-    <ChipRow role="radiogroup" aria-label={t('searchBy')}>
-      {[undefined, ...SEARCH_MODES].map((each) => (
-        <Chip
-          key={each ?? 'names'}
-          role="radio"
-          label={t(`modes.${each ?? 'names'}`)}
-          selected={each === mode}
-          onPress={() => onChange(each)}
-        />
-      ))}
-    </ChipRow>
-  );
-});
-
-const linkedText = (q) => String(q ?? '').slice(0, QUERY_LENGTH.max);
-
-/** Opens with the text of `?q=`, also when a link leads here again. */
-function useLinkedText(setMode) {
+  const { text, mode } = useQuestion();
   const { q } = useLocalSearchParams();
-  const [text, setText] = useState(linkedText(q));
-  const [seen, setSeen] = useState(q);
-  if (q !== seen) {
-    setSeen(q);
-    if (q !== undefined) {
-      setText(linkedText(q));
-      setMode(undefined);
-    }
-  }
-  // The link is spent once the text has been changed, so that the same link works a second time.
-  const changed = q !== undefined && text !== linkedText(q);
-  useEffect(() => {
-    if (changed) router.setParams({ q: undefined });
-  }, [changed]);
-  return [text, setText];
-}
-
-export function SearchScreen() {
-  const t = useT();
-  const [mode, setMode] = useState();
-  const [text, setText] = useLinkedText(setMode);
-  const searched = useDeferredValue(text);
   const box = useRef(null);
-  const empty = text === '';
+  useLayoutEffect(() => {
+    if (q !== undefined) ask({ text: String(q).slice(0, QUERY_LENGTH.max), mode: undefined });
+  }, [q]);
+  const empty = text === '' && q === undefined;
   useFocusEffect(
     useCallback(() => {
-      if (empty) box.current?.focus();
+      if (empty) box.current.focus();
     }, [empty]),
   );
 
-  function repeat(search) {
-    setText(search.text);
-    setMode(search.mode);
+  function type(typed) {
+    ask({ text: typed });
+    // The link is spent, so that following it again brings its text back.
+    if (q !== undefined) router.setParams({ q: undefined });
   }
 
-  const searchBox = (
+  return (
     <SearchBox
       ref={box}
       value={text}
-      onChangeText={setText}
-      onSubmitEditing={() => isSearchable(text) && rememberSearch(text, mode)}
+      onChangeText={type}
+      onSubmitEditing={() => isSearchable(text) && rememberSearch()}
       placeholder={t(`prompts.${mode ?? 'names'}`)}
       maxLength={QUERY_LENGTH.max}
     />
   );
+}
+
+function ModeChips() {
+  const t = useT();
+  const chosen = useQuestion((question) => question.mode);
   return (
-    <Screen tab scroll={false} title={t('title')} header={searchBox}>
-      <ModeChips mode={mode} onChange={setMode} />
-      {isSearchable(searched) ? <SearchResults text={searched} mode={mode} /> : <SearchStart onRepeat={repeat} />}
+    <ChipRow role="radiogroup" aria-label={t('searchBy')}>
+      {[undefined, ...SEARCH_MODES].map((mode) => (
+        <Chip
+          key={mode ?? 'names'}
+          role="radio"
+          label={t(`modes.${mode ?? 'names'}`)}
+          selected={mode === chosen}
+          onPress={() => ask({ mode })}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+/** Deferred, so that a letter shows in the box before its results are drawn. */
+function Answer() {
+  const { text, mode } = useDeferredValue(useQuestion());
+  return isSearchable(text) ? <SearchResults text={text} mode={mode} /> : <SearchStart />;
+}
+
+export function SearchScreen() {
+  return (
+    <Screen tab scroll={false} title={useT()('title')} header={<QuestionBox />}>
+      <ModeChips />
+      <Answer />
     </Screen>
   );
 }

@@ -1,13 +1,15 @@
 import { mdiHistory } from '@mdi/js';
 import { Button, Card, ListRow, SectionTitle, Text } from '@shared/components';
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
+import { ask } from './question';
 import { forgetSearches, useRecentSearches } from './recentSearches';
 import { useT } from './translations';
 
 const TIPS = ['sound', 'narrow', 'pattern'];
 
 /** What the screen shows until there is something to search for. */
-export function SearchStart({ onRepeat }) {
+export const SearchStart = memo(function SearchStart() {
   const t = useT();
   const recent = useRecentSearches();
   return (
@@ -24,7 +26,7 @@ export function SearchStart({ onRepeat }) {
                 icon={mdiHistory}
                 title={search.text}
                 subtitle={search.mode && t(`modes.${search.mode}`)}
-                onPress={() => onRepeat(search)}
+                onPress={() => ask({ text: search.text, mode: search.mode })}
               />
             ))}
           </Card>
@@ -45,4 +47,4 @@ export function SearchStart({ onRepeat }) {
       </Card>
     </ScrollView>
   );
-}
+});

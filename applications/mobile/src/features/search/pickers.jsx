@@ -1,7 +1,7 @@
 import { QUERY_LENGTH } from '@drug-directory/core/search';
-import { IncompleteNotice, SearchBox, Sheet } from '@shared/components';
+import { IncompleteNotice, MarkedQuery, SearchBox, Sheet } from '@shared/components';
 import { useCallback, useDeferredValue, useState } from 'react';
-import { ResultRow, rowsOf } from './rows';
+import { drawRow, rowsOf } from './rows';
 import { useIndexAnswer } from './searchIndex';
 import { Hint, NoMatches, Waiting } from './states';
 import { useT } from './translations';
@@ -15,15 +15,7 @@ function Choices({ text, results, catalogue, onSelect }) {
   return (
     <>
       {!rows[0]?.matched && <NoMatches compact={rows.length > 0} />}
-      {rows.map((row) => (
-        <ResultRow
-          key={row.key}
-          row={row}
-          text={text}
-          catalogue={catalogue}
-          onOpen={(kind, record) => onSelect(record)}
-        />
-      ))}
+      <MarkedQuery value={text}>{rows.map((row) => drawRow(row, catalogue, onSelect))}</MarkedQuery>
       {rows.length >= MOST_SHOWN && <Hint>{t('typeForMore')}</Hint>}
     </>
   );

@@ -4,13 +4,15 @@ import { ProductRow } from '@features/product';
 import { mdiFlaskOutline } from '@mdi/js';
 import { ListRow, Text } from '@shared/components';
 import { otherLanguage, useNameLanguage } from '@shared/settings';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useT } from './translations';
 
+// Rows are keyed by their place, because filling one in is cheaper than making one.
 const asRows = (kind, results) =>
-  results.map((result) => ({
+  results.map((result, at) => ({
     kind,
-    key: `${kind} ${result.record.id}`,
+    key: `${kind} ${at}`,
     record: result.record,
     matched: isMatch(result),
   }));
@@ -57,10 +59,14 @@ function NameRow({ record, marked, onPress }) {
   );
 }
 
-/** `onOpen(kind, record)` is called for a row that is pressed. */
-export function ResultRow({ row: { kind, record, matched }, text, catalogue, onOpen }) {
+const ResultRow = memo(function ResultRow({ kind, record, matched, catalogue, onOpen }) {
   if (kind === 'heading') return <SimilarHeading />;
-  const shared = { marked: matched ? text : undefined, onPress: () => onOpen(kind, record) };
+  const shared = { marked: matched, onPress: () => onOpen(record, kind) };
   if (kind === 'name') return <NameRow record={record} {...shared} />;
   return <ProductRow brief product={record} catalogue={catalogue} {...shared} />;
-}
+});
+
+/** `onOpen(record, kind)` is called for a row that is pressed. */
+export const drawRow = ({ key, ...row }, catalogue, onOpen) => (
+  <ResultRow key={key} {...row} catalogue={catalogue} onOpen={onOpen} />
+);

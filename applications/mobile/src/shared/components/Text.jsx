@@ -1,8 +1,8 @@
-import { markedParts } from '@drug-directory/core/search';
 import { hasArabic } from '@drug-directory/core/text';
 import { useIsRtl } from '@shared/settings';
 import { fontFamily, TYPE_SCALE, useColors } from '@shared/theme';
 import { Platform, Text as NativeText } from 'react-native';
+import { Marks } from './Marks';
 
 const WEB = Platform.OS === 'web';
 // Arabic letters sit smaller than Poppins' at one size.
@@ -17,18 +17,6 @@ function textAlignOf(align, rtl, arabic) {
   if (align === 'center') return 'center';
   return (align === 'end') === (WEB && rtl) ? 'left' : 'right';
 }
-
-// Only the ground changes: another font would break the joins between Arabic letters.
-const withMarks = (name, query, colors) =>
-  markedParts(name, query).map(({ text, marked }, at) =>
-    marked ? (
-      <NativeText key={at} testID="marked" style={{ backgroundColor: colors.mark }}>
-        {text}
-      </NativeText>
-    ) : (
-      text
-    ),
-  );
 
 /** Lines up with the interface's direction, while its words keep the order of their own script. */
 export function Text({ variant = 'body', tone, bold, align = 'start', marked, style, children, ...props }) {
@@ -47,7 +35,7 @@ export function Text({ variant = 'body', tone, bold, align = 'start', marked, st
   };
   return (
     <NativeText dir={direction} style={[look, style]} {...props}>
-      {marked ? withMarks(children, marked, colors) : children}
+      {marked ? <Marks name={children} /> : children}
     </NativeText>
   );
 }

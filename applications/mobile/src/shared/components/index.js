@@ -8,6 +8,7 @@ export { FormScreen, SubmitButton } from './form/FormScreen';
 export { submitForm, useSchemaForm } from './form/useSchemaForm';
 export { Icon, IconTile } from './Icon';
 export { SearchBox } from './Input';
+export { MarkedQuery } from './Marks';
 export { goBack, goHome } from './navigation';
 export { PagedList } from './PagedList';
 export { callLink, openLink, PhoneButtons, whatsAppLink } from './PhoneButtons';
