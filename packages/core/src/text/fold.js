@@ -8,6 +8,8 @@ const EASTERN_NUMERALS = /[\u0660-\u066c\u06f0-\u06f9]/g;
 const NUMBER_SIGNS = { '\u066a': '%', '\u066b': '.', '\u066c': ',' };
 const LETTER_VARIANTS = {
   ٱ: 'ا',
+  ٲ: 'ا',
+  ٳ: 'ا',
   ى: 'ي',
   ی: 'ي',
   ة: 'ه',
@@ -16,6 +18,7 @@ const LETTER_VARIANTS = {
   ھ: 'ه',
   ک: 'ك',
   ڤ: 'ف',
+  ڨ: 'ف',
   پ: 'ب',
   چ: 'ج',
   '،': ',',

@@ -1,5 +1,6 @@
 import { useCatalogue } from '@shared/catalogue';
 import { Card, IconTile, Text } from '@shared/components';
+import { useFormat } from '@shared/format';
 import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 import { MAIN_TILES, OTHER_TILES } from './destinations';
@@ -7,6 +8,7 @@ import { useT } from './translations';
 
 function MainTile({ name, href, icon, tone, table }) {
   const t = useT();
+  const format = useFormat();
   const { size } = useCatalogue()[table];
   const title = t(`tiles.${name}`);
   return (
@@ -20,7 +22,7 @@ function MainTile({ name, href, icon, tone, table }) {
         <IconTile path={icon} tone={tone} size={44} />
         {size > 0 && (
           <Text variant="title" tone={tone}>
-            {size}
+            {format.count(size)}
           </Text>
         )}
       </View>

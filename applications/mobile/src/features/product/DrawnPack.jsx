@@ -12,11 +12,11 @@ import { tintOf, useColors } from '@shared/theme';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-const SCORED_TABLET =
-  'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18zm4.2 3.4L6.4 16.2a7 7 0 0 1 9.8-9.8zm1.4 1.4a7 7 0 0 1-9.8 9.8z';
+const TWO_TABLETS =
+  'M8 2.5a6.5 6.5 0 0 0 0 13zm1.5 0v13a6.5 6.5 0 0 0 0-13zM11.5 16.7a5.5 5.5 0 0 1 11 0zm0 1.4a5.5 5.5 0 0 0 11 0z';
 
 const FAMILIES = {
-  tablet: { tone: 'primary', glyph: SCORED_TABLET },
+  tablet: { tone: 'primary', glyph: TWO_TABLETS },
   capsule: { tone: 'success', glyph: mdiPill },
   liquid: { tone: 'warning', glyph: mdiBottleTonicOutline },
   drops: { tone: 'teal', glyph: mdiWaterOutline },

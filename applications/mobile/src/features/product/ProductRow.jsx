@@ -13,7 +13,7 @@ import { Pressable, View } from 'react-native';
 import { DrawnPack } from './DrawnPack';
 import { DiscontinuedBadge, StaleBadge, useUnitPriceText } from './marks';
 import { useT } from './translations';
-import { factsOf, substancesOf } from './wording';
+import { factsOf, joined, substancesOf } from './wording';
 
 function Price({ product, given }) {
   const t = useT();
@@ -36,20 +36,18 @@ function Price({ product, given }) {
   );
 }
 
-const Source = ({ icon, name, children }) => (
+const Source = ({ icon, name, aside }) => (
   <View className="flex-row items-center gap-1">
     <Icon path={icon} size={13} tone="outline" />
-    <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+    <Text variant="caption" tone="muted" numberOfLines={1} className="flex-1">
       {name}
     </Text>
-    {children}
+    {Boolean(aside) && (
+      <Text variant="micro" tone="muted" numberOfLines={1} className="max-w-[45%] ps-1">
+        {aside}
+      </Text>
+    )}
   </View>
-);
-
-const Aside = ({ children }) => (
-  <Text variant="micro" tone="muted" className="ms-auto shrink-0 ps-1">
-    {children}
-  </Text>
 );
 
 /** Under its own scientific name, a product repeats that name only to add a salt or another substance. */
@@ -78,7 +76,7 @@ export const ProductRow = memo(function ProductRow({
   const facts = factsOf(product, language);
   const agency = catalogue.agencies.get(product.agencyId);
   const maker = catalogue.manufacturers.get(product.manufacturerId);
-  const date = updateDateOf(product);
+  const date = updateDateOf(product) && format.date(updateDateOf(product));
   const stale = isStale(product);
   return (
     <Pressable
@@ -102,20 +100,13 @@ export const ProductRow = memo(function ProductRow({
             {substances}
           </Text>
         )}
-        {agency && (
-          <Source icon={mdiTruckOutline} name={nameOf(agency, language)}>
-            {!brief && date && <Aside>{format.date(date)}</Aside>}
-          </Source>
-        )}
+        {agency && <Source icon={mdiTruckOutline} name={nameOf(agency, language)} aside={!brief && date} />}
         {!brief && (
-          <Source icon={mdiFactory} name={maker ? nameOf(maker, language) : t('unknown')}>
-            {product.country && (
-              <Text variant="caption" numberOfLines={1} className="max-w-[50%] shrink-0">
-                {countryLabel(product.country, language)}
-              </Text>
-            )}
-            {!agency && date && <Aside>{format.date(date)}</Aside>}
-          </Source>
+          <Source
+            icon={mdiFactory}
+            name={maker ? nameOf(maker, language) : t('unknown')}
+            aside={joined([countryLabel(product.country, language), !agency && date], language)}
+          />
         )}
         {(stale || !product.active) && (
           <View className="mt-1 flex-row flex-wrap gap-1">

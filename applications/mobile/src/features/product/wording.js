@@ -1,4 +1,12 @@
-import { formLabel, ingredientsOf, packLabel, releaseLabel, strengthLabel } from '@drug-directory/core/composition';
+import {
+  formKindOf,
+  formLabel,
+  ingredientsOf,
+  packLabel,
+  releaseLabel,
+  strengthLabel,
+  unitPriceOf,
+} from '@drug-directory/core/composition';
 import { isolate } from '@shared/translations';
 
 /** Joins the parts that are known. In Arabic each Latin part keeps its own order. */
@@ -8,10 +16,14 @@ export const joined = (parts, language, separator = ' · ') =>
     .map((part) => (language === 'ar' ? isolate(part) : part))
     .join(separator);
 
-/** What tells a product from others of its name: "500 mg · Tablet · 24 tablets". */
-export const factsOf = (product, language, labels = [strengthLabel, formLabel, releaseLabel, packLabel]) =>
+// "24 tablets" says the form too.
+const formBesidePack = (product, language) =>
+  unitPriceOf(product, 1)?.per === formKindOf(product) ? null : formLabel(product, language);
+
+/** What tells a product from others of its name: "250 mg/5 ml · Syrup · 100 ml". A number stays on its unit's line. */
+export const factsOf = (product, language, labels = [strengthLabel, formBesidePack, releaseLabel, packLabel]) =>
   joined(
-    labels.map((label) => label(product, language)),
+    labels.map((label) => label(product, language)?.replace(/(\d) /g, '$1\u00a0')),
     language,
   );
 

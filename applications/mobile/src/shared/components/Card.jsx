@@ -16,7 +16,7 @@ export function SectionTitle({ title, children }) {
       <Text role="heading" aria-level={2} variant="heading" className="shrink">
         {title}
       </Text>
-      {children}
+      {children && <View className="shrink">{children}</View>}
     </View>
   );
 }

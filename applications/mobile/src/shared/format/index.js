@@ -21,6 +21,7 @@ const formatsIn = (language) => ({
     return `${day} ${MONTHS[language][month - 1]} ${year}`;
   },
   age,
+  count: (count) => count.toLocaleString('en'),
   price: (minorUnits) => commonT('price', { amount: formatRials(minorUnits) }),
 });
 

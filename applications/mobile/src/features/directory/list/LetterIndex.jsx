@@ -21,7 +21,7 @@ export function LetterIndex({ letters, onJump }) {
         </Text>
       </Pressable>
       <Dialog visible={open} title={t('letterIndex')} onClose={() => setOpen(false)}>
-        <View className="flex-row flex-wrap gap-1.5">
+        <View className="-mx-1 flex-row flex-wrap">
           {[...letters].map(([index, letter]) => (
             <Pressable
               key={letter}
@@ -30,7 +30,7 @@ export function LetterIndex({ letters, onJump }) {
                 setOpen(false);
                 onJump(index);
               }}
-              className="min-h-11 min-w-[50px] items-center justify-center rounded-xl bg-tint active:bg-sky"
+              className="min-h-12 w-1/6 min-w-11 items-center justify-center rounded-xl border-2 border-card bg-tint active:bg-sky"
             >
               <Text variant="title" tone="primary">
                 {letter}

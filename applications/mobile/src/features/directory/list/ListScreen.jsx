@@ -2,6 +2,7 @@ import { leadingFirst } from '@drug-directory/core/listing';
 import { ProductRow } from '@features/product';
 import { mdiFilterOutline, mdiMagnifyClose } from '@mdi/js';
 import { CatalogueRequired, EmptyState, IncompleteNotice, Screen, SearchBox, Text } from '@shared/components';
+import { useFormat } from '@shared/format';
 import { NotFoundScreen } from '@shared/frame';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
@@ -40,6 +41,7 @@ function NothingListed({ query }) {
 
 function AlphabeticalList({ list, tab }) {
   const t = useT();
+  const format = useFormat();
   const rows = useRef(null);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
@@ -66,7 +68,7 @@ function AlphabeticalList({ list, tab }) {
   );
   const count = records.length > 0 && (
     <Text variant="label" tone="on-header" className="px-3">
-      {shown.length}
+      {format.count(shown.length)}
     </Text>
   );
   return (
