@@ -1,7 +1,7 @@
 import { equivalentsOf, variantsOf, whyNoEquivalents } from '@drug-directory/core/composition';
 import { sortProducts } from '@drug-directory/core/listing';
 import { mdiInformationOutline } from '@mdi/js';
-import { usePriceOf } from '@shared/catalogue';
+import { usePriceOf, useSyncStatus } from '@shared/catalogue';
 import { Badge, Button, Card, IncompleteNotice, Notice, SectionTitle, Text } from '@shared/components';
 import { useSession } from '@shared/session';
 import { useNameLanguage } from '@shared/settings';
@@ -31,7 +31,9 @@ function Products({ label, products }) {
 function NoEquivalents({ product, catalogue }) {
   const t = useT();
   const { reason, field } = whyNoEquivalents(catalogue, product);
+  const { complete } = useSyncStatus();
   const [firstName] = product.scientificNameIds;
+  if (!complete) return null;
   return (
     <Card>
       <Text>{t(`noEquivalents.${field ?? reason}`)}</Text>

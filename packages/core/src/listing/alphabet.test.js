@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { nameOf } from '../catalogue/index.js';
+import { hasArabic } from '../text/index.js';
+import { leadingFirst, letterStarts, sortByName } from './index.js';
+
+const recordsOf = (names) =>
+  names.map((name, index) => ({ id: String(index), [hasArabic(name) ? 'nameAr' : 'nameEn']: name }));
+
+function listed(names, order, language) {
+  const sorted = sortByName(recordsOf(names), order, language);
+  return {
+    names: sorted.map((record) => nameOf(record, language)),
+    letters: [...letterStarts(sorted, order, language)],
+  };
+}
+
+test('every alif files under one letter', () => {
+  assert.deepEqual(listed(['إيبوبروفين', 'اسبرين', 'أوجمنتين', '\u0672يزول'], 'name', 'ar'), {
+    names: ['اسبرين', 'أوجمنتين', 'إيبوبروفين', '\u0672يزول'],
+    letters: [[0, 'ا']],
+  });
+});
+
+test('a company files under the word after "company"', () => {
+  assert.deepEqual(listed(['شركة النور', 'مؤسسة بلقيس'], 'company', 'ar'), {
+    names: ['مؤسسة بلقيس', 'شركة النور'],
+    letters: [
+      [0, 'ب'],
+      [1, 'ن'],
+    ],
+  });
+});
+
+test("the chosen language's script comes first, and numbers last", () => {
+  const names = ['5-Fluorouracil', 'zinc', 'زنك', 'Aspirin'];
+  assert.deepEqual(listed(names, 'name', 'en').names, ['Aspirin', 'zinc', 'زنك', '5-Fluorouracil']);
+  assert.deepEqual(listed(names, 'name', 'ar').letters, [
+    [0, 'ز'],
+    [1, 'A'],
+    [2, 'Z'],
+    [3, '#'],
+  ]);
+});
+
+test('names that start with the query come before those that only hold it, in either script', () => {
+  const heparan = { id: '1', nameEn: 'Heparan', nameAr: 'هيباران' };
+  const paracetamol = { id: '2', nameEn: 'Paracetamol', nameAr: 'باراسيتامول' };
+  for (const query of ['PARA', 'بارا']) {
+    assert.deepEqual(leadingFirst([heparan, paracetamol], query, 'name'), [paracetamol, heparan]);
+  }
+});
