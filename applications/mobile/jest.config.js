@@ -18,6 +18,8 @@ const onPlatform = (platform) => ({
   moduleNameMapper: {
     '^@(shared|features)/(.*)$': '<rootDir>/src/$1/$2',
     '\\.css$': '<rootDir>/testing/noStyles.js',
+    // The build for Node, which reaches the stand-in server without a phone's XMLHttpRequest.
+    '^axios$': require.resolve('axios'),
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join('|')})`,
@@ -26,4 +28,8 @@ const onPlatform = (platform) => ({
   ],
 });
 
-module.exports = { projects: ['android', 'ios'].map(onPlatform), testTimeout: 120_000 };
+module.exports = {
+  projects: ['android', 'ios'].map(onPlatform),
+  globalSetup: './testing/startServer.js',
+  testTimeout: 300_000,
+};

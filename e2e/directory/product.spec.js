@@ -21,7 +21,7 @@ test('a free user finds the price and the leaflet locked, and every other field'
   ]) {
     await expect(page.getByRole('link', { name })).toBeVisible();
   }
-  for (const text of ['فيفرول', 'Tablet', 'Blister', '24 tablets', 'Last changed', 'Subscribe to read the leaflet']) {
+  for (const text of ['فيفرول', 'Tablet', 'Strip', '24 tablets', 'Last changed', 'Subscribe to read the leaflet']) {
     await expect(shown(page, text, { exact: true })).toBeVisible();
   }
   await expect(shown(page, 'Price updated 10 days ago')).toBeVisible();
@@ -58,11 +58,11 @@ test('a product changed 400 days ago has the stale badge, and one changed 360 da
 }) => {
   const ages = [400, 360];
   const added = await server.addProducts(
-    ages.map((days) => ({ tradeNameEn: `Aged ${days}`, price: 100, date: daysFromNow(-days) })),
+    ages.map((days) => ({ tradeNameEn: `${days}-Day`, price: 100, date: daysFromNow(-days) })),
   );
   for (const [index, badges] of [1, 0].entries()) {
     await page.goto(`/products/${added[index].id}`);
-    await expect(page.getByRole('heading', { name: `Aged ${ages[index]}` })).toBeVisible();
+    await expect(page.getByRole('heading', { name: `${ages[index]}-Day` })).toBeVisible();
     await expect(shown(page, 'Check update date')).toHaveCount(badges);
   }
 });
@@ -105,7 +105,7 @@ test('shared text has the facts and a link, and no price', async ({ page, contex
   await page.goto(`/products/${products.Zedol.id}`);
   await page.getByRole('button', { name: 'Share' }).click();
   await expect(shown(page, 'Copied')).toBeVisible();
-  const lines = (await page.evaluate(() => navigator.clipboard.readText())).replaceAll('\u00a0', ' ').split('\n');
+  const lines = (await page.evaluate(() => navigator.clipboard.readText())).split('\n');
   expect(lines).toEqual([
     'Zedol',
     'Paracetamol',

@@ -62,7 +62,7 @@ test.describe('in Arabic', () => {
   test('a strength as written keeps its order among Arabic words', async ({ page, server }) => {
     const [{ id }] = await server.addProducts([{ tradeNameEn: 'Duomox', strength: '875 / 125', form: 'Tablet' }]);
     await page.goto(`/products/${id}`);
-    await expectLeftToRight(shown(page, /875.*أقراص/), ['875', '/', '125']);
+    await expectLeftToRight(shown(page, /875.* · أقراص/), ['875', '/', '125']);
   });
 });
 

@@ -27,3 +27,33 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void secrets.delete(key),
   };
 });
+
+// The phone's own SQL runs, on a real SQLite in memory.
+jest.mock('expo-sqlite', () => {
+  const database = new (require('better-sqlite3'))(':memory:');
+  const connection = {
+    execAsync: async (sql) => void database.exec(sql),
+    runAsync: async (sql, values) => database.prepare(sql).run(...values),
+    getFirstAsync: async (sql, values) => database.prepare(sql).get(...values) ?? null,
+    getAllAsync: async (sql, values) => database.prepare(sql).all(...values),
+    async withTransactionAsync(work) {
+      database.exec('begin');
+      try {
+        await work();
+        database.exec('commit');
+      } catch (error) {
+        database.exec('rollback');
+        throw error;
+      }
+    },
+    closeAsync: async () => {},
+  };
+  return { openDatabaseAsync: async () => connection };
+});
+
+jest.mock('react-native-maps', () => {
+  const { View } = require('react-native');
+  return { __esModule: true, default: View, Marker: View };
+});
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));

@@ -13,7 +13,7 @@ import { Pressable, View } from 'react-native';
 import { DrawnPack } from './DrawnPack';
 import { DiscontinuedBadge, StaleBadge, useUnitPriceText } from './marks';
 import { useT } from './translations';
-import { factsOf, joined, substancesOf } from './wording';
+import { factsOf, joined, substancesOf, unbroken } from './wording';
 
 function Price({ product, given }) {
   const t = useT();
@@ -91,7 +91,7 @@ export const ProductRow = memo(function ProductRow({
             <Text bold tone={product.active ? 'heading' : 'muted'} marked={marked}>
               {tradeNameOf(product, nameLanguage)}
             </Text>
-            {facts !== '' && <Text variant="caption">{facts}</Text>}
+            {facts !== '' && <Text variant="caption">{unbroken(facts)}</Text>}
           </View>
           <Price product={product} given={price} />
         </View>

@@ -20,12 +20,15 @@ export const joined = (parts, language, separator = ' · ') =>
 const formBesidePack = (product, language) =>
   unitPriceOf(product, 1)?.per === formKindOf(product) ? null : formLabel(product, language);
 
-/** What tells a product from others of its name: "250 mg/5 ml · Syrup · 100 ml". A number stays on its unit's line. */
+/** What tells a product from others of its name: "250 mg/5 ml · Syrup · 100 ml". */
 export const factsOf = (product, language, labels = [strengthLabel, formBesidePack, releaseLabel, packLabel]) =>
   joined(
-    labels.map((label) => label(product, language)?.replace(/(\d) /g, '$1\u00a0')),
+    labels.map((label) => label(product, language)),
     language,
   );
+
+/** Keeps each number on the line of its unit. */
+export const unbroken = (facts) => facts.replace(/(\d) (?![·+/×])/g, '$1\u00a0');
 
 export const withSalt = ({ name, salt }) => (salt ? `${name} (${salt})` : name);
 

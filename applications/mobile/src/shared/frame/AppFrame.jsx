@@ -7,6 +7,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { applyDirection } from './applyDirection';
+import './platformStyles';
 import { Providers } from './Providers';
 
 SplashScreen.preventAutoHideAsync();

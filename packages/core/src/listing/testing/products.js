@@ -22,10 +22,10 @@ export const anyProducts = fc
       tradeNameEn: fc.constantFrom('Feverol', 'FEVEROL Plus', 'Calmex', '3-Cal', 'Zedol'),
       tradeNameAr: fc.constantFrom(null, 'فيفرول', 'أدمول', 'إيزول'),
       scientificName: fc.constantFrom('Paracetamol', 'Ibuprofen', 'Paracetamol + Caffeine'),
-      strength: fc.constantFrom(null, '500 mg', '0.5 g', '125 mg/5 ml', '500 mg + 65 mg'),
+      strength: fc.constantFrom(null, '500 mg', '500 mg', '0.5 g', '125 mg/5 ml', '500 mg + 65 mg'),
       form: fc.constantFrom(null, 'Tablet', 'Film-coated tablet', 'Capsule', 'Syrup', 'Thing'),
       pack: fc.constantFrom(null, '1', '24', '48'),
-      size: fc.constantFrom(null, '100 ml'),
+      size: fc.constantFrom(null, null, null, '100 ml'),
       agencyId: fc.constantFrom(null, '1', '2'),
       manufacturerId: fc.constantFrom(null, '1', '2'),
       country: fc.constantFrom(null, 'UK', 'United Kingdom', 'Yemen'),
@@ -34,7 +34,7 @@ export const anyProducts = fc
       priceUpdatedAt: fc.option(day),
       active: fc.constantFrom(true, true, true, false),
     }),
-    { maxLength: 40, size: 'max' },
+    { maxLength: 80, size: 'max' },
   )
   .map(productsOf);
 

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { DrawnPack } from '../DrawnPack';
 import { DiscontinuedBadge, StaleBadge, useUnitPriceText } from '../marks';
 import { useT } from '../translations';
-import { factsOf } from '../wording';
+import { factsOf, unbroken } from '../wording';
 
 const LONG_NAME = 32;
 
@@ -72,7 +72,7 @@ export function Summary({ product, price }) {
           )}
           {facts !== '' && (
             <Text variant="caption" className="mt-0.5">
-              {facts}
+              {unbroken(facts)}
             </Text>
           )}
         </View>

@@ -1,0 +1,1 @@
+// Phones need no styles beyond the theme.
