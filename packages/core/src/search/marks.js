@@ -1,11 +1,11 @@
 import { fold } from '../text/index.js';
-import { patternOf } from './pattern.js';
+import { isPattern, patternOf } from './pattern.js';
 import { SHORTEST_INSIDE, typedWords } from './query.js';
 import { canonical, isNumber, placedWords } from './words.js';
 
 function rangesOf(typed, words) {
   if (isNumber(typed)) return words.filter((word) => canonical(word.text) === typed);
-  if (/[*?]/.test(typed)) return words.filter((word) => patternOf(typed).test(word.text));
+  if (isPattern(typed)) return words.filter((word) => patternOf(typed).test(word.text));
   return words.flatMap(({ text, start, end }, at) => {
     const next = words[at + 1];
     const offset = text.indexOf(typed);

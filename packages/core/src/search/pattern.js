@@ -1,3 +1,5 @@
+export const isPattern = (word) => /[*?]/.test(word);
+
 const anyLetter = (part) => part.replace(/\?/g, '.');
 
 /**

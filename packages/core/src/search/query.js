@@ -1,5 +1,6 @@
 import { fold } from '../text/index.js';
 import { descriptorOf, isChatter } from './descriptors.js';
+import { isPattern } from './pattern.js';
 import { LEAD_FACTOR, WORTH } from './weights.js';
 import { canonical, isNumber, LETTERS, NUMBER } from './words.js';
 
@@ -7,6 +8,8 @@ export const QUERY_LENGTH = { min: 2, max: 200 };
 /** Fewer letters than this are looked for only at the start of a word. */
 export const SHORTEST_INSIDE = 3;
 const MOST_TERMS = 12;
+/** One such as `*a*` reads every word. */
+const MOST_PATTERNS = 2;
 const TERM = new RegExp(`${NUMBER}|[*?]*[${LETTERS}][${LETTERS}*?]*`, 'g');
 const NAMING_ROLES = ['firstName', 'name', 'chatter'];
 const GLUED = { shortestName: 4, shortestForm: 3 };
@@ -16,12 +19,18 @@ export const holds = (bits, wanted) => (bits & wanted) === wanted;
 export const WILDCARDS = /[*?؟]/g;
 
 /** The folded words, numbers and patterns of a query. */
-export const typedWords = (query) =>
-  (fold(query.slice(0, QUERY_LENGTH.max)).replace(/؟/g, '?').match(TERM) ?? []).slice(0, MOST_TERMS).map(canonical);
+export function typedWords(query) {
+  const words = fold(query.slice(0, QUERY_LENGTH.max)).replace(/؟/g, '?').match(TERM) ?? [];
+  let patterns = 0;
+  return words
+    .filter((word) => !isPattern(word) || ++patterns <= MOST_PATTERNS)
+    .slice(0, MOST_TERMS)
+    .map(canonical);
+}
 
 /** `brufensyrup` as two words. A brand that merely ends like a form is found by joining them again. */
 function unglued(word) {
-  if (descriptorOf(word) || /[*?]/.test(word)) return [word];
+  if (descriptorOf(word) || isPattern(word)) return [word];
   for (let at = GLUED.shortestName; at <= word.length - GLUED.shortestForm; at++) {
     if (descriptorOf(word.slice(at))?.kind === 'form') return [word.slice(0, at), word.slice(at)];
   }
@@ -51,7 +60,7 @@ const createTerm = (text, at, words) => ({
   bit: 1 << at,
   role: roleOf(words, at),
   number: isNumber(text),
-  pattern: /[*?]/.test(text),
+  pattern: isPattern(text),
   descriptor: descriptorAt(words, at),
   next: descriptorAt(words, at + 1),
   last: at === words.length - 1,
