@@ -10,6 +10,16 @@ const SHOW_EVERY_MS = 2000;
 
 const pause = () => new Promise((resolve) => setTimeout(resolve));
 
+/** Interactions load under an open screen, which must answer presses meanwhile. */
+async function decodePages(stream, { cursor, pages }) {
+  const decoded = [];
+  for (const page of pages) {
+    decoded.push(decodeChanges(page));
+    if (stream === 'interactions') await pause();
+  }
+  return { cursor, pages: decoded };
+}
+
 /**
  * The device's copy of the catalogue. `store.transact(work)` gives `read`, `readAll`, `write` and `removeAll` in one
  * transaction, `fetchPage(stream, since)` asks the server, and `onChange` hears each new state.
@@ -59,6 +69,7 @@ export function createReplica({ store, fetchPage, onChange }) {
       if (unshown[stream]) return;
       const { cursor, pages } = await store
         .transact((transaction) => stored.readStream(transaction, stream))
+        .then((read) => decodePages(stream, read))
         .catch(async () => {
           await tryStore((transaction) => stored.removeStream(transaction, stream));
           return { cursor: { ...stored.NO_CURSOR }, pages: [] };

@@ -23,14 +23,14 @@ export const readCursor = async (transaction, stream) => (await transaction.read
 
 export const removeStream = (transaction, stream) => transaction.removeAll(prefixOf(stream));
 
-/** The cursor and the decoded pages that lead to it. Throws if they do not agree. */
+/** The cursor and the pages that lead to it. Throws if they do not agree. */
 export async function readStream(transaction, stream) {
   const cursor = await readCursor(transaction, stream);
   const pages = await transaction.readAll(pagesPrefix(stream));
   if (pages.length !== cursor.pages || sum(pages.map(countRecords)) !== cursor.records) {
     throw new Error(`The stored ${stream} stream is damaged.`);
   }
-  return { cursor, pages: pages.map(decodeChanges) };
+  return { cursor, pages };
 }
 
 /**

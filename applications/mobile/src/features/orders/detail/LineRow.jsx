@@ -11,6 +11,7 @@ import {
 import { Chip, confirm, IconButton, Text, toastError } from '@shared/components';
 import { useNameLanguage } from '@shared/settings';
 import { useMutation } from '@tanstack/react-query';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { changeLine, removeLine } from '../edits';
 import { useT } from '../translations';
@@ -83,7 +84,7 @@ function EditableLine({ line, name, above, below, onEdit }) {
 }
 
 /** Without `onEdit` the line is read-only. */
-export function LineRow({ line, above, below, onEdit }) {
+export const LineRow = memo(function LineRow({ line, above, below, onEdit }) {
   const t = useT();
   const nameLanguage = useNameLanguage();
   const name = line.product ? tradeNameOf(line.product, nameLanguage) : t('notDownloaded');
@@ -96,4 +97,4 @@ export function LineRow({ line, above, below, onEdit }) {
       </Text>
     </View>
   );
-}
+});
