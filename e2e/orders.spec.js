@@ -85,7 +85,7 @@ test('lines are moved, given a priority, marked, sent and removed', async ({ pag
   await expect.poll(rowsOf(page)).toEqual(['Aden Drugs', 'Nulex', 'Oldex', 'Dolex', 'Zabid Pharma', 'Tussal']);
 
   await press(page, 'Send to Aden Drugs');
-  const facts = '500 mg · Tablet · 20 tablets';
+  const facts = '500 mg · 20 tablets';
   expect((await page.evaluate(() => window.sharedText)).split('\n\n')).toEqual([
     'Weekly\nAden Drugs',
     `1) Nulex\n${facts}\nQty 30 · Urgent`,
