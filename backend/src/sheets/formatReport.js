@@ -9,11 +9,11 @@ const DATE_SOURCES = {
 const number = (count) => count.toLocaleString('en');
 const indented = (lines) => lines.map((line) => `  ${line}`);
 
-function sheetLines({ sheet, kind, columns, ignored }) {
+function sheetLines({ sheet, headerRow, kind, columns, ignored }) {
   const width = Math.max(...columns.map(({ field }) => field.length));
   // The field comes first: a header in Arabic would turn the rest of its line around.
   return [
-    sheet === undefined ? `Columns, read as ${kind}` : `Columns of the sheet "${sheet}", read as ${kind}`,
+    `Columns in row ${headerRow}${sheet === undefined ? '' : ` of the sheet "${sheet}"`}, read as ${kind}`,
     ...indented(columns.map(({ header, field }) => `${field.padEnd(width)}  from  ${header}`)),
     ...(ignored.length > 0 ? [`  Ignored: ${ignored.join(', ')}`] : []),
   ];
@@ -47,7 +47,8 @@ const section = (title, lines) => (lines.length > 0 ? [title, ...indented(lines)
 /** The report for a person. The counts come last, where a long list of rejected rows leaves them in sight. */
 export function formatReport({ date, sheets, kinds, rejected, largestPriceChanges, notes, dryRun }) {
   const days = date.from === date.to ? date.from : `${date.from} to ${date.to}`;
-  const place = ({ sheet, row }) => (sheets.length > 1 ? `sheet "${sheet}", row ${row}` : `row ${row}`);
+  const place = ({ sheet, row }) =>
+    sheets.some((other) => other.sheet !== sheet) ? `sheet "${sheet}", row ${row}` : `row ${row}`;
   const sections = [
     kinds.products ? [`List date: ${days} (${DATE_SOURCES[date.source]})`] : [],
     ...sheets.map(sheetLines),

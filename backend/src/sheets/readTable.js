@@ -33,6 +33,7 @@ export function readTable(sheet, table, options) {
 
   return {
     sheet: sheet.name,
+    headerRow: table.header.index + 1,
     kind,
     rows,
     columns: columns.map(({ header, field }) => ({ header, field })),

@@ -21,7 +21,13 @@ export function summarize({ tables, notes }, tallies, { dryRun, ...dates }) {
     taken: all.some(({ taken }) => taken > 0),
     dryRun,
     date: listDate(tables, dates),
-    sheets: tables.map(({ sheet, kind, columns, ignored }) => ({ sheet, kind: kind.name, columns, ignored })),
+    sheets: tables.map(({ sheet, headerRow, kind, columns, ignored }) => ({
+      sheet,
+      headerRow,
+      kind: kind.name,
+      columns,
+      ignored,
+    })),
     kinds: Object.fromEntries(
       [...tallies].map(([name, { counts, rejected }]) => [name, { ...counts, rejected: rejected.length }]),
     ),

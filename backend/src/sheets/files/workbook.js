@@ -7,7 +7,6 @@ import { isBlank } from '../cells/cell.js';
 import { HEADER_WITHIN_ROWS, MAX_COLUMNS, MAX_ROWS, MAX_UNPACKED_BYTES, overByteLimit, overLimit } from '../limits.js';
 
 const SIGNIFICANT_DIGITS = 15;
-const UNSHOWN_ERROR = '#VALUE!';
 
 async function checkUnpackedSize(bytes) {
   const zip = await promisify(yauzl.fromBuffer)(bytes);
@@ -35,7 +34,7 @@ function textOfNumber(number, format) {
 }
 
 function cellOf(cell, date1904) {
-  if (cell?.t === 'e') return UNSHOWN_ERROR;
+  if (cell?.t === 'e') return XLSX.utils.format_cell(cell) || '#N/A';
   if (cell?.t !== 'n') return String(cell?.v ?? '');
   const { v: number, z: format = 'General' } = cell;
   if (format === 'General') return { text: plain(number), number };

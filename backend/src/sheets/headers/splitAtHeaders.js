@@ -35,7 +35,8 @@ export function splitAtHeaders(rows, first, choices) {
     if (!header) {
       table.rows.push(row);
       table.numbers.push(at + 1);
-    } else if (layoutOf(header) !== layoutOf(table.header)) tables.push({ header, rows: [], numbers: [] });
+    } else if (layoutOf(header) !== layoutOf(table.header))
+      tables.push({ header: { ...header, index: at }, rows: [], numbers: [] });
   }
   return tables.filter((table) => table.rows.length > 0);
 }

@@ -6,7 +6,7 @@ import { splitCurrency } from '../cells/currencies.js';
 export const RANK = { contains: 1, vague: 2, known: 3, chosen: 4 };
 
 const MAX_HEADER_LENGTH = 120;
-const LANGUAGE = /^(?:(ar|ara|arabic|(?:بال)?عربيه?)|en|eng|english|latin|(?:بال)?(?:ان[جك]ليزي|لاتيني)ه?)$/;
+const LANGUAGE = /^(?:(ar|ara|arabic|(?:بال)?عربيه?)|en|eng|english|latin|(?:بال)?(?:ان[جك]ليزي|لاتيني|اجنبي)ه?)$/;
 const FILLER = /^(?:the|of|in|s|باللغه|لغه)$/;
 
 /** A header's words, whatever its case, joints and Arabic articles, and whether it says "in Arabic". */

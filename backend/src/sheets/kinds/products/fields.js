@@ -1,8 +1,9 @@
 export const AGENT_WORDINGS = `agency, agent name, agency name, main agent, first agent, local agent, الوكيل, الوكالة,
   اسم الوكيل, اسم الوكالة, الوكيل المحلي, الوكيل الرئيسي, الوكيل المعتمد, الشركة الوكيلة`;
 
-export const SCIENTIFIC_NAME_WORDINGS = `generic name, active ingredient, active substance, ingredient, inn, composition,
-  molecule, substance, الاسم العلمي, المادة الفعالة, المواد الفعالة, التركيب, التركيبة, التركيب العلمي, المكونات`;
+export const SCIENTIFIC_NAME_WORDINGS = `generic name, active ingredient, active ingredients, active substance,
+  active substances, ingredient, ingredients, sci name, inn, composition, molecule,
+  substance, الاسم العلمي, المادة الفعالة, المواد الفعالة, التركيب, التركيبة, التركيب العلمي, المكونات`;
 
 const NOT_THE_FIRST =
   '2, 3, 2nd, 3rd, second, secondary, third, other, old, previous, former, الثاني, الثالث, السابق, القديم';
@@ -44,7 +45,7 @@ export const fields = {
   strength: {
     header: 'Strength',
     wordings: 'concentration, conc, potency, التركيز, العيار, القوة',
-    vague: 'dose, dosage, الجرعة',
+    vague: 'dosage',
     unless: 'unit, وحدة',
   },
   strengthUnit: { wordings: 'strength unit, concentration unit, وحدة التركيز', beside: ['strength'] },
@@ -79,7 +80,8 @@ export const fields = {
   manufacturer: {
     header: 'Manufacturer',
     arabic: 'manufacturerAr',
-    wordings: `manufacturer name, manufacture name, manufacture, manufacturing company, manufactured by, maker, mfr, mfg,
+    wordings: `manufacturer name, manufacture name, manufacture, manufacturing company, manufactured by, made by,
+      manufacturing co, maker, mfr, mfg,
       producer, الشركة المصنعة, الشركة المنتجة, الشركة الصانعة, اسم الشركة المصنعة, المصنع, اسم المصنع, الجهة المصنعة`,
     vague: 'company, company name, factory, الشركة, اسم الشركة',
     unless: `${NOT_THE_FIRST}, ${ABOUT_A_COMPANY}, package, date, تاريخ`,
