@@ -21,8 +21,7 @@ export function createSearch() {
     scientificNames: new NameIndex((name) => bothNames(name).concat(name.synonyms ?? [])),
     products: new NameIndex(
       (product) => [product.tradeNameEn, product.tradeNameAr],
-      (product) =>
-        [product.strength, product.size, product.pack, product.form].concat(product.composition?.salts ?? []),
+      (product) => [product.strength, product.size, product.pack, product.form, product.composition?.salts?.join(' ')],
     ),
     agencies: new NameIndex(bothNames),
     manufacturers: new NameIndex(bothNames),

@@ -8,7 +8,7 @@ import { canonical, isNumber } from './words.js';
 /** A word stays in the lexicon after the last name that held it has gone. */
 export const isInUse = (word) => word.leads.length > 0 || word.others.length > 0 || word.narrows.length > 0;
 
-/** A word lists the entries whose names it `leads`, the `others` whose names hold it, and those that it `narrows` as a detail. */
+/** A word lists the entries whose names it `leads`, the `others` that hold it, and those whose details it `narrows`. */
 function createWord(text, number, descriptor, second) {
   const naming = !number && descriptor === null;
   return {

@@ -10,11 +10,11 @@ const KINDS = new Uint8Array(0x700).map((zero, code) =>
   ),
 );
 const NUMBER_HERE = new RegExp(NUMBER, 'y');
-const REMEMBERED = 1 << 12;
+const REMEMBERED = 1 << 14;
 
 /**
- * Returns a function that gives `wordsOf(text).map(wordFor)`. Nine in ten of a catalogue's words are repeats (`500`,
- * `mg`), which this knows by their hash without cutting them out of the text. That halves the time to build an index.
+ * Returns a function that gives `wordsOf(text).map(wordFor)`. Most of a catalogue's words are repeats (`500`,
+ * `mg`), which this knows by their hash without cutting them out of the text.
  */
 export function createWordReader(wordFor) {
   const recent = new Array(REMEMBERED).fill(null);
