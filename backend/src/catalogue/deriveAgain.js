@@ -1,5 +1,5 @@
 import { createSubstanceReader, readProduct } from '@drug-directory/core/derivation';
-import { isMoreSevere, pairKey, resolvePair } from './interactionPairs.js';
+import { resolvePair } from './interactionPairs.js';
 import { takesListedName } from './substances.js';
 
 const nameOf = ({ nameEn, nameAr }) => nameEn ?? nameAr;
@@ -53,18 +53,6 @@ async function moveLinks({ changes, read }, merged) {
   }
 }
 
-/** Of records that have become one pair, the most severe stays. */
-function relinkInteractions({ changes, substances }, interactions) {
-  const byPair = new Map();
-  for (const record of interactions) {
-    const links = resolvePair(substances, record);
-    const earlier = byPair.get(pairKey(links));
-    const staysOut = links.scientificA === links.scientificB || (earlier && !isMoreSevere(record, earlier));
-    if (staysOut || earlier) changes.remove('interactions', (staysOut ? record : earlier).id);
-    if (!staysOut) byPair.set(pairKey(links), changes.save('interactions', record, links));
-  }
-}
-
 /**
  * Derives all links and compositions again from the text as written, after the rules or the operator's `statements`
  * have changed. Only records that come out differently get a new version, and no date moves. Returns the names that
@@ -79,6 +67,7 @@ export async function deriveAgain(draft, statements = draft.substances.statement
   const merged = settleNames(draft, read, wantedNames(read, statements, products, interactions));
   for (const product of products) draft.changes.save('products', product, draft.substances.derive(product));
   await moveLinks(draft, merged);
-  relinkInteractions(draft, interactions);
+  // Records that become one pair, or one substance, all stay, so that undoing a synonym loses nothing.
+  for (const record of interactions) draft.changes.save('interactions', record, resolvePair(draft.substances, record));
   return before.filter(({ id }) => merged.has(id)).map((from) => ({ from, into: merged.get(from.id) }));
 }

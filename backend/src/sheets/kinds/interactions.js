@@ -1,6 +1,6 @@
-import { memoised } from '@drug-directory/core/derivation';
-import { fold } from '@drug-directory/core/text';
-import { isMoreSevere, pairKey, resolvePair } from '../../catalogue/interactionPairs.js';
+import { createSubstanceReader, memoised } from '@drug-directory/core/derivation';
+import { fold, nameKey } from '@drug-directory/core/text';
+import { resolvePair } from '../../catalogue/interactionPairs.js';
 import { readRecords } from '../../catalogue/tables.js';
 import { NO_VALUE, quoted } from '../cells/cell.js';
 import { nameProblem, oneName } from './scientificNames/names.js';
@@ -38,9 +38,18 @@ const SEVERITY_WORDS = Object.entries({
 
 const severityOf = (text) => SEVERITY_WORDS.find(([, words]) => words.test(fold(text ?? '')))?.[0];
 
-/** The rows to take, by pair. Of rows for one pair the most severe is taken, since a list may name a salt in each. */
+/** Of two rows for one pair, any rating says more than none. */
+const WEAKEST_FIRST = ['unrated', 'minor', 'moderate', 'major'];
+const isMoreSevere = (a, b) => WEAKEST_FIRST.indexOf(a.severity) > WEAKEST_FIRST.indexOf(b.severity);
+
+/** Equal for the same two names as written, in either order. Synonyms play no part, since they can be undone. */
+const pairKey = ({ writtenA, writtenB }) => [nameKey(writtenA), nameKey(writtenB)].sort().join('|');
+
+/** The rows to take, by pair. Of rows for one pair the most severe is taken. */
 function rowsByPair(substances, rows, tally) {
   const read = substances.reader();
+  // Names that only the operator's synonyms join may part again, and an export holds their records.
+  const readers = [read, createSubstanceReader([])];
   const [name, rating] = [memoised(oneName), memoised(severityOf)];
   const problemOf = memoised((written) => nameProblem(written, read));
   const byPair = new Map();
@@ -48,15 +57,15 @@ function rowsByPair(substances, rows, tally) {
     const written = { writtenA: name(row.values.scientificA), writtenB: name(row.values.scientificB) };
     const severity = rating(row.values.severity);
     let problem = problemOf(written.writtenA) ?? problemOf(written.writtenB);
-    if (!problem && read(written.writtenA).key === read(written.writtenB).key)
+    if (!problem && readers.every((each) => each(written.writtenA).key === each(written.writtenB).key))
       problem = 'Both names are one substance.';
     if (!severity) problem ??= `Severity: ${quoted(row.values.severity)} is not minor, moderate, major or unrated.`;
     if (problem) {
       tally.reject(row, problem);
       continue;
     }
-    const listed = { row, written, severity, links: resolvePair(substances, written) };
-    const key = pairKey(listed.links);
+    const listed = { row, written, severity };
+    const key = pairKey(written);
     const earlier = byPair.get(key);
     const [taken, repeat] = !earlier || isMoreSevere(listed, earlier) ? [listed, earlier] : [earlier, listed];
     if (repeat) tally.rejectRepeat(repeat.row, taken.row, 'pair');
@@ -68,7 +77,7 @@ function rowsByPair(substances, rows, tally) {
 async function plan({ changes, substances, read }, rows, { tally }) {
   const storedByPair = new Map((await read('interactions')).map((record) => [pairKey(record), record]));
   const save = (before, changed) => changes.save('interactions', before, changed);
-  for (const [key, { row, written, severity, links }] of rowsByPair(substances, rows, tally)) {
+  for (const [key, { row, written, severity }] of rowsByPair(substances, rows, tally)) {
     const stored = storedByPair.get(key) ?? null;
     const { description = stored?.description ?? null } = row.values;
     if (severity === 'remove') {
@@ -77,7 +86,7 @@ async function plan({ changes, substances, read }, rows, { tally }) {
     } else if (stored) {
       // A list that does not rate a pair takes nothing from one that did.
       tally.save(stored, { severity: severity === 'unrated' ? stored.severity : severity, description }, save);
-    } else tally.save(null, { ...written, ...links, severity, description }, save);
+    } else tally.save(null, { ...written, ...resolvePair(substances, written), severity, description }, save);
   }
 }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readRecords } from '../../catalogue/tables.js';
+import { checkPair } from '../../interactions/checkPair.js';
 import { exportCsv } from '../index.js';
 import { startWithImports } from './testing/importLines.js';
 
@@ -34,13 +35,9 @@ test("names resolve by the products' rules, and a qualifier stays with its recor
   assert.deepEqual(await severities(db), ['moderate', 'major', 'unrated', 'minor']);
 });
 
-test('a pair is one record in either order, and of its rows the most severe is taken', async (t) => {
+test('a pair as written is one record in either order, and of its rows the most severe is taken', async (t) => {
   const { db, importLines } = await startWithImports(t);
-  const sheet = [
-    HEADER,
-    'Diclofenac sodium,Lithium,minor,',
-    'Lithium,Diclofenac potassium,major,"=Raises levels,\nslowly"',
-  ];
+  const sheet = [HEADER, 'Diclofenac,Lithium,minor,', 'Lithium,DICLOFENAC,major,"=Raises levels,\nslowly"'];
   assert.deepEqual((await importLines(...sheet)).rejected, [{ row: 2, reason: 'It has the same pair as row 3.' }]);
   assert.equal((await importLines(...sheet)).versions, 0);
   assert.equal((await importLines(await exportCsv(db, 'interactions'))).versions, 0);
@@ -50,6 +47,29 @@ test('a pair is one record in either order, and of its rows the most severe is t
   assert.deepEqual(await severities(db), ['moderate']);
   await importLines(HEADER, 'Diclofenac,Lithium,remove,');
   assert.deepEqual(await severities(db), []);
+});
+
+test('a synonym joins records without losing any, and undoing it parts them again', async (t) => {
+  const { app, db, importLines } = await startWithImports(t);
+  const check = async (a, b) =>
+    (await checkPair(db, await app.catalogue.current(), { a, b })).map(({ description }) => description);
+  await importLines(
+    HEADER,
+    'Sabaline,Warfarin,minor,Slight',
+    'Sabaline sodium,Warfarin,moderate,Salt',
+    'Warfarin,Adenol,major,Grave',
+    'Adenol,Sabaline,moderate,Mutual',
+  );
+
+  await importLines('Scientific name,Synonyms', 'Sabaline,Adenol');
+  assert.deepEqual(await check('Sabaline', 'Warfarin'), ['Grave', 'Salt', 'Slight']);
+  const again = await importLines(await exportCsv(db, 'interactions'));
+  assert.deepEqual([again.versions, again.rejected], [0, []]);
+
+  await importLines('Scientific name,Synonyms', 'Sabaline,');
+  assert.deepEqual(await check('Sabaline', 'Warfarin'), ['Salt', 'Slight']);
+  assert.deepEqual(await check('Adenol', 'Warfarin'), ['Grave']);
+  assert.deepEqual(await check('Adenol', 'Sabaline'), ['Mutual']);
 });
 
 test('a row that cannot be one pair is rejected, and the others are taken', async (t) => {
