@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { asListedAfterEdit } from '../catalogue/asListed.js';
 import { productSchema } from '../catalogue/schemas.js';
 
 const text = z.string().nullable();
@@ -13,6 +14,7 @@ export const editedProducts = {
   /** Every save is dated, even one that changes no text. A price that is sent again counts as confirmed. */
   save(draft, product, fields) {
     const date = new Date().toISOString();
-    return draft.saveProduct(product, { ...fields, modifiedAt: date }, { date, confirmsPrice: 'price' in fields });
+    const edited = { ...fields, modifiedAt: date, asListed: asListedAfterEdit(product, fields) };
+    return draft.saveProduct(product, edited, { date, confirmsPrice: 'price' in fields });
   },
 };

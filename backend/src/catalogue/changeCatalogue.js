@@ -7,6 +7,9 @@ import { saveProduct } from './productChanges.js';
 import { openSubstances } from './substances.js';
 import { readHead, readRecords } from './tables.js';
 
+const NEW_AGENCY = { phone: null, city: null, formerNames: null };
+const NEW_MANUFACTURER = { country: null, formerNames: null };
+
 const hasOtherRules = ({ rulesVersion }) => rulesVersion !== null && rulesVersion !== RULES_VERSION;
 
 async function openDraft(db, head) {
@@ -18,8 +21,8 @@ async function openDraft(db, head) {
     changes,
     substances,
     read: async (table) => changes.over(table, await readRecords(db, table)),
-    agencies: namedRecords(changes, 'agencies', await readRecords(db, 'agencies'), { phone: null, city: null }),
-    manufacturers: namedRecords(changes, 'manufacturers', await readRecords(db, 'manufacturers'), { country: null }),
+    agencies: namedRecords(changes, 'agencies', await readRecords(db, 'agencies'), NEW_AGENCY),
+    manufacturers: namedRecords(changes, 'manufacturers', await readRecords(db, 'manufacturers'), NEW_MANUFACTURER),
     saveProduct: (before, fields, options) =>
       saveProduct(changes, substances, before, fields, { date: now, ...options }),
   };

@@ -2,7 +2,16 @@ import { isDeepStrictEqual } from 'node:util';
 import { insertRows } from '../database/bulk.js';
 import { encodersOf, TABLES } from './tables.js';
 
-const DERIVED = new Set(['version', 'modifiedAt', 'leafletVersion', 'unlisted', 'scientificNameIds', 'composition']);
+const DERIVED = new Set([
+  'version',
+  'modifiedAt',
+  'leafletVersion',
+  'unlisted',
+  'asListed',
+  'formerNames',
+  'scientificNameIds',
+  'composition',
+]);
 
 const same = (a, b) => a === b || (typeof a === 'object' && isDeepStrictEqual(a, b));
 

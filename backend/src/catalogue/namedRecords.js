@@ -1,12 +1,13 @@
 import { nameKey } from '@drug-directory/core/text';
 
 /**
- * Finds agencies, makers or terms by either of their names, and adds those that are new.
+ * Finds agencies, makers or terms by either of their names or by one of their `formerNames`, and adds those that are new.
  * Names that differ only in case, punctuation or spacing are one.
  */
 export function namedRecords(changes, table, records, blank = {}) {
   const byKey = new Map();
-  const keysOf = ({ nameEn, nameAr }) => [nameEn, nameAr].filter(Boolean).map((name) => nameKey(name) || name);
+  const keysOf = ({ nameEn, nameAr, formerNames }) =>
+    [nameEn, nameAr, ...(formerNames ?? [])].filter(Boolean).map((name) => nameKey(name) || name);
   const remember = (record) => {
     for (const key of keysOf(record)) if ((byKey.get(key)?.id ?? record.id) === record.id) byKey.set(key, record);
     return record;

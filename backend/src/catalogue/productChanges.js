@@ -24,6 +24,7 @@ const UNKNOWN_PRODUCT = {
   active: true,
   // Inactive only because a complete list lacked it, so that a list which has it brings it back.
   unlisted: false,
+  asListed: null,
   scientificNameIds: null,
   composition: null,
   leafletVersion: null,

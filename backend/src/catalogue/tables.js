@@ -8,14 +8,14 @@ export const TABLES = {
     json: ['synonyms', 'stated'],
     flags: ['interchangeable'],
   },
-  agencies: { shown: ['nameEn', 'nameAr', 'phone', 'city'], audited: true },
-  manufacturers: { shown: ['nameEn', 'nameAr', 'country'], audited: true },
+  agencies: { shown: ['nameEn', 'nameAr', 'phone', 'city'], json: ['formerNames'], audited: true },
+  manufacturers: { shown: ['nameEn', 'nameAr', 'country'], json: ['formerNames'], audited: true },
   products: {
     shown: [
       ...['code', 'tradeNameEn', 'tradeNameAr', 'scientificNameIds', 'strength', 'form', 'route', 'unit', 'pack'],
       ...['size', 'agencyId', 'manufacturerId', 'country', 'modifiedAt', 'priceUpdatedAt', 'active', 'composition'],
     ],
-    json: ['scientificNameIds', 'composition'],
+    json: ['scientificNameIds', 'composition', 'asListed'],
     flags: ['active', 'unlisted'],
     audited: true,
   },

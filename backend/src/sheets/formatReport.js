@@ -27,6 +27,7 @@ function countLines([kind, counts]) {
   const details = {
     priceChanged: 'Prices changed',
     olderPrices: 'Prices not taken, because the stored ones are newer',
+    keptCorrections: 'Products that keep a correction which the list lacks',
     emptied: 'Products in which a blank cell empties a stored value',
   };
   return [

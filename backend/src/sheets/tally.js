@@ -1,6 +1,16 @@
 import { differs } from '../catalogue/changeSet.js';
 
-const COUNTS = ['added', 'changed', 'priceChanged', 'confirmed', 'unchanged', 'deactivated', 'olderPrices', 'emptied'];
+const COUNTS = [
+  'added',
+  'changed',
+  'priceChanged',
+  'confirmed',
+  'unchanged',
+  'deactivated',
+  'olderPrices',
+  'keptCorrections',
+  'emptied',
+];
 const OUTCOMES = ['added', 'changed', 'confirmed', 'unchanged'];
 const LARGEST_SHOWN = 10;
 

@@ -40,7 +40,10 @@ const saveCompany = (table) => (draft, company, fields) => {
   if (!nameEn && !nameAr) throw nameRequired();
   const holders = [{ nameEn: fields.nameEn }, { nameAr: fields.nameAr }].map(draft[table].find);
   if (holders.some((holder) => holder && holder.id !== company.id)) throw nameTaken();
-  return draft[table].save(company, fields);
+  // Lists go on using the old name.
+  const names = new Set([company.nameEn, company.nameAr, ...(company.formerNames ?? [])]);
+  const formerNames = [...names].filter((name) => name && name !== nameEn && name !== nameAr);
+  return draft[table].save(company, { ...fields, formerNames: formerNames.length > 0 ? formerNames : null });
 };
 
 const KINDS = {

@@ -22,8 +22,8 @@ export async function up(db) {
       .$call(withText(['nameEn', 'nameAr', 'synonyms', 'stated']))
       .addColumn('interchangeable', 'integer', required),
   );
-  await createRecordTable(db, 'agencies', withText(['nameEn', 'nameAr', 'phone', 'city']));
-  await createRecordTable(db, 'manufacturers', withText(['nameEn', 'nameAr', 'country']));
+  await createRecordTable(db, 'agencies', withText(['nameEn', 'nameAr', 'phone', 'city', 'formerNames']));
+  await createRecordTable(db, 'manufacturers', withText(['nameEn', 'nameAr', 'country', 'formerNames']));
   await createRecordTable(db, 'products', (table) =>
     table
       .$call(withText(['code', 'codeScope', 'tradeNameEn', 'tradeNameAr', 'scientificName', 'scientificNameAr']))
@@ -35,6 +35,7 @@ export async function up(db) {
       .addColumn('unlisted', 'integer', required)
       .addColumn('scientificNameIds', 'text', required)
       .addColumn('composition', 'text', required)
+      .addColumn('asListed', 'text')
       .addColumn('leafletVersion', 'bigint')
       .addColumn('leafletText', 'text'),
   );

@@ -1,3 +1,4 @@
+import { nameKey } from '@drug-directory/core/text';
 import { readRecords } from '../../catalogue/tables.js';
 import { bothNames } from '../cells/scripts.js';
 import { AGENT_WORDINGS } from './products/fields.js';
@@ -20,9 +21,10 @@ function plan(draft, rows, { tally }) {
   for (const row of rows) {
     const { agent, agentAr, ...details } = row.values;
     const { en, ar } = bothNames(agent, agentAr);
-    const names = { ...(en && { nameEn: en }), ...(ar && { nameAr: ar }) };
     const [byEnglish, byArabic] = [{ nameEn: en }, { nameAr: ar }].map((name) => draft.agencies.find(name));
     const stored = byEnglish ?? byArabic;
+    const isNews = (name) => name && !stored?.formerNames?.some((former) => nameKey(former) === nameKey(name));
+    const names = { ...(isNews(en) && { nameEn: en }), ...(isNews(ar) && { nameAr: ar }) };
     if (!en && !ar) tally.reject(row, 'It has no agent.');
     else if (rowOf.has(stored?.id)) tally.rejectRepeat(row, rowOf.get(stored.id), 'agent');
     else if (byEnglish && byArabic && byEnglish.id !== byArabic.id) {

@@ -30,14 +30,8 @@ export function workbook(sheets, bookType = 'xlsx') {
   return XLSX.write(book, { type: 'buffer', bookType, compression: true });
 }
 
-/** An empty database, and ways to put files into it and look at it. A file's content is its lines, its text or its bytes. */
-export async function emptyDirectory(t) {
-  const { settings, remove } = await createDataPlace();
-  const db = await openDatabase(settings);
-  t.after(async () => {
-    await db.destroy();
-    await remove();
-  });
+/** Ways to put files into a database and look at it. A file's content is its lines, its text or its bytes. */
+export function importerFor(db, settings) {
   let files = 0;
 
   async function file(content, extension = 'csv') {
@@ -60,4 +54,14 @@ export async function emptyDirectory(t) {
     version: async () => (await readHead(db)).version,
     run: (...args) => runCommand(settings, args),
   };
+}
+
+export async function emptyDirectory(t) {
+  const { settings, remove } = await createDataPlace();
+  const db = await openDatabase(settings);
+  t.after(async () => {
+    await db.destroy();
+    await remove();
+  });
+  return importerFor(db, settings);
 }

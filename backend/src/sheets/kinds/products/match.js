@@ -1,3 +1,4 @@
+import { correctedProducts, withCorrections } from './corrections.js';
 import { codeKey, textKey, whollyDifferent } from './keys.js';
 import { faultOf } from './listing.js';
 import { KEY_FIELDS, storedProducts } from './storedProducts.js';
@@ -34,7 +35,7 @@ function pairing(tally) {
       tally.reject(row, `It fits ${free.length} stored products. Say which by its code, or its ${DESCRIPTION}.`);
     else if (repeated) tally.rejectRepeat(row, repeated.row, 'product');
     else if (!stored && !nameOf(text)) tally.reject(row, `It has no trade name, and no product has the code ${code}.`);
-    else if (stored && whollyDifferent(stored, text)) {
+    else if (stored && whollyDifferent(stored, withCorrections(stored, text))) {
       tally.reject(row, `The code ${code} belongs to "${nameOf(stored)}", a wholly different name.`);
     } else {
       if (stored) claimants.set(stored.id, listing);
@@ -49,20 +50,22 @@ function pairing(tally) {
  */
 export function matchListings(products, listings, unread, tally) {
   const find = products.length > 0 ? storedProducts(products) : () => NOT_FOUND;
+  const findCorrected = correctedProducts(products);
   const pair = pairing(tally);
   const mentioned = new Set();
   const rowOfKey = new Map();
   function mention(listing) {
-    const found = find(listing);
+    const current = find(listing);
+    const found = current.products.length > 0 ? current : { former: true, products: findCorrected(listing) };
     for (const { id } of found.products) mentioned.add(id);
     return found;
   }
 
-  // A row that names its product's code has the first claim on it, wherever it stands.
-  const later = [];
+  // Wherever they stand, a row with a product's code has the first claim on it, and one with its former text the last.
+  const [later, last] = [[], []];
   for (const listing of listings) {
     const { row, code } = listing;
-    const { exact, products: candidates } = mention(listing);
+    const { exact, former, products: candidates } = mention(listing);
     const fault = faultOf(listing);
     const key = keyOf(listing);
     if (fault) tally.reject(row, fault);
@@ -70,10 +73,10 @@ export function matchListings(products, listings, unread, tally) {
     else {
       rowOfKey.set(key, row);
       if (exact || candidates.length === 0) pair(listing, candidates);
-      else later.push([listing, candidates]);
+      else (former ? last : later).push([listing, candidates]);
     }
   }
-  for (const [listing, candidates] of later) pair(listing, candidates);
+  for (const [listing, candidates] of [...later, ...last]) pair(listing, candidates);
 
   // A row whose strength or maker could not be read may be any product of its name.
   for (const { text, code, scope } of unread) {

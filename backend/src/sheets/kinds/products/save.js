@@ -1,8 +1,10 @@
 import { dayOf, instantOf } from '@drug-directory/core/dates';
 import { memoised } from '@drug-directory/core/derivation';
+import { asListedAfterImport } from '../../../catalogue/asListed.js';
 import { differs } from '../../../catalogue/changeSet.js';
 import { hasEndMark } from '../../cells/statuses.js';
 import { readLongText, readText } from '../../cells/text.js';
+import { withCorrections } from './corrections.js';
 import { joinedByPlus, textKey } from './keys.js';
 
 const AFTER_EXPORT = { leafletText: readLongText, scientificName: joinedByPlus, scientificNameAr: joinedByPlus };
@@ -30,9 +32,13 @@ function activeOf({ stored, active, text }) {
   return !stored || stored.active || stored.unlisted || (isMarked(stored) && !isMarked({ ...stored, ...text }));
 }
 
-function update(draft, { stored, row }, fields, { day, isStated, tally }) {
-  const { price } = row.values;
+function update(draft, { stored, row }, listed, { day, isStated, tally }) {
+  // Without a date of its own, the price that an official has since corrected is no news.
+  const repeatsPrice = !isStated && Boolean(row.values.price) && row.values.price === stored.asListed?.price;
+  const price = repeatsPrice ? null : row.values.price;
   const pricedOn = stored.priceUpdatedAt ? dayOfPrice(stored.priceUpdatedAt) : '';
+  const fields = withCorrections(stored, listed);
+  if (repeatsPrice || (fields !== listed && differs(fields, listed))) tally.count('keptCorrections');
   reviseText(stored, fields);
   if (price && day >= pricedOn) fields.price = price;
   else if (price) {
@@ -47,6 +53,7 @@ function update(draft, { stored, row }, fields, { day, isStated, tally }) {
   if (!changed && !confirmsPrice) return;
   if (fields.price && price !== stored.price) tally.priceChange(row, stored, price);
   if (Object.keys(fields).some((field) => fields[field] === null && stored[field] !== null)) tally.count('emptied');
+  fields.asListed = asListedAfterImport(stored, fields);
   draft.saveProduct(stored, fields, { date: day === pricedOn ? stored.priceUpdatedAt : instantOf(day), confirmsPrice });
 }
 
