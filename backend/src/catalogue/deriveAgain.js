@@ -1,6 +1,6 @@
 import { createSubstanceReader, readProduct } from '@drug-directory/core/derivation';
 import { resolvePair } from './interactionPairs.js';
-import { takesListedName } from './substances.js';
+import { learntFields } from './substances.js';
 
 const nameOf = ({ nameEn, nameAr }) => nameEn ?? nameAr;
 
@@ -11,8 +11,7 @@ function wantedNames(read, statements, products, interactions) {
     const { key, nameEn, nameAr, synonyms, interchangeable } = substance;
     if (!wanted.has(key)) wanted.set(key, { key, nameEn, nameAr, synonyms, interchangeable, stated: null });
     const fields = wanted.get(key);
-    if (takesListedName(fields, substance, read)) fields.nameAr = substance.listedNameAr;
-    return fields;
+    return Object.assign(fields, learntFields(fields, substance, read));
   }
   for (const statement of statements) (want(read(nameOf(statement))).stated ??= []).push(statement);
   for (const product of products) readProduct(product, read).substances.forEach(want);

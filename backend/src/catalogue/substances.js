@@ -1,13 +1,14 @@
 import { createSubstanceReader, readProduct } from '@drug-directory/core/derivation';
 
 /**
- * A list's Arabic name for a substance replaces the starting one, but not the operator's or an earlier list's, and not
- * if it is known to name something else.
+ * What a record learns from a list's Arabic name for its substance, or null. Lists misspell, so beside a name from the
+ * starting table or the operator it is only a spelling to search by. One that names something else is never taken.
  */
-export function takesListedName(record, { key, nameAr, listedNameAr }, read) {
-  if (!listedNameAr || record.nameAr !== nameAr || record.stated?.some((statement) => statement.nameAr)) return false;
+export function learntFields(record, { key, nameAr, synonyms, listedNameAr }, read) {
+  if (!listedNameAr || record.nameAr !== nameAr || record.synonyms.length > synonyms.length) return null;
   const named = read(listedNameAr);
-  return !named.known || named.key === key;
+  if (named.known || named.key === key) return null;
+  return nameAr ? { synonyms: [...synonyms, listedNameAr] } : { nameAr: listedNameAr };
 }
 
 /**
@@ -30,9 +31,10 @@ export function openSubstances(changes, scientificNames) {
   }
 
   function idOf(substance) {
-    const { key, nameEn, nameAr, synonyms, interchangeable, listedNameAr } = substance;
+    const { key, nameEn, nameAr, synonyms, interchangeable } = substance;
     const record = byKey.get(key) ?? save(null, { key, nameEn, nameAr, synonyms, interchangeable, stated: null });
-    if (takesListedName(record, substance, read)) save(record, { nameAr: listedNameAr });
+    const learnt = learntFields(record, substance, read);
+    if (learnt) save(record, learnt);
     return record.id;
   }
 

@@ -1,4 +1,5 @@
 import { oncePer, productsOfScientificName } from '../catalogue/index.js';
+import { isBrandSpecific, mustBeStated } from './cautions.js';
 import { INJECTED_ROUTES } from './forms.js';
 import { doseKeysOf, likeKey } from './measures.js';
 
@@ -33,15 +34,22 @@ function unknownOf(catalogue, product) {
   return ids.some((id) => !saltIn(product, id) && hasSeveralSalts(catalogue, id, composition.route)) ? 'salt' : null;
 }
 
-const isInterchangeable = (catalogue, { scientificNameIds }) =>
-  scientificNameIds.every((id) => catalogue.scientificNames.get(id)?.interchangeable !== false);
+const isInterchangeable = (catalogue, { scientificNameIds, composition }) =>
+  scientificNameIds.every((id) => {
+    const record = catalogue.scientificNames.get(id);
+    return record?.interchangeable !== false && !(composition && isBrandSpecific(record, composition));
+  });
 
 /** The active products that are certainly the same medicine, in no order. docs/equivalents.md has the rules. */
 export function equivalentsOf(catalogue, product) {
   if (!isInterchangeable(catalogue, product) || unknownOf(catalogue, product)) return [];
   const { composition, scientificNameIds: ids } = product;
-  const sameSalt = (other, id) =>
-    saltIn(other, id) === saltIn(product, id) || !hasSeveralSalts(catalogue, id, composition.route);
+  function sameSalt(other, id) {
+    const [own, others] = [saltIn(product, id), saltIn(other, id)];
+    if (own === others) return true;
+    const record = catalogue.scientificNames.get(id);
+    return !hasSeveralSalts(catalogue, id, composition.route) && !mustBeStated(record, own ?? others, composition);
+  }
   return productsOfScientificName(catalogue, ids[0]).filter(
     (other) =>
       other.active &&
@@ -49,7 +57,8 @@ export function equivalentsOf(catalogue, product) {
       other.scientificNameIds.length === ids.length &&
       other.composition?.route === composition.route &&
       likeKey(other) === likeKey(product) &&
-      ids.every((id) => sameSalt(other, id)),
+      ids.every((id) => sameSalt(other, id)) &&
+      isInterchangeable(catalogue, other),
   );
 }
 

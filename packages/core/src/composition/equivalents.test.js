@@ -19,6 +19,13 @@ const EQUIVALENT = {
   'a qualifier in the name and in the column': ['A XR | Metformin | 500 mg | Tab', 'B | Metformin | 500 mg | Prolonged-release tablet'],
   'one ampoule, written two ways': ['A 75MG/3ML 5 I.M. AMP. | Diclofenac sodium', 'B | Diclofenac Na | 25 mg/ml | Solution | Intramuscular | 10 | 3 ml'],
   'two pressurised inhalers': ['A Evohaler | Salbutamol | 100 mcg | Inhaler', 'B | Salbutamol | 100 mcg/dose | Metered-dose inhaler'],
+  'a powder with its solvent': ['A | Ceftriaxone | 1 g | Vial IV | | 1 vial + 10 ml WFI', 'B | Ceftriaxone | 1 g | IV injection'],
+  'a dry syrup': ['A | Amoxicillin | 250 mg/5 ml | شراب جاف', 'B | Amoxicillin | 250 mg/5 ml | Susp'],
+  'a cream that is only made for the skin': ['A | Fusidic acid | 2% | كريم', 'B | Fusidic acid | 2% | Cream | Topical'],
+  'a gel in a large tube': ['A | Diclofenac | 1% | جل | | 30 جم', 'B | Diclofenac | 1% | Gel | Topical'],
+  "a painkiller's suppository": ['A | Paracetamol | 125 mg | تحاميل', 'B | Paracetamol | 125 mg | Supp | Rectal'],
+  'dental cartridges': ['A | Mepivacaine | 3% | Solution | Dental | 50 | 1.8 ml | Cartridge', 'B CARTRIDGE | Mepivacaine | 30 mg/ml | Injection | Dental | 1 | 1.8 ml'],
+  'pills of 21 days': ['A | Desogestrel, Ethinylestradiol | 150, 30 mcg | Tab | | 21', 'B | Desogestrel, Ethinylestradiol | 150, 30 mcg | Tab | | 3 x 21'],
   'a powder, whatever its solvent': ['A 1 GM I.V. VIAL | Ceftriaxone', 'B | Ceftriaxone | 1000 mg | Powder for injection | Intravenous | 1 | 10 ml'],
 };
 
@@ -48,6 +55,14 @@ const DIFFERENT = {
   'a depot': ['Depo-A 40 MG VIAL | Methylprednisolone', 'Solu-A 40 MG VIAL | Methylprednisolone'],
   'a solution and a powder that makes it': ['A | Gemcitabine | 40 mg/ml | Solution | IV | 1 | 25 ml', 'B lyophilisate | Gemcitabine | 40 mg/ml | Solution | IV | 1 | 25 ml'],
   'a concentrate and a powder': ['A 100 MG VIAL CONCENTRATE | Remdesivir', 'B 100 MG VIAL POWDER | Remdesivir'],
+  'a fatty ointment': ['A | Diflucortolone | 0.1% | Ointment | Topical', 'B fatty | Diflucortolone | 0.1% | Ointment | Topical'],
+  'mixed micelles': ['A 10 MG AMP | Vitamin K1', 'A MM 10 MG AMP | Vitamin K1'],
+  'a twice-daily version': ['A 0.3% EYE DROPS | Tobramycin', 'A 2X 0.3% EYE DROPS | Tobramycin'],
+  'in the mouth and in water': ['A 4 MG ORALLY DIS. TABS | Ondansetron', 'B 4 MG DISPERSIBLE TABS | Ondansetron'],
+  'a salt that halves the dose': ['A | Caffeine | 20 mg/ml | Oral solution', 'B | Caffeine citrate | 20 mg/ml | Oral solution'],
+  'a depot ester and no salt': ['A 50 MG AMP | Zuclopenthixol', 'B 50 MG AMP | Zuclopenthixol decanoate'],
+  "a steroid's suspension and no salt": ['A 40 MG VIAL | Methylprednisolone', 'B 40 MG VIAL | Methylprednisolone acetate'],
+  'pills of 21 and 28 days': ['A | Desogestrel, Ethinylestradiol | 150, 30 mcg | Tab | | 21', 'B | Desogestrel, Ethinylestradiol | 150, 30 mcg | Tab | | 28'],
   inhalers: ['A Diskus | Salbutamol | 100 mcg | Inhaler', 'B Evohaler | Salbutamol | 100 mcg | Inhaler'],
   'a qualifier in the Arabic name alone': [TABLET, ['B | Metformin | 500 mg | Tab', { tradeNameAr: 'بلقيس ريتارد' }]],
   ...Object.fromEntries(
@@ -65,6 +80,10 @@ const UNKNOWN = [
   ['form', 'A suspension | Amlodipine | 5 mg | Tablet'],
   ['route', 'A ear drops | Chloramphenicol | 5% | Drops | Ophthalmic'],
   ['route', 'A | Aciclovir | 3% | Ointment'],
+  ['route', 'A | Gentamicin | 0.3% | Ointment | | 5 g'],
+  ['route', 'A | Clotrimazole | 1% | Cream | | 20 g'],
+  ['route', 'A | Metronidazole | 500 mg | Suppository'],
+  ['route', 'A vaginal | Ketoconazole | 2% | Cream | Topical'],
   ['release', 'A prolonged release | Mesalazine | 500 mg | Gastro-resistant tablet'],
   ['volume', 'A | Ketamine | 50 mg/ml | Injection'],
   ['volume', 'A 200MG/100ML | Ciprofloxacin | 2 mg/ml | Infusion | | 1 | 200 ml'],
@@ -118,6 +137,20 @@ test('biologicals and marked substances have none, until the operator says other
   }
   assert.deepEqual(equivalentIds(twice('Heparin'), [{ nameEn: 'Heparin', interchangeable: true }]), [['1'], ['0']]);
   assert.deepEqual(equivalentIds([TABLET, TABLET], [{ nameEn: 'Metformin', interchangeable: false }]), [[], []]);
+});
+
+test('some substances have none in the forms whose brands differ, and keep them in others', () => {
+  for (const [substance, differing, alike] of [
+    ['Diltiazem', '120 mg | SR capsule', '60 mg | Tablet'],
+    ['Lithium carbonate', '400 mg | CR tablet', '300 mg | Tablet'],
+    ['Beclometasone', '100 mcg | Metered-dose inhaler', '50 mcg | Nasal spray'],
+    ['Betamethasone dipropionate', '0.05% | Ointment | Topical', '5 mg | Ampoule'],
+  ]) {
+    const twice = (cells) => [1, 2].map(() => `A | ${substance} | ${cells}`);
+    assert.deepEqual(equivalentIds(twice(differing)), [[], []], substance);
+    assert.equal(whyOfFirst(twice(differing)).reason, 'notInterchangeable', substance);
+    assert.deepEqual(equivalentIds(twice(alike)), [['1'], ['0']], substance);
+  }
 });
 
 test('a discontinued product has equivalents and is none', () => {

@@ -75,3 +75,10 @@ test("a country's names are one, and an unknown one stays as written", () => {
   assert.deepEqual([countryLabel('U.S.A.', 'en'), countryLabel('Yemen', 'ar')], ['United States', 'اليمن']);
   assert.deepEqual([countryLabel('NA', 'ar'), countryLabel(null, 'ar')], ['NA', null]);
 });
+
+test('a spray is priced by the dose or by the ml, whichever its strength is given in', () => {
+  const perOf = (strength, size) =>
+    unitPriceOf(productOf(`A | X | ${strength} | Nasal spray | | 1 | ${size}`), 600)?.per;
+  assert.deepEqual([perOf('50 mcg', '120 doses'), perOf('50 mcg', '15 ml')], ['dose', undefined]);
+  assert.deepEqual([perOf('0.05%', '120 doses'), perOf('0.05%', '15 ml')], [undefined, 'ml']);
+});

@@ -39,5 +39,7 @@ export function unitPriceOf({ composition }, price) {
   const { form, count, size, sizeUnit } = composition;
   const { measure } = FORMS[form];
   if (measure === 'piece' || measure === 'container') return { price: price / count, per: pieceOf(form) };
+  // Sprays of one strength are ranked together, so each is priced by what that strength is given in.
+  if (form === 'spray' && composition.amounts && (sizeUnit === 'dose') === Boolean(composition.per)) return null;
   return size ? { price: price / (count * size), per: sizeUnit } : null;
 }

@@ -14,6 +14,8 @@ export const SALT_NAMES = {
   phosphate: 'فوسفات',
   diphosphate: 'ديفوسفات',
   nitrate: 'نترات',
+  mononitrate: 'مونونترات',
+  methylsulfate: 'ميثيلسلفات',
   acetate: 'أسيتات',
   diacetate: 'دياسيتات',
   citrate: 'سترات',

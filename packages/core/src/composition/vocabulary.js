@@ -49,6 +49,7 @@ export const TRAITS = {
   lacquer: named('nail', 'للأظافر'),
   viscous: named('viscous', '(لزج)'),
   sprinkle: named('sprinkle', '(تُنثر على الطعام)'),
+  micellar: named('micellar', '(مذيلات مختلطة)'),
   fatty: named('fatty', 'دهني'),
   suspension: named('suspension', '(معلق)'),
   emulsion: named('emulsion', '(مستحلب)'),

@@ -2,8 +2,10 @@ import { SPOONFUL_ML } from '../composition/index.js';
 import { readPack } from './pack.js';
 import { readPresentation } from './presentation.js';
 import { asOneList, readStrength } from './strength.js';
+import { usualRoute } from './usualRoute.js';
 
 const COLUMNS = ['form', 'route', 'unit', 'pack', 'size'];
+const isSpoonful = ({ volume }) => volume === SPOONFUL_ML;
 
 /** A powder's volume is only its solvent's. A liquid keeps `ml` without a size, to say that its volume is unknown. */
 function injectionSize({ size, sizeUnit }, state) {
@@ -11,11 +13,11 @@ function injectionSize({ size, sizeUnit }, state) {
   return { size, sizeUnit: sizeUnit ?? (state === 'liquid' ? 'ml' : null) };
 }
 
-/** Only what is swallowed is dosed by the spoonful. */
-const isSpooned = ({ form, route }, listed, named) =>
-  route === undefined &&
-  (form === 'suspension' || form === 'solution') &&
-  listed.concat(named).some(({ volume }) => volume === SPOONFUL_ML);
+/** The route where the row is silent. Only what is swallowed is dosed by the spoonful. */
+function unstatedRoute(form, size, quantities, substances) {
+  const spooned = (form === 'suspension' || form === 'solution') && quantities.some(isSpoonful);
+  return spooned ? 'oral' : usualRoute({ form, size }, substances);
+}
 
 /** What a row's columns say, which many products share. Its trade name can still add to that, or contradict it. */
 export function readColumns(written, phraseOf) {
@@ -37,10 +39,11 @@ export function describe(name, columns, ingredients, phraseOf) {
   const { form, release, traits, state } = presentation;
   const pack = readPack(name, listed, columns, presentation);
   const named = strengthText ? pack.others.concat(adjacent) : pack.others;
-  const strength = readStrength(named, listed, repeats ? 0 : substances.length || 1, { form, size: pack.size });
+  const count = repeats || presentation.mixed ? 0 : substances.length || 1;
+  const { amounts, units, per } = readStrength(named, listed, count, { form, state, size: pack.size });
 
-  const { amounts, units, per } = strength;
   const { size, sizeUnit } = form === 'injection' ? injectionSize(pack, state) : pack;
-  const route = presentation.route ?? (isSpooned(presentation, listed, named) ? 'oral' : null);
+  const route =
+    presentation.route === undefined ? unstatedRoute(form, size, listed.concat(named), substances) : presentation.route;
   return { salts, qualifiers, amounts, units, per, form, route, release, traits, count: pack.count, size, sizeUnit };
 }

@@ -1,6 +1,6 @@
-import { hasArabic, tidy } from '../text/index.js';
+import { hasArabic, latinDigits, tidy } from '../text/index.js';
 import { splitIngredients } from './joints.js';
-import { saltOf } from './salts.js';
+import { saltOf, withoutHydrate } from './salts.js';
 import { AMOUNT } from './substances.js';
 
 /** Amounts that stand beside their substances, rewritten as a strength column. All must have one, in the same volume. */
@@ -13,12 +13,30 @@ function adjacentAmounts(parts) {
   return split.map(([amount]) => amount).join(' + ') + (basis ? `/${basis}` : '');
 }
 
+const VITAMIN = /^vit(?:amin)?s?\b\W*([a-k])/i;
+const VITAMIN_CODE = /^(?:([a-ek])\d{0,2}|\d{1,2})(?=$| +\d)/i;
+
+/** "Vitamin B1 + B6 + 12" says "vitamin" once for all. */
+function withVitaminsNamed(parts) {
+  let letter;
+  return parts.map((part) => {
+    const code = letter && VITAMIN_CODE.exec(part);
+    if (code && (code[1] || /b/i.test(letter))) {
+      letter = code[1] ?? letter;
+      return `Vitamin ${code[1] ? '' : letter}${part}`;
+    }
+    letter = VITAMIN.exec(part)?.[1];
+    return part;
+  });
+}
+
 const columnOf = (substances, field) =>
   substances.some((substance) => substance[field]) ? substances.map((substance) => substance[field]) : null;
 
 /** The distinct substances of an ingredients cell. */
-export function readIngredients(text, readSubstance) {
-  const parts = splitIngredients(text);
+export function readIngredients(written, readSubstance) {
+  const text = latinDigits(written);
+  const parts = /vit/i.test(text) ? withVitaminsNamed(splitIngredients(text)) : splitIngredients(text);
   const substances = [];
   // Two salts of one substance have two amounts, and only one place for them.
   let repeats = false;
@@ -44,9 +62,12 @@ export function readIngredients(text, readSubstance) {
 export function withArabicName(substances, text) {
   if (!text || substances.length !== 1 || !hasArabic(text) || splitIngredients(text).length !== 1) return substances;
   const [substance] = substances;
-  const words = tidy(text.replace(AMOUNT, ' ')).split(' ');
-  const bare = substance.salt ? words.filter((word) => !saltOf(word)) : words;
+  const name = substance.nameEn ?? substance.nameAr;
+  const words = withoutHydrate(tidy(text.replace(AMOUNT, ' ').replace(/\p{Cc}/gu, ' ')));
+  const saltIsName = !substance.salt && name.split(' ').some(saltOf);
+  const bare = saltIsName ? words : words.filter((word) => !saltOf(word));
   // A salt that could not be taken off would name every other salt too.
-  const certain = !substance.salt || bare.length <= (substance.nameEn ?? substance.nameAr).split(' ').length;
-  return certain && bare.length > 0 ? [{ ...substance, listedNameAr: bare.join(' ') }] : substances;
+  const certain = !substance.salt || bare.length <= name.split(' ').length;
+  const listedNameAr = bare.join(' ').replace(/ی/g, 'ي').replace(/ک/g, 'ك');
+  return certain && hasArabic(listedNameAr) ? [{ ...substance, listedNameAr }] : substances;
 }

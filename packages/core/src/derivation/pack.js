@@ -4,6 +4,7 @@ const MAX_COUNT = 10000;
 /** Above this, a lone number before "tablets" is a strength. */
 const MAX_LONE_COUNT = 120;
 const SMALLEST_INFUSION_ML = 50;
+const LARGEST_SACHET = 50;
 const NO_SIZE = { size: null, sizeUnit: null };
 const CONTAINERS_OF_MANY = ['strip', 'box'];
 
@@ -30,11 +31,12 @@ function countOf(quantities) {
 }
 
 /** The numbers that count something. `couldCount` judges one with no strength before it, as in "Brand 50 tablets". */
-function countsIn({ quantities }, form, couldCount) {
+function countsIn({ quantities }, { form, containers }, couldCount) {
   let afterStrength = false;
   return quantities.filter((quantity, index) => {
     afterStrength ||= !isBare(quantity);
     if (!isBare(quantity)) return false;
+    if (quantity.counts?.[1] === 'syringe' && containers.has('vial')) return false;
     if (quantity.multiplied || quantities[index + 1]?.multiplied) return true;
     if (!quantity.counts || (quantity.counts[0] === 'form' && FORMS[form]?.measure !== 'piece')) return false;
     return afterStrength || couldCount(quantity.numbers[0]);
@@ -64,6 +66,16 @@ function isOneContainer({ form, containers }, size) {
   );
 }
 
+function isDoubtful(count, size, counts, { form, containers }) {
+  if (count > MAX_COUNT) return true;
+  // A pack of "100" beside "100 ml" is more likely the size again than a hundred bottles.
+  if (count === size && (isPoured(form) || size >= SMALLEST_INFUSION_ML)) return true;
+  if (!isPoured(form)) return false;
+  // "Shampoo 2*1" is two in one, and "20 sachets 300 ml" gives their total.
+  const inOne = counts.length === 2 && counts[1].numbers[0] === 1;
+  return inOne || (containers.has('sachet') && size > LARGEST_SACHET);
+}
+
 /** How many tablets or containers the pack holds, how much each container holds, and the name's `others` quantities. */
 export function readPack(name, listed, { form: formColumn, pack, size: sizeColumn }, presentation) {
   const { form } = presentation;
@@ -74,15 +86,14 @@ export function readPack(name, listed, { form: formColumn, pack, size: sizeColum
   );
 
   let packed = countOf(pack.quantities);
-  if (packed === undefined) packed = countOf(countsIn(formColumn, form, () => true));
+  if (packed === undefined) packed = countOf(countsIn(formColumn, presentation, () => true));
   const couldCount = (number) =>
     packed ? number === packed : number <= MAX_LONE_COUNT && number !== listed[0]?.numbers[0];
-  const counts = countsIn(name, form, couldCount);
+  const counts = countsIn(name, presentation, couldCount);
   const named = countOf(counts);
   let count = packed && named && packed !== named ? null : (packed ?? named);
   if (packed === undefined && named === undefined) count = isOneContainer(presentation, size) ? 1 : null;
-  // A pack of "100" beside "100 ml" is more likely the size again than a hundred bottles.
-  if (count > MAX_COUNT || (count > 1 && count === size && isPoured(form))) count = null;
+  if (count > 1 && isDoubtful(count, size, counts, presentation)) count = null;
 
   const others = name.quantities.filter((quantity) => !isSize(quantity, form) && !counts.includes(quantity));
   return { count: count ?? null, size, sizeUnit, others };

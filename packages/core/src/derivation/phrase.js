@@ -1,20 +1,7 @@
-import { fold } from '../text/index.js';
 import { isNumber, quantityAt } from './quantities.js';
 import { lookUp } from './tables.js';
+import { tokensOf } from './tokens.js';
 import { factsByStem, OPENINGS, WORDS } from './words.js';
-
-const TOKEN = /[a-zμ]+|\d+(?:[.,]\d+)*|(?<![a-z.])\.\d+|[\u0621-\u064a]+|[%/\\+,&;:*×-]/g;
-/** Numbers that are no amounts: the "B12" of a vitamin, a formula's "F-9", a concentrate's "35X". */
-const CODE = /\b[a-wyz]-?\d+\b(?![.,/]\d|\s*(?:[mµμu]c?g|gm?\b|i\.?u|ml|%))|\b\d+x\b(?!\s*\d)/g;
-
-/** Thousands parted by spaces, which are then judged like those parted by commas. */
-const SPACED_NUMBER = /(?<![\d.,])\d{1,3}(?: +\d{3})+(?= *(?:mc?g|i\.?u|u\b|unit))/g;
-
-const tokensOf = (text) =>
-  fold(text)
-    .replace(CODE, ' code ')
-    .replace(SPACED_NUMBER, (number) => number.replace(/ +/g, ','))
-    .match(TOKEN) ?? [];
 
 /** The longest known run of words that starts at `start`, or else that one word. */
 function wordAt(tokens, start) {

@@ -19,6 +19,8 @@ const ONLY_FOR = {
   cartridge: ['injection'],
   concentrate: ['solution'],
   soluble: ['tablet'],
+  fatty: ['cream', 'ointment'],
+  micellar: ['injection'],
 };
 
 const only = (values) => (values.size === 1 ? [...values][0] : null);
@@ -26,6 +28,7 @@ const only = (values) => (values.size === 1 ? [...values][0] : null);
 function formFromState(states, containers, routes, devices) {
   if (routes.length > 0 && routes.every((route) => INJECTED_ROUTES.includes(route))) return 'injection';
   if (routes.length === 0 && INJECTION_CONTAINERS.some((container) => containers.has(container))) return 'injection';
+  if (routes.includes('mouth') && containers.has('cartridge')) return 'injection';
   if (routes.includes('inhaled') && (devices.size > 0 || states.has('powder'))) return 'inhaler';
   const liquids = new Set([...states].filter((state) => state !== 'powder' && state !== 'liquid'));
   if (containers.has('sachet') && (states.has('powder') || states.size === 0)) return 'sachet';
@@ -38,7 +41,7 @@ function formOf(forms, states, containers, routes, devices) {
   if (routes.includes('inhaled') && (forms.has('capsule') || forms.has('spray'))) forms.add('inhaler');
   for (const form of forms) ABSORBS[form]?.forEach((absorbed) => forms.delete(absorbed));
   const form = only(forms);
-  if (form === 'syrup' && states.has('suspension')) return 'suspension';
+  if (form === 'syrup' && (states.has('suspension') || states.has('powder'))) return 'suspension';
   return form;
 }
 
@@ -66,6 +69,13 @@ function traitsOf(form, stated, states, devices) {
   return traits.length > 0 ? [...new Set(traits)].sort() : null;
 }
 
+/** What comes with a solvent and is not called a liquid is a powder. */
+function stateOf(states, stated, extras) {
+  if (states.has('powder')) return 'powder';
+  if (states.size > 0 || stated.has('concentrate')) return 'liquid';
+  return extras.has('solvent') ? 'powder' : null;
+}
+
 /** The kind of form, route, release and further qualifiers. What the name and the columns disagree on is null. */
 export function readPresentation(name, columns) {
   const { form: formColumn, unit, pack } = columns;
@@ -76,6 +86,7 @@ export function readPresentation(name, columns) {
   if (forms.size === 0 && states.size === 0) valuesOf('form', unit, pack).forEach((form) => forms.add(form));
   const containers = valuesOf('container', name, formColumn, unit, pack);
   const stated = valuesOf('trait', name, formColumn, unit);
+  const extras = valuesOf('with', name, formColumn, pack);
   const found = formOf(forms, states, containers, routes ?? [], devices);
   const form = contradictsState(found, name) || contradictsState(found, formColumn) ? null : found;
   return {
@@ -83,7 +94,8 @@ export function readPresentation(name, columns) {
     route: routeOf(routes, form),
     release: releaseOf(valuesOf('release', name, formColumn)),
     traits: traitsOf(form, stated, states, devices),
-    state: states.has('powder') ? 'powder' : states.size > 0 || stated.has('concentrate') ? 'liquid' : null,
+    state: stateOf(states, stated, extras),
+    mixed: extras.has('otherStrengths'),
     containers,
   };
 }

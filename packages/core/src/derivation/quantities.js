@@ -14,6 +14,7 @@ const UNIT_WORDS = wordTable({
   ml: 'ml mls cc مل ملل مللي',
   l: 'l lt litre litres liter لتر',
   dose: 'dose doses df actuation actuations act puff puffs metered جرعة جرعات بخة',
+  length: 'cm mm',
   h: 'h hr hrs hour hours ساعة',
 });
 const SCALES = new Map(
@@ -31,7 +32,7 @@ function numberOf(text, unit) {
   if (text.length < 4 && !text.includes(',')) return Number(text);
   const grouped = /^[1-9]\d{0,2}([.,]\d{3})+$/.test(text);
   if (grouped && (unit === 'IU' || /,000$/.test(text))) return Number(text.replace(/[.,]/g, ''));
-  if (grouped && /,|\.000$/.test(text)) return NaN;
+  if ((grouped && /,|\.000$/.test(text)) || /[1-9]\d*\.0{4,}$/.test(text)) return NaN;
   return Number(text.replace(',', '.'));
 }
 
@@ -40,7 +41,8 @@ function unitAt(tokens, at) {
   let end = at + 1;
   if (tokens[at] === 'm' && tokens[end] === 'i') end++;
   if (tokens[end - 1] === 'i' && tokens[end] === 'u') return { unit: end > at + 1 ? 'MIU' : 'IU', end: end + 1 };
-  const unit = UNIT_WORDS.get(tokens[at]) ?? null;
+  // "H.G." is hard gelatin, not hours.
+  const unit = tokens[at] === 'h' && tokens[end] === 'g' ? null : (UNIT_WORDS.get(tokens[at]) ?? null);
   return { unit, end: unit ? at + 1 : at };
 }
 

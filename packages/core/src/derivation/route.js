@@ -30,7 +30,7 @@ const POSSIBLE = {
   capsule: ['oral', 'vaginal'],
   syrup: ['oral'],
   suppository: ['rectal', 'vaginal'],
-  injection: INJECTED_ROUTES,
+  injection: [...INJECTED_ROUTES, 'mouth'],
   cream: SKIN_AND_OPENINGS.filter((route) => route !== 'oral'),
   ointment: SKIN_AND_OPENINGS.filter((route) => route !== 'oral'),
   drops: SKIN_AND_OPENINGS,

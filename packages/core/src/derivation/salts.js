@@ -21,6 +21,7 @@ const OTHER_SPELLINGS = {
   erbumine: 'tert-butylamine butylamine',
   trometamol: 'tromethamine',
   diethylamine: 'diethylammonium',
+  methylsulfate: 'metilsulfate',
   hyclate: 'hyclat',
 };
 const SALTS = wordTable(
@@ -32,7 +33,9 @@ const SALTS = wordTable(
   ),
 );
 const HYDRATE =
-  /-?\b(?:(?:mono|di|tri|tetra|penta|hexa|hepta|hemi|sesqui|hemipenta|de)-?)?(?<!chloral )hydrated?\b|\.?\s*\d*\s*h2o\b|\banhydrous\b/gi;
+  /-?\b(?:(?:mono?|di|tri|tetra|penta|hexa|hepta|hemi|sesqui|hemipenta|de)-?)?(?<!chloral )hydrated?\b|\.?\s*\d*\s*h2o\b|\banhydrous\b|\bmono\s*$|(?:(?:[اأ]حادي|ثنائي|ثلاثي|مونو|تراي)\s*)(?:ال)?هيدرا?ت/gi;
+/** Where an ester sits, or which isomer a salt is: "17-valerate", "L-tartrate". */
+const LOCANT = /(?<=[a-z][ -])(?:17|21|l)[ -](?=valerate|butyrate|acetate|propionate|tartrate)/gi;
 const FILLERS = wordSet('as base salt bp usp');
 const ACID_SALTS = { sulfate: 'bisulfate', tartrate: 'bitartrate' };
 
@@ -45,7 +48,8 @@ const HEADS = wordSet(`aluminium aluminum ammonium barium bismuth chromic chromi
 export const saltOf = (word) => lookUp(SALTS, fold(word));
 
 /** A name's words without its water, since a hydrate is no salt. */
-export const withoutHydrate = (text) => wordsOf(text.replace(HYDRATE, ' ')).filter((word) => !FILLERS.has(word));
+export const withoutHydrate = (text) =>
+  wordsOf(text.replace(HYDRATE, ' ').replace(LOCANT, ' ')).filter((word) => !FILLERS.has(word));
 
 const namesSubstance = (word) => word.length > 2 && !saltOf(word) && !HEADS.has(fold(word)) && !/^\(?i+\)?$/.test(word);
 

@@ -1,6 +1,19 @@
 import { fold } from '../text/index.js';
 
-const ABBREVIATIONS = { vit: 'vitamin', sod: 'sodium', pot: 'potassium' };
+const ABBREVIATIONS = {
+  vit: 'vitamin',
+  sod: 'sodium',
+  pot: 'potassium',
+  ca: 'calcium',
+  cu: 'copper',
+  mn: 'manganese',
+  zn: 'zinc',
+  aluminum: 'aluminium',
+  ext: 'extract',
+};
+const VITAMIN = /\b(?:vit|vitamins) ?(?=(?:[acdek]|[bdk]\d+)$)/;
+/** "K" is potassium only after these: elsewhere it is a vitamin or part of a name. */
+const POTASSIUM = /(?<=diclofenac|losartan|clavulanate)[ -]k$/;
 const HAS_LETTER_OR_DIGIT = /[\p{L}\d]/u;
 
 /** A name's words in lower case, with the usual abbreviations written out. */
@@ -9,6 +22,8 @@ export const wordsOf = (text) =>
     .toLowerCase()
     .replace(/(?<=[a-z]{3})\./g, ' ')
     .replace(/sulph/g, 'sulf')
+    .replace(VITAMIN, 'vitamin ')
+    .replace(POTASSIUM, ' potassium')
     .split(/\s+/)
     .filter((word) => HAS_LETTER_OR_DIGIT.test(word))
     .map((word) => (Object.hasOwn(ABBREVIATIONS, word) ? ABBREVIATIONS[word] : word));

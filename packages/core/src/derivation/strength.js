@@ -51,7 +51,7 @@ function agrees(named, listed, { size, form }) {
 }
 
 /** A tablet has no strength "per ml", and a syrup's or cream's "250 mg" does not say in how much. */
-function fitted(quantity, form) {
+function fitted(quantity, { form, state }) {
   const { units, basis } = quantity;
   const measure = FORMS[form]?.measure;
   if (!hasUnits(quantity) || !plainAmounts(quantity).every((amount) => amount > 0 && amount < Infinity)) return UNKNOWN;
@@ -67,20 +67,20 @@ function fitted(quantity, form) {
     ? quantity.per || units.some((unit) => unit !== '%') || sum(amounts) > 100
     : !(amounts[0] < Infinity) || (per && units[0] === 'mg' && amounts[0] > MAX_CONCENTRATION);
   const misfit = per ? measure === 'piece' : measure === 'ml' || measure === 'g';
-  return impossible || misfit ? UNKNOWN : { amounts, units, per };
+  // The per cent of a powder is not that of the liquid made from it.
+  const undiluted = percent && state === 'powder' && form === 'solution';
+  return impossible || misfit || undiluted ? UNKNOWN : { amounts, units, per };
 }
 
-function fromNameAlone(named, { form, size }) {
+function fromNameAlone(named, product) {
   const first = named.find(hasUnits);
   if (!first || first.amounts.length > 1) return UNKNOWN;
   // The grams of a sachet are as often its weight as its dose.
-  if (form === 'sachet' && first.written[0] === 'g') return UNKNOWN;
-  if (named.length === 1) return fitted(first, form);
+  if (product.form === 'sachet' && first.written[0] === 'g') return UNKNOWN;
+  if (named.length === 1) return fitted(first, product);
   const chosen = named.find((each) => hasUnits(each) && isConcentration(each)) ?? first;
-  const consistent = named.every((other) =>
-    hasUnits(other) ? agrees(other, chosen, { form, size }) : !other.numbers[1],
-  );
-  return consistent ? fitted(chosen, form) : UNKNOWN;
+  const consistent = named.every((other) => (hasUnits(other) ? agrees(other, chosen, product) : !other.numbers[1]));
+  return consistent ? fitted(chosen, product) : UNKNOWN;
 }
 
 /** A column often drops the unit or the "/5 ml" that the name keeps. */
@@ -108,12 +108,12 @@ export function asOneList(quantities) {
 }
 
 /** The amount of each of `count` substances, from the parallel strength column, checked against those `named`. */
-export function readStrength(named, strength, count, { form, size }) {
-  if (strength.length === 0) return count === 1 ? fromNameAlone(named, { form, size }) : UNKNOWN;
+export function readStrength(named, strength, count, product) {
+  if (strength.length === 0) return count === 1 ? fromNameAlone(named, product) : UNKNOWN;
 
   const [listed] = strength;
   if (strength.length > 1 || listed.amounts.length !== count) return UNKNOWN;
   const stated = named.some(hasUnits) ? named.filter((each) => hasUnits(each) || each.numbers.length > 1) : named;
   const chosen = stated.find((each) => completes(each, listed)) ?? listed;
-  return stated.every((each) => agrees(each, chosen, { form, size })) ? fitted(chosen, form) : UNKNOWN;
+  return stated.every((each) => agrees(each, chosen, product)) ? fitted(chosen, product) : UNKNOWN;
 }

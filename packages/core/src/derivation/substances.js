@@ -14,8 +14,15 @@ const BRACKET = /[([]([^()[\]]*)[)\]]?/g;
 const FORMULATION = /\b(?:(?:pegylated )?liposomal|microni[sz]ed)\b/i;
 /** Other acids' salts are dosed as the acid. These are not, so writing the acid rules its salts out. */
 const FREE_ACID = /(?:valproic|mycophenolic) acid/i;
+const EQUIVALENT_TO = /\b(?:eq|equiv|equivalent|corresponds|corresponding)\b\.? ?to\b/gi;
 const NOT_PLAIN = /[^ -~]/;
 const NO_SYNONYMS = Object.freeze([]);
+
+/** The entry of a name that is followed by its own synonym, as in "cholecalciferol vitamin D3". */
+function saidTwice(words, table) {
+  const entry = words.length > 1 ? table.get(spellingKey(words.slice(0, 1))) : undefined;
+  return entry?.known && entry === table.get(spellingKey(words.slice(1))) ? entry : undefined;
+}
 
 function identify(text, table) {
   const all = withoutHydrate(text);
@@ -28,8 +35,10 @@ function identify(text, table) {
   if (afterSalt?.known) return { key: afterSalt.key, entry: afterSalt, words: all.slice(1), salts: [saltOf(all[0])] };
   const { words, salts } = withoutSalt(all);
   const key = salts.length > 0 ? spellingKey(words) : wholeKey;
-  const entry = whole ?? table.get(key);
-  return { key: entry?.key ?? key, entry, words, salts };
+  const entry = whole ?? table.get(key) ?? saidTwice(words, table);
+  // The calcium of "leucovorin calcium" is already in the name Calcium folinate.
+  const isNew = (salt) => !entry?.known || !entry.nameEn?.toLowerCase().includes(salt);
+  return { key: entry?.key ?? key, entry, words, salts: salts.filter(isNew) };
 }
 
 /**
@@ -48,6 +57,7 @@ function identifyWithBrackets(text, table) {
     const after = withoutHydrate(text.slice(index + bracket.length).replace(BRACKET, ' '));
     if (words.every(saltOf)) found.salts.push(...words.map(saltOf));
     else if (inner.key === found.key) found.salts.push(...inner.salts);
+    else if (found.entry?.known && inner.key === identify(text.slice(0, index), table).key) continue;
     // A vitamin's letter names a family, and its bracket says which member.
     else if (inner.entry?.known && !found.entry?.known && /^vitamin\w\d*$/.test(found.key)) found = inner;
     else if (after.every(saltOf)) qualifiers.push(wordsOf(inside).join(' '));
@@ -57,7 +67,10 @@ function identifyWithBrackets(text, table) {
 }
 
 function identifyWritten(written, table, passes = 3) {
-  const text = written.replace(AMOUNT, ' ').replace(/=([^=]*)/g, '($1)');
+  const text = written
+    .replace(AMOUNT, ' ')
+    .replace(EQUIVALENT_TO, '=')
+    .replace(/=([^=]*)/g, '($1)');
   const found = (/[([]/.test(text) ? identifyWithBrackets : identify)(text, table);
   if (found.entry?.known || !/[()%+&/]/.test(text)) return found;
   // An export must read back as the same names, also where a stray bracket hid amounts or joints the first time.

@@ -21,7 +21,20 @@ const READINGS = [
   ['Chloral hydrate', 'Chloral hydrate', null],
   ['PARACETAMOL(ACETAMINOPHEN)', 'Paracetamol', null],
   ['Vitamin B12 (cyanocobalamin) 1000 mcg', 'Cyanocobalamin', null],
-  ['IRON (III) HYDROXIDE POLYMALTOSE', 'Iron (III) hydroxide polymaltose', null],
+  ['IRON (III) HYDROXIDE DEXTRAN', 'Iron (III) hydroxide dextran', null],
+  ['Hyoscine (scopolamine) butylbromide', 'Hyoscine butylbromide', null],
+  ['Leucovorin calcium', 'Calcium folinate', null],
+  ['Cholecalciferol vit D3', 'Colecalciferol', null],
+  ['Amlodipine besilate eq. to amlodipine', 'Amlodipine', 'besylate'],
+  ['Betamethasone 17-valerate', 'Betamethasone', 'valerate'],
+  ['Sabaline L-tartrate', 'Sabaline', 'tartrate'],
+  ['Thiamine mononitrate', 'Thiamine', 'mononitrate'],
+  ['Isosorbide-5-mononitrate', 'Isosorbide mononitrate', null],
+  ['Diclofenac K', 'Diclofenac', 'potassium'],
+  ['Vit K', 'Vitamin K', null],
+  ['VITB6', 'Pyridoxine', null],
+  ['Dextrose mono', 'Glucose', null],
+  ['أموكسيسيلين ثلاثي الهيدرات', 'Amoxicillin', null],
   ['Diclofenac (topical)', 'Diclofenac', null, 'topical'],
   ['Liposomal doxorubicin HCl', 'Doxorubicin', 'hydrochloride', 'liposomal'],
 ];
@@ -59,6 +72,14 @@ test("the operator's synonyms merge whole names with their marks, and can strike
 test('ingredients split at their joints, never inside brackets or numbers', () => {
   assert.deepEqual(splitIngredients('A (b, c) + D، E, and Fff 1,000 IU'), ['A (b, c)', 'D', 'E', 'Fff 1,000 IU']);
   assert.deepEqual(splitIngredients('Amoxicillin/Clavulanate 5 mg/ml'), ['Amoxicillin', 'Clavulanate 5 mg/ml']);
+  assert.deepEqual(splitIngredients('باراسيتامول وكافيين'), ['باراسيتامول', 'كافيين']);
+  assert.deepEqual(splitIngredients('صوديوم وارفارين'), ['صوديوم وارفارين']);
+});
+
+test('"vitamin" is said once for a run of them', () => {
+  const namesIn = (text) => readProduct(writtenOf(`A | ${text}`), read).substances.map(({ nameEn }) => nameEn);
+  assert.deepEqual(namesIn('Vit. B1 + B6 + 12 + C'), ['Thiamine', 'Pyridoxine', 'Vitamin B12', 'Ascorbic acid']);
+  assert.deepEqual(namesIn('Serogroup A, C'), ['Serogroup A', 'C']);
 });
 
 test("a list's Arabic name is taken only where the substance stands alone", () => {
@@ -67,5 +88,7 @@ test("a list's Arabic name is taken only where the substance stands alone", () =
   assert.deepEqual(listed('Sabaline, Adenol', 'عدنول، سبالين'), [undefined, undefined]);
   assert.deepEqual(listed('Sabaline', 'سبالين'), ['سبالين']);
   assert.deepEqual(listed('Sabaline sodium', 'سبالين الصوديوم'), ['سبالين']);
+  assert.deepEqual(listed('Sabaline', 'بروميد سبالین مونوهيدرات'), ['سبالين']);
+  assert.deepEqual(listed('Barium sulfate', 'كبريتات الباريوم'), ['كبريتات الباريوم']);
   assert.deepEqual(listed('Sabaline maleate', 'سبالين مالييت'), [undefined]);
 });

@@ -18,6 +18,7 @@ const FACTS = wordTable({
   'form:film': 'films odf oralfilm orodispersiblefilm dissolvingfilm disintegratingfilm sublingualfilm',
   'form:gum': 'gummy gummies chewinggum chews علكة',
   'form:syrup': 'syrup syrups syp syrp syurp sypup elixir linctus شراب',
+  'form:syrup state:powder': 'drysyrup drysyp شرابجاف',
   'form:drops': 'drop drops dps قطرة قطرات نقط قطارة',
   'form:spray': 'spray sprays بخاخ رذاذ سبراي',
   'form:inhaler route:inhaled': 'inhaler inhalers منشقة',
@@ -66,6 +67,10 @@ const FACTS = wordTable({
   'container:box': 'box boxes pack packs packet علبة علب عبوة كرتون',
   'container:piece': 'piece pieces pcs sdu unidose unidoses monodose monodoses حبة قطعة',
 
+  'with:solvent': 'solvent solvents diluent wfi مذيب',
+  'with:otherStrengths': `starter initiation titration biphasic triphasic multiphasic sequential combipack combikit
+    ثلاثيالمراحل ثلاثيةالمراحل ثلاثيةالأطوار`,
+
   'route:oral': 'oral orally drinkable فم فموي فموية شرب',
   'route:sublingual': 'sublingual sl تحتاللسان',
   'route:mouth': 'mouth buccal oromucosal dental gingival throat',
@@ -96,9 +101,9 @@ const FACTS = wordTable({
   'release:extended': `xr xl er cr mr la pr cd tr lp xc ocas hbs mmx oros zok gits extended extrel prolonged prol modified controlled contrel chrono
     continus depo depot lar longacting timerelease timedrelease ممتد ممتدة مديد مديدة طويلالمفعول طويلةالمفعول اكسار اكسال`,
   'release:delayed':
-    'ec dr enteric gast gastro gastroresistant delayed del dela معوي معوية معويا مقاوم مقاومة منالمعدة',
+    'ec dr mups enteric gast gastro gastroresistant delayed del dela معوي معوية معويا مقاوم مقاومة منالمعدة',
 
-  'release:unnamed': 'od protect',
+  'release:unnamed': 'od protect supra',
   'release:immediate': 'immediate',
 
   'trait:chewable': 'chewable chew chewing مضغ',
@@ -106,10 +111,15 @@ const FACTS = wordTable({
   'trait:soluble': 'soluble ذوابة ذوبان',
   'trait:dispersible': 'dispersible dispersable disp dis dt',
   'trait:orodispersible': `orodispersible orodispersable orodisp oro orodissolvable disintegrating disinteg disint melt
-    melting velotab quicklet orallydispersible سريعةالذوبان تذوببالفم`,
+    melting velotab quicklet orallydispersible orallydis orallydisp
+    سريعةالذوبان تذوببالفم`,
+  // Lists write these for tablets that melt in the mouth and for those that go into water.
+  'trait:dispersible release:unnamed': 'oraldis oraldisp oraldispersible',
   'trait:rapid': 'rapid fast actifast quick express instant instants',
   'trait:liposomal': 'liposomal liposome liposomes pegylated lipid ليبوزومال',
-  'trait:micronised': 'micronized micronised micro nano supra lidose neoral microemulsion',
+  'trait:micronised': 'micronized micronised micro nano lidose neoral microemulsion',
+  'trait:fatty': 'fatty دهني',
+  'trait:micellar': 'mm micellar micelles',
   'trait:hyperbaric': 'heavy hyperbaric',
   'trait:concentrate': 'concentrate conc مركز',
   'trait:lacquer': 'lacquer nail',

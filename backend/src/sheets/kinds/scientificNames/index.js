@@ -1,3 +1,4 @@
+import { createSubstanceReader } from '@drug-directory/core/derivation';
 import { readRecords } from '../../../catalogue/tables.js';
 import { SCIENTIFIC_NAME_WORDINGS } from '../products/fields.js';
 import { plan } from './plan.js';
@@ -31,12 +32,13 @@ async function records(db) {
   const byId = async (table) => new Map((await readRecords(db, table)).map((record) => [record.id, record]));
   const [terms, links] = [await byId('terms'), await byId('clinicalLinks')];
   const names = await readRecords(db, 'scientificNames');
+  const read = createSubstanceReader(names.flatMap(({ stated }) => stated ?? []));
   return names
     .sort((a, b) => a.id - b.id)
     .map((name) => ({
       scientificName: name.nameEn,
       scientificNameAr: name.nameAr,
-      synonyms: synonymItems(name).join('; ') || null,
+      synonyms: synonymItems(name, read).join('; ') || null,
       notInterchangeable: name.interchangeable ? 'no' : 'yes',
       ...termCells(links.get(name.id)?.termIds ?? [], terms),
     }));

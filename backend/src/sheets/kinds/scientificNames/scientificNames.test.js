@@ -69,16 +69,22 @@ test('an Arabic name gathers the rows that have only that, and a mark ends their
   assert.deepEqual(await equivalentsOf(saba), []);
 });
 
-test("a list's Arabic name replaces the starting one, and the sheet's replaces both", async (t) => {
-  const { importLines, named } = await startWithProducts(t);
-  const list = (name, arabic) => importLines(PRODUCTS[0], `${name},Amlodipine,${arabic},5 mg,Tablet`);
-  await list('One', 'راميبريل');
-  assert.equal((await named('Amlodipine')).nameAr, 'أملوديبين');
-  await list('Two', 'املودبين');
-  assert.equal((await named('Amlodipine')).nameAr, 'املودبين');
-  await importLines('Scientific name,Scientific name Arabic', 'Amlodipine,أملوديپين');
-  await list('Three', 'املوديبن');
-  assert.equal((await named('Amlodipine')).nameAr, 'أملوديپين');
+test("a list's Arabic name fills a gap, is only a synonym beside a starting one, and yields to the sheet", async (t) => {
+  const { db, importLines, named } = await startWithProducts(t);
+  const list = (substance, arabic) => importLines(PRODUCTS[0], `${arabic},${substance},${arabic},5 mg,Tablet`);
+  await list('Adenol', 'راميبريل');
+  assert.equal((await named('Adenol')).nameAr, null);
+  await list('Adenol', 'عدنول');
+  assert.equal((await named('Adenol')).nameAr, 'عدنول');
+
+  await list('Ramipril', 'رامبرل');
+  const { nameAr, synonyms } = await named('Ramipril');
+  assert.deepEqual([nameAr, synonyms], ['راميبريل', ['رامبرل']]);
+  assert.equal((await importLines(await exportCsv(db, 'scientific-names'))).versions, 0);
+
+  await importLines('Scientific name,Scientific name Arabic', 'Adenol,أدينول');
+  await list('Adenol', 'عدينول');
+  assert.equal((await named('Adenol')).nameAr, 'أدينول');
 });
 
 test('a name can change places with its synonym, and a starting synonym can be struck out', async (t) => {

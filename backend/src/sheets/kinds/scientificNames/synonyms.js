@@ -8,9 +8,9 @@ const STRUCK = /^(?:not|ليس) /i;
 const sameItems = (a, b) => a.length === b.length && a.every((item) => b.includes(item));
 const statedIn = (statements, field) => statements?.flatMap((statement) => statement[field] ?? []) ?? [];
 
-/** A name's Synonyms cell: all that it answers to, and `not X` for each starting synonym that was struck out. */
-export const synonymItems = ({ synonyms, stated }) => [
-  ...synonyms,
+/** A name's Synonyms cell: those that `read` knows, and `not X` for each starting synonym that was struck out. */
+export const synonymItems = ({ nameEn, nameAr, stated }, read) => [
+  ...read(nameEn ?? nameAr).synonyms,
   ...statedIn(stated, 'notSynonyms').map((synonym) => `not ${synonym}`),
 ];
 
@@ -71,7 +71,7 @@ export function restateSynonyms(statements, listings, substances, reject) {
     const synonyms = items.filter((item) => !STRUCK.test(item) && !given.includes(item));
     const notSynonyms = items.filter((item) => STRUCK.test(item)).map((item) => item.replace(STRUCK, ''));
     const isStated = (field, wanted) => sameItems(statedIn(record.stated, field), wanted);
-    if (sameItems(items, synonymItems(record))) continue;
+    if (sameItems(items, synonymItems(record, read))) continue;
     if (isStated('synonyms', synonyms) && isStated('notSynonyms', notSynonyms)) continue;
     const own = ownStatement(statements, record);
     for (const statement of statements.get(key)) Object.assign(statement, { synonyms: [], notSynonyms: [] });
