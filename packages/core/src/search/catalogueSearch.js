@@ -81,5 +81,5 @@ export function createSearch() {
     return { products, scientificNames: names.filter((name) => isMatch(name) || explains(name)) };
   }
 
-  return { isReady, prepare, find, scientificNames };
+  return { prepare, find, scientificNames };
 }

@@ -34,7 +34,7 @@ export function judge(candidates, { bits }) {
 
   const judged = candidates.map((candidate) => ({ ...candidate, match: matchOf(candidate) }));
   const matches = judged.filter(({ match }) => match !== SIMILAR);
-  if (matches.length === 0) return judged;
+  if (matches.length === 0) return judged.filter(({ found }) => (found & bits.names) !== 0);
   // Beside real matches, a guess must differ in its spelling alone.
   const shared = matches.reduce((sum, { spelt }) => sum & spelt, bits.all);
   return judged.filter(({ found, spelt }) => holds((found & bits.names) | spelt, shared));

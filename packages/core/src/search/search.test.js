@@ -27,6 +27,7 @@ const CATALOGUE = catalogueOf(
     'Poly Tears eye drops',
     'Dailyvit 50,000 IU caps',
     'Daktagel',
+    'New Glow tablets',
   ],
   {
     scientificNames: [
@@ -119,6 +120,7 @@ test('words come in any order, glued or split, and strays do not empty the resul
 
 test('a word that the name lacks makes it a guess, which is still offered', () => {
   assert.deepEqual(first('concor plus'), ['CONCOR 2.50MG F.C. TAB', 'similar']);
+  assert.deepEqual(results('wuxlotyq new tablets'), []);
   assert.deepEqual(first('hydroxyzine r'), ['Hydroxyzine', 'similar']);
   assert.deepEqual(first('new hydroxyzine'), ['Hydroxyzine', 'exact']);
 });
