@@ -48,7 +48,7 @@ export class NameIndex {
     this.entriesOf = oncePer((records) => records.map((record) => this.entries.get(record.id)));
   }
 
-  /** An entry's `{ names, details }` as words. Keeping them for every entry would double the index's memory. */
+  /** An entry's `{ names, details }` as words. Only those that a search has judged keep them, to save memory. */
   wording(entry) {
     return (entry.wording ??= this.read(entry.record));
   }

@@ -1,5 +1,6 @@
-// Printable ASCII and the Arabic letters that have no other form: text of these alone needs no normalising.
-const NEEDS_FOLDING = /[^ -~\u0627\u0628\u062a-\u063a\u0641-\u0648\u064a]/;
+const NOT_ASCII = /[^ -~]/;
+// Text of printable ASCII and the standard Arabic letters alone is spared `normalize`, which is slow on phones.
+const NEEDS_NORMALIZING = /[^ -~\u0621-\u063a\u0641-\u064a]/;
 const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 // Accents, Arabic vowel marks, the hamza that NFKD splits off its seat, and tatweel.
 // eslint-disable-next-line no-misleading-character-class -- the marks are matched one by one on purpose
@@ -7,6 +8,11 @@ const MARKS = /[\u0300-\u036f\u0610-\u061a\u0640\u064b-\u065f\u0670\u06d6-\u06ed
 const EASTERN_NUMERALS = /[\u0660-\u066c\u06f0-\u06f9]/g;
 const NUMBER_SIGNS = { '\u066a': '%', '\u066b': '.', '\u066c': ',' };
 const LETTER_VARIANTS = {
+  أ: 'ا',
+  إ: 'ا',
+  آ: 'ا',
+  ؤ: 'و',
+  ئ: 'ي',
   ٱ: 'ا',
   ٲ: 'ا',
   ٳ: 'ا',
@@ -38,10 +44,11 @@ export const tidy = (text) => text.replace(INVISIBLE, '').replace(/\s+/g, ' ').t
 
 /** The form in which two spellings of one text are equal. Punctuation stays. */
 export function fold(text) {
-  if (!NEEDS_FOLDING.test(text)) return text.toLowerCase();
-  return latinDigits(text.normalize('NFKD').replace(MARKS, '').replace(INVISIBLE, ''))
-    .replace(ANY_LETTER_VARIANT, (letter) => LETTER_VARIANTS[letter])
-    .toLowerCase();
+  if (!NOT_ASCII.test(text)) return text.toLowerCase();
+  const letters = NEEDS_NORMALIZING.test(text)
+    ? latinDigits(text.normalize('NFKD').replace(MARKS, '').replace(INVISIBLE, ''))
+    : text;
+  return letters.replace(ANY_LETTER_VARIANT, (letter) => LETTER_VARIANTS[letter]).toLowerCase();
 }
 
 /** Equal for names that differ only in case, punctuation or spacing. */
