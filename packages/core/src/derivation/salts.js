@@ -36,6 +36,7 @@ const HYDRATE =
   /-?\b(?:(?:mono?|di|tri|tetra|penta|hexa|hepta|hemi|sesqui|hemipenta|de)-?)?(?<!chloral )hydrated?\b|\.?\s*\d*\s*h2o\b|\banhydrous\b|\bmono\s*$|(?:(?:[اأ]حادي|ثنائي|ثلاثي|مونو|تراي)\s*)(?:ال)?هيدرا?ت/gi;
 /** Where an ester sits, or which isomer a salt is: "17-valerate", "L-tartrate". */
 const LOCANT = /(?<=[a-z][ -])(?:17|21|l)[ -](?=valerate|butyrate|acetate|propionate|tartrate)/gi;
+const MAY_HAVE_WATER_OR_LOCANT = /hydr[ao]|h2o|mono|هيدر|[ -](?:17|21|l)[ -]/i;
 const FILLERS = wordSet('as base salt bp usp');
 const ACID_SALTS = { sulfate: 'bisulfate', tartrate: 'bitartrate' };
 
@@ -48,8 +49,10 @@ const HEADS = wordSet(`aluminium aluminum ammonium barium bismuth chromic chromi
 export const saltOf = (word) => lookUp(SALTS, fold(word));
 
 /** A name's words without its water, since a hydrate is no salt. */
-export const withoutHydrate = (text) =>
-  wordsOf(text.replace(HYDRATE, ' ').replace(LOCANT, ' ')).filter((word) => !FILLERS.has(word));
+export function withoutHydrate(text) {
+  const dry = MAY_HAVE_WATER_OR_LOCANT.test(text) ? text.replace(HYDRATE, ' ').replace(LOCANT, ' ') : text;
+  return wordsOf(dry).filter((word) => !FILLERS.has(word));
+}
 
 const namesSubstance = (word) => word.length > 2 && !saltOf(word) && !HEADS.has(fold(word)) && !/^\(?i+\)?$/.test(word);
 

@@ -1,32 +1,36 @@
 import { fold } from '../text/index.js';
+import { wordTable } from './tables.js';
 
-const ABBREVIATIONS = {
-  vit: 'vitamin',
-  sod: 'sodium',
-  pot: 'potassium',
-  ca: 'calcium',
-  cu: 'copper',
-  mn: 'manganese',
-  zn: 'zinc',
-  aluminum: 'aluminium',
-  ext: 'extract',
-};
+const ABBREVIATIONS = wordTable({
+  vitamin: 'vit',
+  sodium: 'sod',
+  potassium: 'pot',
+  calcium: 'ca',
+  copper: 'cu',
+  manganese: 'mn',
+  zinc: 'zn',
+  aluminium: 'aluminum',
+  extract: 'ext',
+});
 const VITAMIN = /\b(?:vit|vitamins) ?(?=(?:[acdek]|[bdk]\d+)$)/;
 /** "K" is potassium only after these: elsewhere it is a vitamin or part of a name. */
 const POTASSIUM = /(?<=diclofenac|losartan|clavulanate)[ -]k$/;
-const HAS_LETTER_OR_DIGIT = /[\p{L}\d]/u;
+const NEEDS_RESPELLING = /\.|sulph|vit|k$/;
+const WORD = /(?<!\S)[^\s\p{L}\d]*[\p{L}\d]\S*/gu;
 
-/** A name's words in lower case, with the usual abbreviations written out. */
-export const wordsOf = (text) =>
+const respelt = (text) =>
   text
-    .toLowerCase()
     .replace(/(?<=[a-z]{3})\./g, ' ')
     .replace(/sulph/g, 'sulf')
     .replace(VITAMIN, 'vitamin ')
-    .replace(POTASSIUM, ' potassium')
-    .split(/\s+/)
-    .filter((word) => HAS_LETTER_OR_DIGIT.test(word))
-    .map((word) => (Object.hasOwn(ABBREVIATIONS, word) ? ABBREVIATIONS[word] : word));
+    .replace(POTASSIUM, ' potassium');
+
+/** A name's words in lower case, with the usual abbreviations written out. */
+export function wordsOf(text) {
+  const lower = text.toLowerCase();
+  const words = (NEEDS_RESPELLING.test(lower) ? respelt(lower) : lower).match(WORD) ?? [];
+  return words.map((word) => ABBREVIATIONS.get(word) ?? word);
+}
 
 /**
  * Equal for spellings of one name by the rules of international names: f for ph, t for th, i for y, e for ae and oe, and

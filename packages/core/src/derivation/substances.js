@@ -15,6 +15,7 @@ const FORMULATION = /\b(?:(?:pegylated )?liposomal|microni[sz]ed)\b/i;
 /** Other acids' salts are dosed as the acid. These are not, so writing the acid rules its salts out. */
 const FREE_ACID = /(?:valproic|mycophenolic) acid/i;
 const EQUIVALENT_TO = /\b(?:eq|equiv|equivalent|corresponds|corresponding)\b\.? ?to\b/gi;
+const MORE_THAN_WORDS = /[^a-z -]|to\b/i;
 const NOT_PLAIN = /[^ -~]/;
 const NO_SYNONYMS = Object.freeze([]);
 
@@ -67,6 +68,7 @@ function identifyWithBrackets(text, table) {
 }
 
 function identifyWritten(written, table, passes = 3) {
+  if (!MORE_THAN_WORDS.test(written)) return identify(written, table);
   const text = written
     .replace(AMOUNT, ' ')
     .replace(EQUIVALENT_TO, '=')
@@ -87,7 +89,8 @@ function identifyWritten(written, table, passes = 3) {
 function readSubstance(written, table) {
   const plain = NOT_PLAIN.test(written) ? latinDigits(tidy(written)) : written;
   const formulation = FORMULATION.exec(plain)?.[0].toLowerCase();
-  const { key, entry, words, salts, qualifiers = [] } = identifyWritten(plain.replace(FORMULATION, ' '), table);
+  const bare = formulation ? plain.replace(FORMULATION, ' ') : plain;
+  const { key, entry, words, salts, qualifiers = [] } = identifyWritten(bare, table);
   const name = entry ? null : displayName(words);
   return {
     key,

@@ -7,6 +7,7 @@ const CODE = /\b(?:[a-wyz]|pd)-?\d+\b(?![.,/]\d|\s*(?:[mµμu]c?g|gm?\b|i\.?u|ml
 
 /** Thousands parted by spaces, which are then judged like those parted by commas. */
 const SPACED_NUMBER = /(?<![\d.,])\d{1,3}(?: +\d{3})+(?= *(?:mc?g|i\.?u|u\b|unit))/g;
+const HAS_SPACED_DIGITS = /\d +\d{3}/;
 
 /** Other numbers that count nothing: a dressing's "10 x 10 cm", and the "2X" before the strength of a brand. */
 const DIMENSIONS = /[\d.]+ ?(?:cm)? ?[x*×] ?[\d.]+ ?cm\b/g;
@@ -32,17 +33,15 @@ const HAS_SPELT_COUNT = /strips|blisters|[\u0621-\u064a]/;
 
 /** A text's words, numbers and signs, with each count in digits. */
 export function tokensOf(written) {
-  let text = fold(written).replace(RANGE, '-');
+  let text = fold(written);
+  if (text.includes(' to ')) text = text.replace(RANGE, '-');
   if (HAS_TIMES.test(text)) text = text.replace(DIMENSIONS, ' code ').replace(TWICE, ' twice ');
   if (HAS_SPELT_COUNT.test(text)) {
     text = text
       .replace(SPELT_COUNT, (word) => NUMBER_WORDS.get(word))
       .replace(DUAL, (_, masculine, feminine) => `2 ${masculine ?? `${feminine}ه`}`);
   }
-  return (
-    text
-      .replace(CODE, ' code ')
-      .replace(SPACED_NUMBER, (number) => number.replace(/ +/g, ','))
-      .match(TOKEN) ?? []
-  );
+  text = text.replace(CODE, ' code ');
+  if (HAS_SPACED_DIGITS.test(text)) text = text.replace(SPACED_NUMBER, (number) => number.replace(/ +/g, ','));
+  return text.match(TOKEN) ?? [];
 }
