@@ -74,7 +74,8 @@ export const MEASURES = {
   sachet: named('sachet', 'كيس'),
   suppository: named('suppository', 'تحميلة'),
   patch: named('patch', 'لصقة'),
-  unit: named('unit', 'قطعة'),
+  // Never "unit", which beside insulin or heparin would read as its dose.
+  unit: named('piece', 'قطعة'),
 };
 
 /** The first pattern that a unit cell matches names it. */

@@ -5,4 +5,4 @@ export { memoised } from './tables.js';
 export { createSubstanceReader } from './substances.js';
 
 /** Raise it with any change to this folder's rules or tables: the server then derives every product again. */
-export const RULES_VERSION = 1;
+export const RULES_VERSION = 2;
