@@ -12,15 +12,23 @@ export function namedRecords(changes, table, records, blank = {}) {
     for (const key of keysOf(record)) if ((byKey.get(key)?.id ?? record.id) === record.id) byKey.set(key, record);
     return record;
   };
-  records.forEach(remember);
+  // Most edits look up no name, so the keys of thousands of records are made only when one does.
+  const unindexed = [...records];
+  const index = () => unindexed.splice(0).forEach(remember);
 
-  const find = (names) =>
-    keysOf(names)
-      .map((key) => byKey.get(key))
-      .find(Boolean) ?? null;
+  function find(names) {
+    index();
+    return (
+      keysOf(names)
+        .map((key) => byKey.get(key))
+        .find(Boolean) ?? null
+    );
+  }
 
-  const save = (before, fields) =>
-    remember(changes.save(table, before, before ? fields : { nameEn: null, nameAr: null, ...blank, ...fields }));
+  function save(before, fields) {
+    index();
+    return remember(changes.save(table, before, before ? fields : { nameEn: null, nameAr: null, ...blank, ...fields }));
+  }
 
   /** The record with either name. It takes from `fields` only what it lacks, and never another record's name. */
   function named(fields) {

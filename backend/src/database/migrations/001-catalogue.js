@@ -40,6 +40,7 @@ export async function up(db) {
       .addColumn('leafletText', 'text'),
   );
   await createIndex(db, 'products', ['leafletVersion']);
+  await createIndex(db, 'products', ['agencyId']);
   await createRecordTable(db, 'terms', withText(['kind', 'nameEn', 'nameAr']));
   await createRecordTable(db, 'clinicalLinks', withText(['termIds']));
   await createRecordTable(db, 'interactions', (table) =>
