@@ -45,6 +45,11 @@ test("the demo's sample and accounts never reach the operator's server", async (
   const signedIn = await demo.call('POST', '/auth/sign-in', { body: sampleAccount });
 
   assert.deepEqual([signedIn.status, new URL(demo.url).hostname], [200, '127.0.0.1']);
+  for (const list of ['/questions', '/facilities', '/jobs']) {
+    const { items } = (await demo.call('GET', list)).body;
+    const saysSample = items.map((post) => /Sample|تجريبي/.test(post.text ?? post.name ?? post.title));
+    assert.deepEqual([saysSample, (await call('GET', list)).body.items], [[true, true], []]);
+  }
   assert.equal((await call('POST', '/auth/sign-in', { body: sampleAccount })).status, 401);
   assert.equal((await call('POST', '/auth/renew', { as: signedIn.body })).status, 401);
   assert.deepEqual((await call('GET', '/catalogue/delta')).body.records, {});
