@@ -33,12 +33,12 @@ test('results come as you type, marked, told apart and with no server', async ({
   await openDownloaded(page);
   server.fail({ offline: true });
   await box(page).pressSequentially('saba');
-  await expect(rows(page)).toHaveText([/2\.5 mg.*Tablet.*30.*Hope Drugs/, /Sabacor5 mg/, /10 mg/]);
+  await expect(rows(page)).toHaveText([/2\.5\smg.*30\stablets.*Hope Drugs/, /Sabacor5\smg/, /10\smg/]);
   await expect(rows(page).getByTestId('marked')).toHaveText(['Saba', 'Saba', 'Saba']);
   await expectAccessible(page);
 
   await box(page).pressSequentially('cor ٥');
-  await expect(rows(page)).toHaveText([/Sabacor5 mg/]);
+  await expect(rows(page)).toHaveText([/Sabacor5\smg/]);
   await rows(page).click();
   await expect(page).toHaveURL(/\/products\/\d+/);
 });
