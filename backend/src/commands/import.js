@@ -47,6 +47,7 @@ export default (program) =>
     .option('--agency <name>', 'the agency whose list and codes these are')
     .option('--complete', 'deactivate the products that the file lacks (within --agency, if given)')
     .option('--yes', 'do not ask before --complete deactivates over a fifth')
+    .option('--clear-blanks', 'let a blank cell empty the stored value (default: leave it alone)')
     .option('--dry-run', 'show the report and the largest price changes, and change nothing')
     .option('--json', 'print the report as JSON')
     .option('--column <header=field>', 'say which field a column is, or "Header=ignore"; may be repeated', addColumn)

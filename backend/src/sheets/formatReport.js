@@ -28,7 +28,7 @@ function countLines([kind, counts]) {
     priceChanged: 'Prices changed',
     olderPrices: 'Prices not taken, because the stored ones are newer',
     keptCorrections: 'Products that keep a correction which the list lacks',
-    emptied: 'Products in which a blank cell empties a stored value',
+    emptied: 'Products in which a stored value is emptied',
   };
   return [
     `${kind[0].toUpperCase()}${kind.slice(1)}: ${[...names, 'rejected'].map((name) => `${number(counts[name])} ${name}`).join(', ')}`,

@@ -44,13 +44,13 @@ class NothingTaken extends Error {}
  * `confirm(question)`, which says whether to deactivate many products, and `onProgress(rowsDone, rows)`.
  */
 export async function importFile(db, path, options = {}) {
-  const { dryRun = false, complete, onProgress } = options;
+  const { dryRun = false, complete, clearBlanks, onProgress } = options;
   const agency = options.agency === undefined ? undefined : tidy(options.agency);
   if (agency === '') throw new InputError('--agency needs a name.');
   const asOf = options.asOf === undefined ? undefined : readDayOption('--as-of', options.asOf, options);
   const dates = { asOf, today: dayOf(Date.now()) };
   const file = await readTables(path, options);
-  const planning = { ...dates, agency, complete, onProgress, approveDeactivation: approvalOnce(options) };
+  const planning = { ...dates, agency, complete, clearBlanks, onProgress, approveDeactivation: approvalOnce(options) };
 
   let report;
   try {

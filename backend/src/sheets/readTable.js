@@ -20,7 +20,8 @@ export function readTable(sheet, table, options) {
     const values = {};
     let problem = shapeFaultOf(cells);
     for (const { field, header, index, many, read } of columns) {
-      let value = read(cells[index] ?? '');
+      const cell = cells[index] ?? '';
+      let value = cell.fault ? new Unreadable(cell.fault) : read(cell);
       if (value instanceof Unreadable) {
         problem ??= `${header}: ${value.reason}.`;
         value = null;

@@ -176,7 +176,7 @@ test('a file that cannot be read for certain changes nothing and names the cause
     [['Trade name,Price'], /no rows/],
     [['Colour,Weight', 'red,5'], /known header.*"Colour"/],
     [['Scientific name,Price', 'Paracetamol,5'], /needs "Trade name"/],
-    [['Trade name,Price', 'Sabamol,5', '"Gastrel,7', 'Oncolev,9'], /Row 3 .*quotation mark/],
+    [['Trade name,Price', 'Sabamol,5', 'Gastrel,"7', 'Oncolev,9'], /Row 3 .*quotation mark/],
     [['Trade name,Price', 'Sabamol,1.250'], /--decimal-mark/],
     [['Trade name,Price date', 'Sabamol,05/03/2025'], /--date-order/],
     [workbook({ List: [HEADER, ...ROWS] }).subarray(0, 900), /damaged/],

@@ -24,6 +24,7 @@ export function shapeFaults(sheet, { header, rows }) {
   // A file that ends in a line break has a blank last row, which is in no table.
   const unended = sheet.rows.at(-1);
   return (cells) => {
+    if (cells.hasStrayQuote) return 'It has a quotation mark that does not close its cell.';
     // A separator inside a cell, as in 1,250 without quotes, pushes the cells after it into the wrong columns.
     if (cells.length > width && (cells.length > usual || widthOf(cells) > width)) {
       return `It has ${cells.length} cells and the header has ${width}. Put quotes around a cell that holds the separator.`;

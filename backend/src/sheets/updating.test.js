@@ -107,7 +107,7 @@ test("a code under a wholly different name, and a later row with an earlier row'
   assert.deepEqual(await shown('Price'), ['100', '210']);
 });
 
-test('a missing column, or a blank or 0 price, leaves the stored value alone; another blank empties it', async (t) => {
+test('a missing column, a blank cell or a price of 0 leaves the stored value alone, unless blanks are to clear', async (t) => {
   const { load, report, shown } = await emptyDirectory(t);
   await load([
     'Code,Trade name,Form,Leaflet,Price,Status',
@@ -115,7 +115,8 @@ test('a missing column, or a blank or 0 price, leaves the stored value alone; an
     '2,Gastrel,Tablet,Text,200,withdrawn',
   ]);
   assert.deepEqual(await load([CODED, '1,Sabamol,', '2,Gastrel,0']), { unchanged: 2 });
-  assert.equal((await report(['Code,Trade name,Form', '1,Sabamol,'])).emptied, 1);
+  assert.deepEqual(await load(['Code,Trade name,Form,Leaflet', '1,Sabamol,-,']), { unchanged: 1 });
+  assert.equal((await report(['Code,Trade name,Form,Price', '1,Sabamol,,'], { clearBlanks: true })).emptied, 1);
   assert.deepEqual(await shown('Form', 'Leaflet', 'Price', 'Active'), ['|Text|100|yes', 'Tablet|Text|200|no']);
 });
 

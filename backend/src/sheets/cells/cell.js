@@ -1,6 +1,6 @@
 /**
  * A cell is a string, or what only a workbook knows: `{ text, number }`, `{ text, isDate }` with the day as text, or
- * `{ text, spansColumns }`. A short row has no cells at its end.
+ * `{ text, spansColumns }`. `{ text, fault }` is one that its file does not hold properly. A short row has no cells at its end.
  */
 export const textOf = (cell = '') => (typeof cell === 'string' ? cell : cell.text);
 
@@ -24,4 +24,11 @@ export class Unreadable {
   constructor(reason) {
     this.reason = reason;
   }
+}
+
+/** A row's values without those of its blank cells. */
+export function withoutBlanks(values) {
+  const filled = {};
+  for (const field in values) if (values[field] !== null) filled[field] = values[field];
+  return filled;
 }

@@ -5,6 +5,8 @@ import { HEADER_WITHIN_ROWS, MAX_CELLS, MAX_COLUMNS, MAX_ROWS, overLimit } from 
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_CHARACTERS = 65_536;
+// Each costs another reading of the rest of the file.
+const MAX_STRAY_QUOTES = 20;
 // Text that already starts with apostrophes gets one more, so that taking one off always gives the text back.
 const FORMULA_START = /^'*[=+\-@＝＋－＠\t\r\n]/;
 
@@ -38,20 +40,48 @@ function checkCellCount(text, delimiter) {
   }
 }
 
+const strayQuote = (row) =>
+  new InputError(
+    `Row ${row} has a quotation mark that does not close its cell, so the rows after it cannot be told apart. ` +
+      'Remove the mark, or save the file again from a spreadsheet.',
+  );
+
+/**
+ * At most `limit` + 1 rows. A stray quotation mark swallows the lines after it, so reading starts again below its line.
+ * That is safe only if the line is a whole row: the later lines of a leaflet must not pass for products.
+ */
+function parseRows(text, delimiter, { limit, choices }) {
+  // The fast mode splits all of the text into lines first, however many it has.
+  const parse = (part, preview) => Papa.parse(part, { delimiter, newline: '\n', preview, fastMode: false });
+  let rows = [];
+  for (let rest = text, strays = 0; ; strays++) {
+    const { data, errors } = parse(rest, limit + 1);
+    if (errors.length === 0) return rows.concat(data);
+    const [{ row }] = errors;
+    rows = rows.concat(data.slice(0, row));
+    const start = row === 0 ? 0 : parse(rest, row).meta.cursor;
+    const [line] = rest.slice(start).split('\n', 1);
+    const cells = line.split(delimiter);
+    const opensLastCell = /^"[^"]*$/.test(cells.at(-1));
+    const isWhole = cells.length === findHeader(rows, choices)?.headers.length && !opensLastCell;
+    if (!isWhole || strays === MAX_STRAY_QUOTES) throw strayQuote(rows.length + 1);
+    rows.push(
+      Object.assign(
+        cells.map((cell) => cell.replaceAll('"', '')),
+        { hasStrayQuote: true },
+      ),
+    );
+    rest = rest.slice(start + line.length + 1);
+  }
+}
+
 export function readCsv(bytes, { encoding, choices }) {
   const text = decode(bytes, encoding).replace(/\r+\n?/g, '\n');
   const limit = MAX_ROWS + HEADER_WITHIN_ROWS;
   const delimiter = delimiterOf(text, choices);
   checkCellCount(text, delimiter);
-  // The fast mode splits all of the text into lines first, however many it has.
-  const { data, errors } = Papa.parse(text, { delimiter, newline: '\n', preview: limit + 1, fastMode: false });
+  const data = parseRows(text, delimiter, { limit, choices });
   if (data.length > limit) throw overLimit('rows', MAX_ROWS);
-  if (errors.length > 0) {
-    throw new InputError(
-      `Row ${errors[0].row + 1} has a quotation mark that does not close its cell, so the rows after it cannot be ` +
-        'told apart. Remove the mark, or save the file again from a spreadsheet.',
-    );
-  }
   for (const row of data) {
     if (row.length > MAX_COLUMNS && row.slice(MAX_COLUMNS).some(Boolean)) throw overLimit('columns', MAX_COLUMNS);
     for (let column = 0; column < row.length; column++) {

@@ -7,6 +7,7 @@ import { isBlank } from '../cells/cell.js';
 import { HEADER_WITHIN_ROWS, MAX_COLUMNS, MAX_ROWS, MAX_UNPACKED_BYTES, overByteLimit, overLimit } from '../limits.js';
 
 const SIGNIFICANT_DIGITS = 15;
+const NOT_CALCULATED = 'the formula was saved without its result; open the workbook in a spreadsheet and save it again';
 
 async function checkUnpackedSize(bytes) {
   const zip = await promisify(yauzl.fromBuffer)(bytes);
@@ -34,6 +35,7 @@ function textOfNumber(number, format) {
 }
 
 function cellOf(cell, date1904) {
+  if (cell?.t === 'z') return cell.f ? { text: `=${cell.f}`, fault: NOT_CALCULATED } : '';
   if (cell?.t === 'e') return XLSX.utils.format_cell(cell) || '#N/A';
   if (cell?.t !== 'n') return String(cell?.v ?? '');
   const { v: number, z: format = 'General' } = cell;
@@ -43,13 +45,18 @@ function cellOf(cell, date1904) {
   return { text: new Date(Date.UTC(date.y, date.m - 1, date.d)).toISOString().slice(0, 10), isDate: true };
 }
 
+// Borders and colours often run far past a table's last cell.
+const holdsSomething = (cell) => Boolean(cell) && (cell.t !== 'z' || Boolean(cell.f));
+
 function readRow(cells = [], date1904) {
-  if (cells.length > MAX_COLUMNS) throw overLimit('columns', MAX_COLUMNS);
-  return Array.from(cells, (cell) => cellOf(cell, date1904));
+  const width = cells.findLastIndex(holdsSomething) + 1;
+  if (width > MAX_COLUMNS) throw overLimit('columns', MAX_COLUMNS);
+  return Array.from(cells.slice(0, width), (cell) => cellOf(cell, date1904));
 }
 
 function rowsOf(sheet, date1904) {
   const rows = Array.from(sheet['!data'] ?? [], (cells) => readRow(cells, date1904));
+  rows.length = rows.findLastIndex((row) => row.length > 0) + 1;
   for (const { s: start, e: end } of sheet['!merges'] ?? []) {
     const cell = rows[start.r]?.[start.c];
     if (!cell) continue;
@@ -66,8 +73,9 @@ function rowsOf(sheet, date1904) {
 async function parse(bytes, zipped, sheetRows) {
   try {
     if (zipped) await checkUnpackedSize(bytes);
-    const unwanted = { cellText: false, cellHTML: false, cellFormula: false };
-    return XLSX.read(bytes, { dense: true, cellNF: true, sheetRows, ...unwanted });
+    // Only xlsx can hold a formula without its result, which the library gives as an empty cell with a formula.
+    const wanted = { cellNF: true, cellText: false, cellHTML: false, cellFormula: zipped, sheetStubs: zipped };
+    return XLSX.read(bytes, { dense: true, sheetRows, ...wanted });
   } catch (error) {
     if (error instanceof InputError) throw error;
     throw new InputError(`The workbook is damaged, locked with a password or not a workbook: ${error.message}`);

@@ -1,6 +1,7 @@
 import { correctedProducts, withCorrections } from './corrections.js';
 import { codeKey, textKey, whollyDifferent } from './keys.js';
 import { faultOf } from './listing.js';
+import { partialMatches } from './partialMatches.js';
 import { KEY_FIELDS, storedProducts } from './storedProducts.js';
 
 const DESCRIPTION = 'name, strength, form, pack and maker';
@@ -82,6 +83,13 @@ export function matchListings(products, listings, unread, tally) {
   for (const { text, code, scope } of unread) {
     const names = { tradeNameEn: text.tradeNameEn, tradeNameAr: text.tradeNameAr };
     if (!code || mention({ text: names, code, scope }).products.length === 0) mention({ text: names });
+  }
+
+  const unmentioned = products.filter(({ id }) => !mentioned.has(id));
+  const unpaired = unmentioned.length > 0 ? listings.filter(({ stored }) => stored === null) : [];
+  for (const [listing, product] of partialMatches(unpaired, unmentioned)) {
+    listing.stored = product;
+    mentioned.add(product.id);
   }
   return { taken: listings.filter(({ stored }) => stored !== undefined), mentioned };
 }

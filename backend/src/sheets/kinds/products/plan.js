@@ -39,7 +39,10 @@ export async function plan(draft, rows, options) {
     const { agent, agentAr, manufacturer, manufacturerAr, codeScope } = listed.row.values;
     const agentId = agencies.idOf(agent, agentAr);
     const makerId = makers.idOf(manufacturer, manufacturerAr, fields.country);
-    if (agencyId || agentId !== undefined) fields.agencyId = agentId ?? agencyId;
+    // A product under the agency's own code may have been given another agent, which a row without one does not undo.
+    const keepsAgent = !agencyId || (stored?.codeScope === agencyId && stored.agencyId);
+    const listedAgentId = keepsAgent ? agentId : (agentId ?? agencyId);
+    if (listedAgentId !== undefined) fields.agencyId = listedAgentId;
     if (makerId !== undefined) fields.manufacturerId = makerId;
     if (code && !stored?.code) Object.assign(fields, { code, codeScope: agencies.idOf(codeScope) ?? agencyId });
     saveListing(draft, listed, fields, options);

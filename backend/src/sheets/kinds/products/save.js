@@ -2,6 +2,7 @@ import { dayOf, instantOf } from '@drug-directory/core/dates';
 import { memoised } from '@drug-directory/core/derivation';
 import { asListedAfterImport } from '../../../catalogue/asListed.js';
 import { differs } from '../../../catalogue/changeSet.js';
+import { withoutBlanks } from '../../cells/cell.js';
 import { hasEndMark } from '../../cells/statuses.js';
 import { readLongText, readText } from '../../cells/text.js';
 import { withCorrections } from './corrections.js';
@@ -58,11 +59,14 @@ function update(draft, { stored, row }, listed, { day, isStated, tally }) {
 }
 
 /** Adds or updates a listing's product, and counts it. `fields` holds its text, code, agent and maker. */
-export function saveListing(draft, listing, fields, { tally, asOf, today }) {
+export function saveListing(draft, listing, fields, { tally, asOf, today, clearBlanks }) {
   const { price, priceDate, modified } = listing.row.values;
   const day = priceDate ?? asOf ?? today;
   fields.active = activeOf(listing);
-  if (listing.stored) return update(draft, listing, fields, { day, isStated: Boolean(priceDate ?? asOf), tally });
+  if (listing.stored) {
+    const listed = clearBlanks ? fields : withoutBlanks(fields);
+    return update(draft, listing, listed, { day, isStated: Boolean(priceDate ?? asOf), tally });
+  }
   fields.price = price ?? null;
   draft.saveProduct(null, fields, { date: instantOf(day), addedAt: modified && instantOf(modified) });
   tally.count('added');

@@ -19,21 +19,25 @@ function lazyIndex(products, keyOf) {
 }
 
 const preferring = (products, test) => (products.length > 1 && products.some(test) ? products.filter(test) : products);
-const isOpenTo = (scope, product) => !scope || !product.agencyId || product.agencyId === scope;
-const agrees = (a, b) => a === b || textKey(a) === textKey(b);
+export const isOpenTo = (scope, product) => !scope || !product.agencyId || product.agencyId === scope;
+export const agrees = (a, b) => a === b || textKey(a) === textKey(b);
 
-/** Finds the stored products that a listing may mean. More than one means that the row does not say which. */
-export function storedProducts(products) {
-  const withCode = lazyIndex(products, ({ code }) => code && unpadded(code));
+/** Finds the products with a row's trade name. */
+export function namesakesIn(products) {
   const withEnglishName = lazyIndex(products, ({ tradeNameEn }) => textKey(tradeNameEn));
   const withArabicName = lazyIndex(products, ({ tradeNameAr }) => textKey(tradeNameAr));
-
-  function named({ tradeNameEn, tradeNameAr }) {
+  return ({ tradeNameEn, tradeNameAr }) => {
     if (!tradeNameEn) return withArabicName(textKey(tradeNameAr));
     const found = withEnglishName(textKey(tradeNameEn));
     if (found.length > 0 || !tradeNameAr) return found;
     return withArabicName(textKey(tradeNameAr)).filter((product) => !product.tradeNameEn);
-  }
+  };
+}
+
+/** Finds the stored products that a listing may mean. More than one means that the row does not say which. */
+export function storedProducts(products) {
+  const withCode = lazyIndex(products, ({ code }) => code && unpadded(code));
+  const named = namesakesIn(products);
 
   /** A column that the sheet lacks agrees with anything, though not across agencies. */
   function described({ text, makerKey, scope }) {
@@ -54,12 +58,15 @@ export function storedProducts(products) {
     const similar = withCode(unpadded(code));
     const exact = similar.filter((product) => product.codeScope === scope && codeKey(product.code) === codeKey(code));
     if (exact.length > 0) return { exact: true, products: exact };
+    // Without a name, nothing shows that the same number in another list means the same product.
+    if (!text.tradeNameEn && !text.tradeNameAr) {
+      return { products: similar.filter((product) => scope && product.codeScope === scope) };
+    }
     // The same list may come once with --agency and once without, or lose its zeros. Then the name must agree too.
     const isSameList = (product) =>
       product.codeScope === scope || (scope ? !product.codeScope && isOpenTo(scope, product) : true);
     const candidates = similar.filter((product) => isSameList(product) && !whollyDifferent(product, text));
-    const nameless = !text.tradeNameEn && !text.tradeNameAr;
-    const namesakes = nameless ? [] : described(listing);
+    const namesakes = described(listing);
     const sure = candidates.filter((product) => namesakes.includes(product) || (scope && product.agencyId === scope));
     if (sure.length > 0) return { products: sure };
     const isUncoded = (product) => !product.code || (scope && !product.codeScope && product.agencyId === scope);

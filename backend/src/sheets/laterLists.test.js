@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { emptyDirectory } from './testing/directory.js';
+
+const FULL = 'Trade name,Strength,Form,Manufacturer,Price';
+
+test("an agent's price list with empty columns loses nothing", async (t) => {
+  const { load, exported } = await emptyDirectory(t);
+  const header = 'الكود,Trade name,Trade name Arabic,الاسم العلمي,التركيز,الوكيل,الشركة المصنعة,النشرة,السعر';
+  await load([header, '1,Sabamol,سبامول,Paracetamol,500 mg,Saba,Petra,Text,100']);
+  await load(['Agent,Phone,City', 'Saba,01 234 567,Aden']);
+  const [before] = await exported();
+  assert.deepEqual(await load([header, '1,Sabamol,,,,,,,120']), { changed: 1, priceChanged: 1 });
+  assert.deepEqual(await exported(), [{ ...before, Price: '120' }]);
+  assert.deepEqual(await load(['Agent,Phone,City', 'Saba,,']), { unchanged: 1 });
+  assert.deepEqual(await load(['Agent,Phone,City', 'Saba,,'], { clearBlanks: true }), { changed: 1 });
+});
+
+test('a list without codes that says more, or less, than the last adds no twins', async (t) => {
+  const { load, shown } = await emptyDirectory(t);
+  await load(['Trade name,Strength,Price', 'Sabamol,500 mg,1', 'Sabamol,250 mg,2']);
+  const fuller = [FULL, 'Sabamol,500 mg,Tablet,Petra,3', 'Sabamol,250 mg,Syrup,Petra,4'];
+  assert.deepEqual(await load(fuller, { complete: true }), { changed: 2, priceChanged: 2 });
+  assert.deepEqual(await load([FULL, 'Sabamol,500 mg,,,5']), { changed: 1, priceChanged: 1 });
+  assert.deepEqual(await shown('Strength', 'Form', 'Price'), ['500 mg|Tablet|5', '250 mg|Syrup|4']);
+});
+
+test('a row takes no product that it only might be', async (t) => {
+  const { load } = await emptyDirectory(t);
+  await load([FULL, 'Gastrel,,Capsule,,1', 'Sabamol,500 mg,,,2', 'Oncolev,,Tablet,,3'], { agency: 'Saba' });
+  const twoStrengths = ['Gastrel,20 mg,Capsule,,4', 'Gastrel,40 mg,Capsule,,5'];
+  assert.deepEqual(await load([FULL, ...twoStrengths, 'Sabamol,,Syrup,,6']), { added: 3 });
+  assert.deepEqual(await load([FULL, 'Oncolev,5 mg,Tablet,,7'], { agency: 'Awsan' }), { added: 1 });
+});
+
+test("an agency's bare code never prices the product with that number in another list", async (t) => {
+  const { load, shown } = await emptyDirectory(t);
+  await load(['Code,Trade name,Agent,Price', '1,Gastrel,Saba,200', '2,Sabamol,Saba,100']);
+  assert.deepEqual(await load(['Code,Price', '1,110'], { agency: 'Saba' }), { rejected: [2] });
+  assert.deepEqual(await shown('Price'), ['200', '100']);
+});
+
+test("an agency's list without an agent column keeps the agents that its earlier list named", async (t) => {
+  const { load } = await emptyDirectory(t);
+  await load(['Code,Trade name,Agent,Price', '01,Sabamol,Awsan,100'], { agency: 'Saba' });
+  assert.deepEqual(await load(['Code,Price', '1,100'], { agency: 'Saba' }), { unchanged: 1 });
+});
