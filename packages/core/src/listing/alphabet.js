@@ -52,10 +52,13 @@ export function letterStarts(sorted, order, language) {
   return starts;
 }
 
-/** Moves the names that start with the query, in either language, ahead of those that only hold it. */
+/** Moves the names that start with the query, in either language or as a synonym, ahead of those that only hold it. */
 export function leadingFirst(records, query, order) {
   const start = (order === 'company' ? companySortKey : sortKey)(query);
   const { en, ar } = ORDERS[order];
-  const leads = (record) => en(record).startsWith(start, 1) || ar(record).startsWith(start, 1);
+  const leads = (record) =>
+    en(record).startsWith(start, 1) ||
+    ar(record).startsWith(start, 1) ||
+    record.synonyms?.some((synonym) => sortKey(synonym).startsWith(start));
   return [...records.filter(leads), ...records.filter((record) => !leads(record))];
 }

@@ -8,9 +8,8 @@ import {
   mdiSpray,
   mdiWaterOutline,
 } from '@mdi/js';
+import { Drawing } from '@shared/components';
 import { tintOf, useColors } from '@shared/theme';
-import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 const TWO_TABLETS =
   'M8 2.5a6.5 6.5 0 0 0 0 13zm1.5 0v13a6.5 6.5 0 0 0 0-13zM11.5 16.7a5.5 5.5 0 0 1 11 0zm0 1.4a5.5 5.5 0 0 0 11 0z';
@@ -34,13 +33,10 @@ export function DrawnPack({ product, size = 40 }) {
   const colors = useColors();
   const family = FAMILIES[formFamilyOf(product)];
   const tone = product.active ? family.tone : 'muted';
-  return (
-    <View aria-hidden>
-      <Svg width={size} height={size * 1.2} viewBox="0 0 40 48">
-        <Path d={CARTON} fill={tintOf(colors, tone)} stroke={colors[tone]} strokeWidth={1.2} />
-        <Path d={BAND} fill={colors[tone]} />
-        <Path d={family.glyph} fill={colors[tone]} transform="translate(8 8.5)" />
-      </Svg>
-    </View>
-  );
+  const paths = [
+    { d: CARTON, fill: tintOf(colors, tone), stroke: colors[tone], strokeWidth: 1.2 },
+    { d: BAND, fill: colors[tone] },
+    { d: family.glyph, fill: colors[tone], transform: 'translate(8 8.5)' },
+  ];
+  return <Drawing width={size} height={size * 1.2} viewBox="0 0 40 48" paths={paths} />;
 }

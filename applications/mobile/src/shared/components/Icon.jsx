@@ -1,20 +1,17 @@
 import { useIsRtl } from '@shared/settings';
 import { tintOf, useColors } from '@shared/theme';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Drawing } from './Drawing';
 
-const MIRRORED = { transform: [{ scaleX: -1 }] };
+const MIRRORED = { transform: 'scaleX(-1)' };
 
 /** `path` comes from @mdi/js. Arrows take `mirror`, and then point the other way in Arabic. */
 export function Icon({ path, size = 22, tone = 'ink', mirror = false }) {
   const colors = useColors();
   const rtl = useIsRtl();
+  const style = mirror && rtl ? MIRRORED : undefined;
   return (
-    <View aria-hidden style={mirror && rtl ? MIRRORED : undefined}>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path d={path} fill={colors[tone]} />
-      </Svg>
-    </View>
+    <Drawing width={size} height={size} viewBox="0 0 24 24" paths={[{ d: path, fill: colors[tone] }]} style={style} />
   );
 }
 

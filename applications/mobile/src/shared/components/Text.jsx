@@ -1,7 +1,7 @@
 import { hasArabic } from '@drug-directory/core/text';
 import { useIsRtl } from '@shared/settings';
 import { fontFamily, TYPE_SCALE, useColors } from '@shared/theme';
-import { Platform, Text as NativeText } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText } from 'react-native';
 import { Marks } from './Marks';
 
 const WEB = Platform.OS === 'web';
@@ -18,23 +18,38 @@ function textAlignOf(align, rtl, arabic) {
   return (align === 'end') === (WEB && rtl) ? 'left' : 'right';
 }
 
+const directionOf = (arabic, rtl) => (arabic ? (rtl ? 'rtl' : 'auto') : 'ltr');
+
+const looks = new Map();
+
+/** A registered style is worked out once, where an inline one is converted again for every text of every row. */
+function lookOf(variant, color, bold, align, arabic, rtl) {
+  const key = `${variant} ${color} ${bold} ${align} ${arabic} ${rtl}`;
+  if (!looks.has(key)) {
+    const { fontSize, lineHeight } = TYPE_SCALE[variant];
+    const look = {
+      color,
+      fontFamily: fontFamily({ arabic: arabic || rtl, bold }),
+      fontSize: fontSize + (arabic || rtl ? ARABIC_SIZE_GAIN : 0),
+      lineHeight,
+      textAlign: textAlignOf(align, rtl, arabic),
+      ...(!WEB && { writingDirection: directionOf(arabic, rtl) }),
+    };
+    looks.set(key, StyleSheet.create({ look }).look);
+  }
+  return looks.get(key);
+}
+
 /** Lines up with the interface's direction, while its words keep the order of their own script. */
 export function Text({ variant = 'body', tone, bold, align = 'start', marked, style, children, ...props }) {
   const colors = useColors();
   const rtl = useIsRtl();
   const scale = TYPE_SCALE[variant];
   const arabic = holdsArabic(children);
-  const direction = arabic ? (rtl ? 'rtl' : 'auto') : 'ltr';
-  const look = {
-    color: colors[tone ?? (scale.bold ? 'heading' : 'ink')],
-    fontFamily: fontFamily({ arabic: arabic || rtl, bold: bold ?? scale.bold }),
-    fontSize: scale.fontSize + (arabic || rtl ? ARABIC_SIZE_GAIN : 0),
-    lineHeight: scale.lineHeight,
-    textAlign: textAlignOf(align, rtl, arabic),
-    ...(!WEB && { writingDirection: direction }),
-  };
+  const color = colors[tone ?? (scale.bold ? 'heading' : 'ink')];
+  const look = lookOf(variant, color, bold ?? scale.bold, align, arabic, rtl);
   return (
-    <NativeText dir={direction} style={[look, style]} {...props}>
+    <NativeText dir={directionOf(arabic, rtl)} style={style ? [look, style] : look} {...props}>
       {marked ? <Marks name={children} /> : children}
     </NativeText>
   );

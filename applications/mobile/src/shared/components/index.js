@@ -6,6 +6,7 @@ export { confirm, Dialog, DialogHost } from './Dialog';
 export { Choice, ChoiceField, Labelled, Picker, PickerBox, PickerField, TextBox, TextField } from './form/Fields';
 export { FormScreen, SubmitButton } from './form/FormScreen';
 export { submitForm, useSchemaForm } from './form/useSchemaForm';
+export { Drawing } from './Drawing';
 export { Icon, IconTile } from './Icon';
 export { SearchBox } from './Input';
 export { MarkedQuery } from './Marks';

@@ -13,13 +13,23 @@ i18n.init({ resources: {}, initAsync: false, fallbackLng: 'en', fallbackNS: 'com
 
 const INTERPOLATION = { en: { escapeValue: false }, ar: { escapeValue: true, escape: isolate } };
 
+function translatorFor(lng, ns) {
+  const translate = (key, values) => i18n.t(key, { ...values, lng, ns, interpolation: INTERPOLATION[lng] });
+  // Looking a string up is slow enough to show in a list, and one without values never changes.
+  const fixed = new Map();
+  return (key, values) => {
+    if (values) return translate(key, values);
+    if (!fixed.has(key)) fixed.set(key, translate(key));
+    return fixed.get(key);
+  };
+}
+
 /** Adds a feature's strings, and returns its `useT` hook and a `t` for code outside components. */
 export function registerStrings(namespace, strings) {
   const translators = {};
   for (const lng of Object.keys(INTERPOLATION)) {
     i18n.addResourceBundle(lng, namespace, strings[lng]);
-    translators[lng] = (key, values) =>
-      i18n.t(key, { ...values, lng, ns: namespace, interpolation: INTERPOLATION[lng] });
+    translators[lng] = translatorFor(lng, namespace);
   }
   return {
     useT: () => translators[useUiLanguage()],
