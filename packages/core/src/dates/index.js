@@ -5,14 +5,13 @@ const STALE_AFTER_MS = moment.duration(365, 'days').asMilliseconds();
 /** Yemen keeps UTC+3 all year. */
 export const YEMEN_UTC_OFFSET_MINUTES = 180;
 
-const inYemen = (instant) => moment(instant).utcOffset(YEMEN_UTC_OFFSET_MINUTES, false).locale('en');
-
 /** Both dates count, so that fixing a leaflet does not hide an old price. */
 export const isStale = ({ modifiedAt, priceUpdatedAt }, now = Date.now()) =>
   [modifiedAt, priceUpdatedAt].some((date) => Boolean(date) && now - Date.parse(date) > STALE_AFTER_MS);
 
 /** The calendar day in Yemen, as `2026-03-05`, whatever the interface's language. */
-export const dayOf = (instant) => inYemen(instant).format('YYYY-MM-DD');
+export const dayOf = (instant) =>
+  new Date(new Date(instant).getTime() + YEMEN_UTC_OFFSET_MINUTES * 60_000).toISOString().slice(0, 10);
 
 /** The instant that stands for a day such as `2026-03-05`: its midnight in UTC, which is the same day in Yemen. */
 export const instantOf = (day) => `${day}T00:00:00.000Z`;

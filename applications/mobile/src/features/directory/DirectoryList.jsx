@@ -3,6 +3,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useState } from 'react';
 
 const DRAW_DISTANCE = 250;
+// About a screenful at once, since each batch costs a layout of its own.
+const FIRST_BATCH = { initialDrawBatchSize: 7 };
 // Rows are replaced, not added above the reader, so there is no position to hold.
 const FREE_POSITION = { disabled: true };
 
@@ -24,6 +26,7 @@ export function DirectoryList(props) {
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={FREE_POSITION}
       drawDistance={settled ? DRAW_DISTANCE : 0}
+      overrideProps={FIRST_BATCH}
       onRefresh={refresh}
       refreshing={refreshing}
       {...props}
