@@ -17,4 +17,4 @@ export const dayOf = (instant) =>
 export const instantOf = (day) => `${day}T00:00:00.000Z`;
 
 /** The last instant of a day such as `2026-03-05` in Yemen. */
-export const endOfDay = (day) => inYemen(instantOf(day)).endOf('day').toISOString();
+export const endOfDay = (day) => moment(instantOf(day)).utcOffset(YEMEN_UTC_OFFSET_MINUTES).endOf('day').toISOString();

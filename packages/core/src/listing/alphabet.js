@@ -47,7 +47,8 @@ export function letterStarts(sorted, order, language) {
     const letter = indexLetter(keyOf(record).slice(1, 2));
     if (seen.has(letter)) return;
     seen.add(letter);
-    starts.set(index, letter);
+    // A bare alif standing alone looks like a stray line.
+    starts.set(index, letter === 'ا' ? 'أ' : letter);
   });
   return starts;
 }

@@ -18,7 +18,7 @@ function listed(names, order, language) {
 test('every alif files under one letter', () => {
   assert.deepEqual(listed(['إيبوبروفين', 'اسبرين', 'أوجمنتين', '\u0672يزول'], 'name', 'ar'), {
     names: ['اسبرين', 'أوجمنتين', 'إيبوبروفين', '\u0672يزول'],
-    letters: [[0, 'ا']],
+    letters: [[0, 'أ']],
   });
 });
 
@@ -49,4 +49,10 @@ test('names that start with the query come before those that only hold it, in ei
   for (const query of ['PARA', 'بارا']) {
     assert.deepEqual(leadingFirst([heparan, paracetamol], query, 'name'), [paracetamol, heparan]);
   }
+});
+
+test('a synonym that starts with the query leads too', () => {
+  const natural = { id: '1', nameEn: 'Natural vitamin C', synonyms: [] };
+  const ascorbic = { id: '2', nameEn: 'Ascorbic acid', synonyms: ['Vitamin C'] };
+  assert.deepEqual(leadingFirst([natural, ascorbic], 'vitamin c', 'name'), [ascorbic, natural]);
 });

@@ -14,14 +14,14 @@ const VALUES = {
   unitPrice: (product, priceOf) => unitPriceOf(product, priceOf(product))?.price,
 };
 
-const measuresOf = ({ composition }) => [composition?.amounts?.[0], composition?.count, composition?.size];
+const byMeasure = (a, b) => compareKeys(a ?? Infinity, b ?? Infinity);
 
 /** Products of one name stand by strength, then by the size of the pack. */
-function byStrengthAndPack(a, b) {
-  const [first, second] = [measuresOf(a), measuresOf(b)];
-  const orders = first.map((measure, index) => compareKeys(measure ?? Infinity, second[index] ?? Infinity));
-  return orders.find(Boolean) ?? byId(a, b);
-}
+const byStrengthAndPack = (a, b) =>
+  byMeasure(a.composition?.amounts?.[0], b.composition?.amounts?.[0]) ||
+  byMeasure(a.composition?.count, b.composition?.count) ||
+  byMeasure(a.composition?.size, b.composition?.size) ||
+  byId(a, b);
 
 /** Stable, so that equal values stay in the order of their names. Unknown values go last either way. */
 export function sortedByValue(records, valueOf, descending) {

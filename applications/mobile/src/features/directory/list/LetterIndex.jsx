@@ -30,7 +30,7 @@ export function LetterIndex({ letters, onJump }) {
                 setOpen(false);
                 onJump(index);
               }}
-              className="min-h-12 w-1/6 min-w-11 items-center justify-center rounded-xl border-2 border-card bg-tint active:bg-sky"
+              className="min-h-12 w-1/5 items-center justify-center rounded-xl border-2 border-card bg-tint active:bg-sky"
             >
               <Text variant="title" tone="primary">
                 {letter}

@@ -1,5 +1,5 @@
 import { oncePer } from '@drug-directory/core/catalogue';
-import { letterStarts, sortByName } from '@drug-directory/core/listing';
+import { letterStarts, sortByName, sortProducts } from '@drug-directory/core/listing';
 import { useCatalogue } from '@shared/catalogue';
 import { useSettings } from '@shared/settings';
 import { languageOf } from '../lists';
@@ -8,7 +8,9 @@ import { languageOf } from '../lists';
 const alphabetsOf = oncePer(() => ({}));
 
 function alphabetise(source, order, language) {
-  const records = sortByName([...source.values()], order, language);
+  const all = [...source.values()];
+  const records =
+    order === 'tradeName' ? sortProducts(all, { by: 'name', language }) : sortByName(all, order, language);
   return { records, letters: letterStarts(records, order, language) };
 }
 

@@ -14,7 +14,7 @@ export default {
   locked: 'السعر والنشرة للمشتركين',
   priceUnknown: 'السعر غير معروف',
   priceNotHere: 'لم يُنزَّل السعر بعد',
-  perUnit: '{{amount}} / {{unit}}',
+  perUnit: '{{amount}} لكل {{unit}}',
   priceAge: 'حُدّث السعر {{age}} · {{date}}',
   priceHistory: 'الأسعار السابقة',
   scientificName: 'الاسم العلمي',
