@@ -19,10 +19,12 @@ export function parseRials(typed) {
   return TYPED_RIALS.test(text) ? toMinorUnits(Number(text.replace(/,/g, ''))) : null;
 }
 
+export const groupThousands = (whole) => String(whole).replace(/\B(?=(\d{3})+$)/g, ',');
+
 /** Rials with grouped thousands, and decimals only where there are some. A sum too large for a number comes as its digits. */
 export function formatRials(minorUnits) {
   const digits = (typeof minorUnits === 'string' ? minorUnits : minorUnits.toFixed(0)).padStart(3, '0');
   const [whole, decimals] = [digits.slice(0, -2), digits.slice(-2)];
-  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');
+  const grouped = groupThousands(whole);
   return decimals === '00' ? grouped : `${grouped}.${decimals}`;
 }

@@ -1,6 +1,7 @@
 import { mdiChevronRight } from '@mdi/js';
 import { useCatalogue } from '@shared/catalogue';
 import { Icon, Text } from '@shared/components';
+import { useFormat } from '@shared/format';
 import { useSettings } from '@shared/settings';
 import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
@@ -10,6 +11,7 @@ import { useT } from './translations';
 /** A scientific name, company or term, with the number of things that it opens. */
 export function EntryRow({ list, record, note }) {
   const t = useT();
+  const format = useFormat();
   const [name, otherName] = bothNamesOf(record, languageOf(list, useSettings()));
   const count = list.linked(useCatalogue(), record.id).length;
   return (
@@ -40,7 +42,7 @@ export function EntryRow({ list, record, note }) {
         align="center"
         className="min-w-8 overflow-hidden rounded-full bg-tint px-2 py-0.5"
       >
-        {count}
+        {format.count(count)}
       </Text>
       <Icon path={mdiChevronRight} size={20} tone="outline" mirror />
     </Pressable>

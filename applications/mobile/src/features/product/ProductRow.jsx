@@ -89,7 +89,7 @@ export const ProductRow = memo(function ProductRow({
         <View className="flex-row gap-2">
           <View className="flex-1">
             <Text bold tone={product.active ? 'heading' : 'muted'} marked={marked}>
-              {tradeNameOf(product, nameLanguage)}
+              {unbroken(tradeNameOf(product, nameLanguage))}
             </Text>
             {facts !== '' && <Text variant="caption">{unbroken(facts)}</Text>}
           </View>

@@ -28,7 +28,7 @@ export const factsOf = (product, language, labels = [strengthLabel, formBesidePa
   );
 
 /** Keeps each number on the line of its unit. */
-export const unbroken = (facts) => facts.replace(/(\d) (?![·+/×])/g, '$1\u00a0');
+export const unbroken = (text) => text.replace(/(\d) (?=[a-z\u0621-\u064a])/gi, '$1\u00a0');
 
 export const withSalt = ({ name, salt }) => (salt ? `${name} (${salt})` : name);
 

@@ -1,5 +1,5 @@
 import { dayOf } from '@drug-directory/core/dates';
-import { formatRials } from '@drug-directory/core/money';
+import { formatRials, groupThousands } from '@drug-directory/core/money';
 import { useUiLanguage } from '@shared/settings';
 import { commonT } from '@shared/translations';
 import moment from 'moment';
@@ -21,7 +21,7 @@ const formatsIn = (language) => ({
     return `${day} ${MONTHS[language][month - 1]} ${year}`;
   },
   age,
-  count: (count) => count.toLocaleString('en'),
+  count: (count) => groupThousands(count),
   price: (minorUnits) => commonT('price', { amount: formatRials(minorUnits) }),
 });
 

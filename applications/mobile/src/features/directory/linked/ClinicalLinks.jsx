@@ -46,6 +46,7 @@ export function ClinicalLinks({ record }) {
   const t = useT();
   const [open, setOpen] = useState(false);
   const terms = termsOfScientificName(useCatalogue(), record.id);
+  if (terms.length === 0) return null;
   return (
     <View className="border-b border-line bg-card">
       <Pressable

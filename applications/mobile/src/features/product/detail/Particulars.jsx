@@ -6,7 +6,7 @@ import {
   strengthLabel,
   unitLabel,
 } from '@drug-directory/core/composition';
-import { Card, SectionTitle, Text } from '@shared/components';
+import { Card, Text } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useUiLanguage } from '@shared/settings';
 import { View } from 'react-native';
@@ -18,31 +18,29 @@ export function Particulars({ product }) {
   const format = useFormat();
   const language = useUiLanguage();
   const { composition, strength, priceUpdatedAt, modifiedAt } = product;
+  const strengthKey = strength && !composition?.amounts ? 'strengthAsWritten' : 'strength';
   const values = {
-    [strength && !composition?.amounts ? 'strengthAsWritten' : 'strength']: strengthLabel(product, language),
     form: factsOf(product, language, [formLabel, releaseLabel]),
     unit: unitLabel(product, language),
     pack: packLabel(product, language),
     route: routeLabel(product, language),
+    [strengthKey]: strengthLabel(product, language),
     code: product.code,
     priceDate: priceUpdatedAt && format.date(priceUpdatedAt),
     modified: modifiedAt && format.date(modifiedAt),
   };
   return (
-    <>
-      <SectionTitle title={t('particulars')} />
-      <Card flush className="flex-row flex-wrap p-2">
-        {Object.entries(values).map(([key, value]) => (
-          <View key={key} className="w-1/2 p-2">
-            <Text variant="micro" tone="muted">
-              {t(key)}
-            </Text>
-            <Text tone={value ? 'heading' : 'muted'} selectable>
-              {value || t('unknown')}
-            </Text>
-          </View>
-        ))}
-      </Card>
-    </>
+    <Card flush role="group" aria-label={t('particulars')} className="flex-row flex-wrap px-2.5 py-2">
+      {Object.entries(values).map(([key, value]) => (
+        <View key={key} className={`p-1.5 ${key === strengthKey ? 'w-2/3' : 'w-1/3'}`}>
+          <Text variant="micro" tone="muted">
+            {t(key)}
+          </Text>
+          <Text variant="caption" tone={value ? 'heading' : 'muted'} bold={Boolean(value)} selectable>
+            {value || t('unknown')}
+          </Text>
+        </View>
+      ))}
+    </Card>
   );
 }

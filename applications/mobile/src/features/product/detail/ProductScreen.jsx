@@ -75,8 +75,8 @@ function BelowTheFold({ details }) {
   }, [id]);
   return (
     <>
-      <Alternatives {...details} />
       <Particulars {...details} />
+      <Alternatives {...details} />
       <PriceHistory {...details} />
       <Leaflet {...details} />
       <SampleNotice />
