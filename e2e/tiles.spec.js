@@ -5,7 +5,7 @@ const text = (words) => (main) => shown(main, words);
 
 /** Each tile, and something that its screen shows only once it has loaded. */
 const SCREENS = {
-  'Trade names': text(/\d mg/),
+  'Trade names': text(/\d\smg/),
   'Scientific names': row(/\d trade name/),
   Agencies: row(/\d trade name/),
   Manufacturers: row(/\d trade name/),

@@ -19,7 +19,7 @@ export function EntryRow({ list, record, note }) {
       role="link"
       aria-label={[name, t(`counts.${list.linksTo}`, { count }), note].filter(Boolean).join(', ')}
       onPress={() => router.push(`/${list.path}/${record.id}`)}
-      className="min-h-[54px] flex-row items-center gap-2 border-b border-line bg-card py-1.5 pe-2 ps-4 active:bg-tint"
+      className="min-h-[54px] flex-row items-center gap-2 border-b border-line bg-card py-1 pe-2 ps-4 active:bg-tint"
     >
       <View className="flex-1">
         <Text bold tone={count > 0 ? 'heading' : 'muted'} numberOfLines={3}>

@@ -7,6 +7,8 @@ import { Marks } from './Marks';
 const WEB = Platform.OS === 'web';
 // Arabic letters sit smaller than Poppins' at one size.
 const ARABIC_SIZE_GAIN = 1;
+// They also reach lower: a clipped line would lose the dots that tell ي from ى.
+const ARABIC_LINE_GAIN = 3;
 
 const holdsArabic = (children) =>
   Array.isArray(children) ? children.some(holdsArabic) : typeof children === 'string' && hasArabic(children);
@@ -31,7 +33,7 @@ function lookOf(variant, color, bold, align, arabic, rtl) {
       color,
       fontFamily: fontFamily({ arabic: arabic || rtl, bold }),
       fontSize: fontSize + (arabic || rtl ? ARABIC_SIZE_GAIN : 0),
-      lineHeight,
+      lineHeight: lineHeight + (arabic || rtl ? ARABIC_LINE_GAIN : 0),
       textAlign: textAlignOf(align, rtl, arabic),
       ...(!WEB && { writingDirection: directionOf(arabic, rtl) }),
     };
