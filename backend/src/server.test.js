@@ -39,6 +39,17 @@ test('a failure is logged with its route, and without what the user sent', async
   assert.doesNotMatch(server.output(), /private|reader@|argon2id/i);
 });
 
+test("a moderator's change to a user is logged by ids alone", async (t) => {
+  const { settings, addUser } = await startTestApp(t);
+  const [as, user] = [await addUser({ role: 'moderator' }), await addUser(account)];
+  const server = await serve(t, settings);
+  await server.call('PUT', `/staff/users/${user.id}/password`, { as, body: { password: 'a private new one' } });
+  await server.stop();
+
+  assert.match(server.output(), new RegExp(`"change":"password","moderatorId":"${as.id}","userId":"${user.id}"`));
+  assert.doesNotMatch(server.output(), /private|example\.com|argon2id/i);
+});
+
 test("the demo's sample and accounts never reach the operator's server", async (t) => {
   const { settings, call } = await startTestApp(t);
   const demo = await serve(t, { ...settings, HOST: '' }, { command: [process.execPath, COMMAND, 'demo'] });

@@ -1,3 +1,5 @@
+import { oncePer } from '@drug-directory/core/catalogue';
+import { createSerial } from '@drug-directory/core/sync';
 import { changeCatalogue } from '../catalogue/changeCatalogue.js';
 import { differs } from '../catalogue/changeSet.js';
 import { readRecord } from '../catalogue/tables.js';
@@ -28,11 +30,16 @@ async function isRepeat(db, record, fields, user) {
   return !differs(record, fields) && (await lastEdit.executeTakeFirst())?.actorId === user.id;
 }
 
+// Edits wait for an import here. Waiting in PostgreSQL, ten of them would hold every connection and stop all readers.
+const queueOf = oncePer(createSerial);
+
 /** Saves `fields`, unless the record has passed the `version` that the user saw. */
 export const editRecord = (db, kind, id, user, { version, ...fields }) =>
-  changeCatalogue(db, { source: user.role, actorId: user.id }, async (draft) => {
-    const record = await openRecord(draft.db, kind, id, user);
-    if (version === undefined || version === record.version) return kind.save(draft, record, fields);
-    if (await isRepeat(draft.db, record, fields, user)) return record;
-    throw changedMeanwhile(kind.shown.parse(record));
-  });
+  queueOf(db)(() =>
+    changeCatalogue(db, { source: user.role, actorId: user.id }, async (draft) => {
+      const record = await openRecord(draft.db, kind, id, user);
+      if (version === undefined || version === record.version) return kind.save(draft, record, fields);
+      if (await isRepeat(draft.db, record, fields, user)) return record;
+      throw changedMeanwhile(kind.shown.parse(record));
+    }),
+  );

@@ -72,3 +72,11 @@ test('a file that is no whole backup is refused, and nothing changes', async (t)
   }
   assert.deepEqual(await readHead(server.db), head);
 });
+
+test('a backup with the wrong DATA_DIR is refused, and the earlier one stays', async (t) => {
+  const server = await startTestApp(t);
+  const file = fileIn(server, 'all.backup');
+  await writeFile(file, 'earlier');
+  const { status, stderr } = await runCommand({ DATA_DIR: fileIn(server, 'typo'), DATABASE_URL: '' }, ['backup', file]);
+  assert.deepEqual([status, /no database/.test(stderr), await readFile(file, 'utf8')], [1, true, 'earlier']);
+});

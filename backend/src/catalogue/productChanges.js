@@ -1,5 +1,8 @@
 import { differs } from './changeSet.js';
 
+/** What a price is the price of. */
+export const PRICED_FIELDS = ['unit', 'pack', 'size'];
+
 const UNKNOWN_PRODUCT = {
   id: null,
   version: null,

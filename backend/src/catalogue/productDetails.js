@@ -1,9 +1,10 @@
 import { equivalentsOf } from '@drug-directory/core/composition';
 import { notFound } from '../http/refusals.js';
+import { PRICED_FIELDS } from './productChanges.js';
 
 const MAX_ENTRIES_READ = 200;
 
-/** Earlier prices, oldest first. Those from before a change of pack or size are another thing's prices. */
+/** Earlier prices, oldest first. Those from before a change of unit, pack or size are another thing's prices. */
 async function readEarlierPrices(db, id) {
   const entries = await db
     .selectFrom('auditEntries')
@@ -15,8 +16,8 @@ async function readEarlierPrices(db, id) {
     .execute();
   const earlier = [];
   for (const entry of entries) {
-    const { price, priceUpdatedAt, pack, size } = JSON.parse(entry.changes);
-    if (pack?.[0] || size?.[0]) break;
+    const { price, priceUpdatedAt, ...others } = JSON.parse(entry.changes);
+    if (PRICED_FIELDS.some((field) => others[field]?.[0])) break;
     if (price?.[0]) earlier.unshift({ price: price[0], date: priceUpdatedAt[0] });
   }
   return earlier;

@@ -1,5 +1,5 @@
 import { text } from 'node:stream/consumers';
-import { loginSchema, passwordSchema, ROLES } from '@drug-directory/core/accounts';
+import { displayNameSchema, loginSchema, passwordSchema, ROLES } from '@drug-directory/core/accounts';
 import { endOfDay } from '@drug-directory/core/dates';
 import { hasArabic } from '@drug-directory/core/text';
 import { describeIssue } from '@drug-directory/core/validation';
@@ -36,9 +36,9 @@ async function addUser(typedLogin, { role, agency, paidUntil, name }) {
   const login = checked('login', loginSchema, typedLogin);
   if ((role === 'official') !== Boolean(agency)) throw new InputError('--role official and --agency go together.');
   if (paidUntil) checked('--paid-until', z.iso.date(), paidUntil, ' Write it as 2027-12-31.');
-  const password = checked('password', passwordSchema, await readPassword());
   // Other users see the name, so it must not give the login away.
-  const displayName = name ?? role[0].toUpperCase() + role.slice(1);
+  const displayName = checked('--name', displayNameSchema, name ?? role[0].toUpperCase() + role.slice(1));
+  const password = checked('password', passwordSchema, await readPassword());
 
   await withDatabase((db) =>
     inTransaction(db, async (trx) => {

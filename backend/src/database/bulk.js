@@ -13,7 +13,9 @@ export async function insertRows(db, table, rows, { replaceBy, encoders = {} } =
   const columns = Object.keys(rows[0]);
   const chunkSize = Math.floor(PARAMETERS_PER_STATEMENT / columns.length);
   const blankRow = Object.fromEntries(columns.map((column) => [column, null]));
-  const newValues = ({ ref }) => Object.fromEntries(columns.map((column) => [column, ref(`excluded.${column}`)]));
+  // Setting the key too would make PostgreSQL hold up, or deadlock with, whoever adds a row that refers to this one.
+  const replaced = columns.filter((column) => column !== replaceBy);
+  const newValues = ({ ref }) => Object.fromEntries(replaced.map((column) => [column, ref(`excluded.${column}`)]));
   const compile = (count) =>
     db
       .insertInto(table)

@@ -8,7 +8,7 @@ const cursorSchema = z
   .base64url()
   .max(2000)
   .transform((cursor) => Buffer.from(cursor, 'base64url').toString().split(/ (.*)/s, 2))
-  .pipe(z.tuple([z.string(), z.string()]));
+  .refine((parts) => parts.length === 2);
 
 /** A paged route's query string. Extend it with the route's filters. */
 export const pageQuery = z.object({

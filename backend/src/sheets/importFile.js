@@ -2,6 +2,7 @@ import { dayOf } from '@drug-directory/core/dates';
 import { tidy } from '@drug-directory/core/text';
 import { changeCatalogue } from '../catalogue/changeCatalogue.js';
 import { InputError } from '../inputError.js';
+import { withoutBlanks } from './cells/cell.js';
 import { readDayOption } from './cells/days.js';
 import { KINDS } from './kinds/index.js';
 import { readTables } from './readTables.js';
@@ -29,7 +30,9 @@ async function planTables(draft, tables, { onProgress, ...options }) {
     const tally = new Tally(() => onProgress?.(++done, total));
     const unread = all.filter((row) => row.problem);
     for (const row of unread) tally.reject(row, row.problem);
-    const rows = all.filter((row) => !row.problem);
+    let rows = all.filter((row) => !row.problem);
+    if (!options.clearBlanks && !kind.readsBlanks)
+      rows = rows.map((row) => ({ ...row, values: withoutBlanks(row.values) }));
     await kind.plan(draft, rows, { ...options, tally, unread });
     tallies.set(kind.name, tally);
   }

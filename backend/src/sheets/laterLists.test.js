@@ -45,3 +45,18 @@ test("an agency's list without an agent column keeps the agents that its earlier
   await load(['Code,Trade name,Agent,Price', '01,Sabamol,Awsan,100'], { agency: 'Saba' });
   assert.deepEqual(await load(['Code,Price', '1,100'], { agency: 'Saba' }), { unchanged: 1 });
 });
+
+test("an older list's unit never stands beside a newer price", async (t) => {
+  const { load, shown } = await emptyDirectory(t);
+  await load(['الصنف,الوحدة,السعر', 'سبامول,باكت,1400'], { asOf: '2025-06-01' });
+  await load(['الصنف,الوحدة,السعر', 'سبامول,شريط,130'], { asOf: '2025-01-01' });
+  assert.deepEqual(await shown('Unit', 'Price'), ['باكت|1400']);
+});
+
+test("the price is the one in rials, and never the sender's own cost", async (t) => {
+  const { load, shown } = await emptyDirectory(t);
+  await load(['الصنف,السعر $,السعر بالريال', 'Sabamol,2.5,1350']);
+  await load(['الصنف,سعر الشراء,سعر الجملة', 'Gastrel,700,900']);
+  await load(['Item,Cost price', 'Oncolev,500']);
+  assert.deepEqual(await shown('Price'), ['1350', '900', '']);
+});

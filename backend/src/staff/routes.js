@@ -61,9 +61,12 @@ export default async function staffRoutes(app) {
 
   for (const [part, { summary, fields, apply }] of Object.entries(USER_CHANGES)) {
     const options = aboutUser(summary, { body: z.strictObject(fields) });
-    app.put(`/staff/users/:id/${part}`, options, async ({ params, body }) => {
+    app.put(`/staff/users/:id/${part}`, options, async ({ params, body, user: moderator, log }) => {
       await apply(db, await readUser(db, params.id), body);
-      return readUser(db, params.id);
+      const user = await readUser(db, params.id);
+      const { id: userId, agencyId, paidUntil } = user;
+      log.info({ change: part, moderatorId: moderator.id, userId, agencyId, paidUntil }, 'A moderator changed a user.');
+      return user;
     });
   }
 }

@@ -2,7 +2,7 @@ import { MAX_PRICE, toMinorUnits } from '@drug-directory/core/money';
 import { fold, tidy } from '@drug-directory/core/text';
 import { InputError } from '../../inputError.js';
 import { NO_VALUE, quoted, textOf, Unreadable } from './cell.js';
-import { splitCurrency } from './currencies.js';
+import { foreignCurrencyOf, splitCurrency } from './currencies.js';
 
 const PLAIN = /^\d+(?:\.\d{1,2})?$/;
 const GROUPED_BY_SPACES = /(?<=^\d{1,3}(?:[ '’]\d{3})*)[ '’](?=\d{3}(?!\d))/g;
@@ -72,7 +72,7 @@ export function priceReader({ header, cells }, { decimalMark, note }) {
     );
   }
   const mark = decimalMark ?? likelyMark;
-  const named = currency ?? splitCurrency(fold(header).replaceAll('_', ' ')).foreign;
+  const named = currency ?? foreignCurrencyOf(header);
   if (named) note(`The column "${header}" names the currency ${named.toUpperCase()}. Its amounts are taken as rials.`);
 
   return (cell) => {

@@ -1,6 +1,7 @@
 import { hasArabic, nameKey } from '@drug-directory/core/text';
 import { InputError } from '../../inputError.js';
 import { isBlank, textOf } from '../cells/cell.js';
+import { foreignCurrencyOf } from '../cells/currencies.js';
 import { RANK } from './wordings.js';
 
 const filled = (column) => column.cells.filter((cell) => !isBlank(cell)).map(textOf);
@@ -44,6 +45,7 @@ function winnersOf(field, { many, unique }, candidates) {
     columns = best(columns, uniquenessOf).filter((column) => column.rank > RANK.contains || uniquenessOf(column) === 0);
   columns = best(columns, (column) => Math.sign(filled(column).length));
   columns = best(columns, ({ rank }) => rank);
+  columns = best(columns, ({ header }) => (foreignCurrencyOf(header) ? 0 : 1));
   columns = withoutRepeats(columns, ({ cells }) => cells.map(textOf).join('\n'));
   if (columns.length < 2) return columns;
   throw new InputError(

@@ -1,6 +1,5 @@
 import { nameKey } from '@drug-directory/core/text';
 import { readRecords } from '../../catalogue/tables.js';
-import { withoutBlanks } from '../cells/cell.js';
 import { bothNames } from '../cells/scripts.js';
 import { AGENT_WORDINGS } from './products/fields.js';
 
@@ -17,10 +16,10 @@ const fields = {
   city: { header: 'City', wordings: 'town, المدينة', vague: 'governorate, location, المحافظة, المقر', unless: 'code' },
 };
 
-function plan(draft, rows, { tally, clearBlanks }) {
+function plan(draft, rows, { tally }) {
   const rowOf = new Map();
   for (const row of rows) {
-    const { agent, agentAr, ...details } = clearBlanks ? row.values : withoutBlanks(row.values);
+    const { agent, agentAr, ...details } = row.values;
     const { en, ar } = bothNames(agent, agentAr);
     const [byEnglish, byArabic] = [{ nameEn: en }, { nameAr: ar }].map((name) => draft.agencies.find(name));
     const stored = byEnglish ?? byArabic;

@@ -14,6 +14,7 @@ import { scientificNamesSheet } from './scientificNames/index.js';
  *            wins), and `beside` and `without` (it counts only with all, or none, of those fields)
  *   needs    lists of fields; a sheet must have all of one list
  *   sureBy   fields whose header alone says that a sheet is of this kind
+ *   readsBlanks  its rows keep their blank cells, as nulls. Other kinds' rows do so only with --clear-blanks.
  *   plan     `(draft, rows, { tally, unread, ...options })` gathers the changes and counts each row once in `tally`.
  *            Rows are as readTable gives them; `unread` are those that it has already rejected.
  *   records  `(db)` gives what export writes: for each row, an object of fields

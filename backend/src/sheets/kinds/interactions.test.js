@@ -50,7 +50,7 @@ test('a pair as written is one record in either order, and of its rows the most 
 });
 
 test('a synonym joins records without losing any, and undoing it parts them again', async (t) => {
-  const { app, db, importLines } = await startWithImports(t);
+  const { app, db, importLines, importClearing } = await startWithImports(t);
   const check = async (a, b) =>
     (await checkPair(db, await app.catalogue.current(), { a, b })).map(({ description }) => description);
   await importLines(
@@ -66,7 +66,7 @@ test('a synonym joins records without losing any, and undoing it parts them agai
   const again = await importLines(await exportCsv(db, 'interactions'));
   assert.deepEqual([again.versions, again.rejected], [0, []]);
 
-  await importLines('Scientific name,Synonyms', 'Sabaline,');
+  await importClearing('Scientific name,Synonyms', 'Sabaline,');
   assert.deepEqual(await check('Sabaline', 'Warfarin'), ['Salt', 'Slight']);
   assert.deepEqual(await check('Adenol', 'Warfarin'), ['Grave']);
   assert.deepEqual(await check('Adenol', 'Sabaline'), ['Mutual']);

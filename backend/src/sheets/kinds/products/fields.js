@@ -99,7 +99,8 @@ export const fields = {
     wordings: `public price, retail price, selling price, sale price, sales price, consumer price, new price, current price,
       السعر, سعر الجمهور, السعر للجمهور, سعر البيع, سعر البيع للجمهور, سعر المستهلك, سعر التجزئة, السعر الجديد, السعر الحالي`,
     vague: 'unit price, pack price, list price, سعر الوحدة, سعر العبوة, الثمن',
-    unless: `${NOT_THE_FIRST}, date, updated, change, difference, list, total, %, تاريخ, فرق, نسبة, إجمالي, قائمة`,
+    unless: `${NOT_THE_FIRST}, date, updated, change, difference, list, total, %, cost, purchase,
+      تاريخ, فرق, نسبة, إجمالي, قائمة, التكلفة, الشراء`,
   },
   priceDate: {
     header: 'Price date',

@@ -39,6 +39,7 @@ export const productsSheet = {
   fields,
   needs: [['tradeName'], ['tradeNameAr'], ['description', 'price'], ['code', 'price']],
   sureBy: ['tradeName', 'tradeNameAr', 'price', 'strength'],
+  readsBlanks: true,
   plan,
   records,
 };

@@ -2,6 +2,7 @@ import { dayOf, instantOf } from '@drug-directory/core/dates';
 import { memoised } from '@drug-directory/core/derivation';
 import { asListedAfterImport } from '../../../catalogue/asListed.js';
 import { differs } from '../../../catalogue/changeSet.js';
+import { PRICED_FIELDS } from '../../../catalogue/productChanges.js';
 import { withoutBlanks } from '../../cells/cell.js';
 import { hasEndMark } from '../../cells/statuses.js';
 import { readLongText, readText } from '../../cells/text.js';
@@ -9,7 +10,6 @@ import { withCorrections } from './corrections.js';
 import { joinedByPlus, textKey } from './keys.js';
 
 const AFTER_EXPORT = { leafletText: readLongText, scientificName: joinedByPlus, scientificNameAr: joinedByPlus };
-const PRICED_FIELDS = ['pack', 'size'];
 
 const dayOfPrice = memoised(dayOf);
 const isMarked = ({ tradeNameEn, tradeNameAr }) => hasEndMark(tradeNameEn) || hasEndMark(tradeNameAr);

@@ -56,7 +56,8 @@ test('a synonym merges two names on the server and the device, and moves no date
     ['حمى'],
   );
 
-  await importLines('Scientific name,Synonyms', 'Sabaline,');
+  assert.equal((await importLines('Scientific name,Synonyms,Indications', 'Sabaline,,')).versions, 0);
+  await scene.importClearing('Scientific name,Synonyms', 'Sabaline,');
   assert.deepEqual(await equivalentsOf(saba), []);
 });
 

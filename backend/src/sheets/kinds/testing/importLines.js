@@ -1,23 +1,20 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { readHead } from '../../../catalogue/tables.js';
 import { startTestApp } from '../../../testing/testApp.js';
-import { importFile } from '../../index.js';
+import { importerFor } from '../../testing/directory.js';
 
-/** The test app with `importLines(...lines)`, whose report also says how many `versions` the import used. */
+/**
+ * The test app with `importLines(...lines)`, whose report also says how many `versions` the import used, and
+ * `importClearing`, the same with --clear-blanks.
+ */
 export async function startWithImports(t) {
   const scene = await startTestApp(t);
-  const folder = await mkdtemp(join(tmpdir(), 'sheets-'));
-  t.after(() => rm(folder, { recursive: true }));
+  const { report, version } = importerFor(scene.db, scene.settings);
 
-  async function importLines(...lines) {
-    const file = join(folder, 'sheet.csv');
-    await writeFile(file, lines.join('\n'));
-    const before = await readHead(scene.db);
-    const report = await importFile(scene.db, file);
-    return { ...report, versions: (await readHead(scene.db)).version - before.version };
-  }
+  const importWith =
+    (options) =>
+    async (...lines) => {
+      const before = await version();
+      return { ...(await report(lines, options)), versions: (await version()) - before };
+    };
 
-  return { ...scene, importLines };
+  return { ...scene, importLines: importWith({}), importClearing: importWith({ clearBlanks: true }) };
 }
