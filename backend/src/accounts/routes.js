@@ -8,6 +8,7 @@ import {
 import { z } from 'zod';
 import { storesOf } from '../billing/entitlement.js';
 import { Refusal, signInRequired } from '../http/refusals.js';
+import { NO_CONTENT } from '../http/schemas.js';
 import { refuseWhenFlooded } from './passwords.js';
 import { issueToken, tokenResponse } from './tokens.js';
 import { createUser, deleteUser, findByCredentials, renameUser, setPassword } from './users.js';
@@ -79,7 +80,7 @@ export default async function accountRoutes(app) {
     '/account/deletion',
     passwordRoute('signedIn', 'Delete your account with its posts, photos and orders', {
       body: accountDeletionSchema,
-      response: { 204: z.null() },
+      response: NO_CONTENT,
     }),
     async (request, reply) => {
       await confirmPassword(request);

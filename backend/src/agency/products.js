@@ -1,15 +1,19 @@
 import { z } from 'zod';
 import { asListedAfterEdit } from '../catalogue/asListed.js';
 import { productSchema } from '../catalogue/schemas.js';
-
-const text = z.string().nullable();
+import { textOrNull } from '../http/schemas.js';
 
 /** How products are shown to, and saved by, those who edit them. */
 export const editedProducts = {
   table: 'products',
   shown: productSchema
     .omit({ composition: true })
-    .extend({ scientificName: text, scientificNameAr: text, price: z.int().nullable(), leafletText: text }),
+    .extend({
+      scientificName: textOrNull,
+      scientificNameAr: textOrNull,
+      price: z.int().nullable(),
+      leafletText: textOrNull,
+    }),
 
   /** Every save is dated, even one that changes no text. A price that is sent again counts as confirmed. */
   save(draft, product, fields) {

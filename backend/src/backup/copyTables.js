@@ -35,12 +35,10 @@ function readAfter(db, { name, key, batch }, last) {
 export async function copyTables(tables, source, target) {
   for (const { name } of tables.toReversed()) await target.deleteFrom(name).execute();
   for (const table of tables) {
-    for (
-      let rows = await readAfter(source, table);
-      rows.length > 0;
-      rows = await readAfter(source, table, rows.at(-1))
-    ) {
+    let rows = await readAfter(source, table);
+    while (rows.length > 0) {
       await insertRows(target, table.name, rows);
+      rows = await readAfter(source, table, rows.at(-1));
     }
   }
 }

@@ -3,6 +3,7 @@ import { receiptSchema } from '@drug-directory/core/billing';
 import { z } from 'zod';
 import { takeAttempt, tooManyAttempts } from '../accounts/attempts.js';
 import { issueToken, tokenResponse } from '../accounts/tokens.js';
+import { NO_CONTENT } from '../http/schemas.js';
 import { inactivePurchase, otherAccountsPurchase, storeNotAccepted } from './refusals.js';
 import { openStores } from './stores/index.js';
 
@@ -39,7 +40,7 @@ export default async function billingRoutes(app) {
       schema: {
         summary: 'Where the App Store sends its notifications, version 2',
         body: z.object({ signedPayload: z.string().max(60_000) }),
-        response: { 204: z.null() },
+        response: NO_CONTENT,
       },
     },
     async ({ body }, reply) => {

@@ -1,31 +1,31 @@
 import { z } from 'zod';
+import { textOrNull } from '../http/schemas.js';
 
-const text = z.string().nullable();
-const named = { id: z.string(), version: z.int(), nameEn: text, nameAr: text };
+const named = { id: z.string(), version: z.int(), nameEn: textOrNull, nameAr: textOrNull };
 
 export const scientificNameSchema = z.object({ ...named, synonyms: z.array(z.string()), interchangeable: z.boolean() });
-export const agencySchema = z.object({ ...named, phone: text, city: text });
-export const manufacturerSchema = z.object({ ...named, country: text });
+export const agencySchema = z.object({ ...named, phone: textOrNull, city: textOrNull });
+export const manufacturerSchema = z.object({ ...named, country: textOrNull });
 
 /** A product as everyone may see it. */
 export const productSchema = z.object({
   id: z.string(),
   version: z.int(),
-  code: text,
-  tradeNameEn: text,
-  tradeNameAr: text,
+  code: textOrNull,
+  tradeNameEn: textOrNull,
+  tradeNameAr: textOrNull,
   scientificNameIds: z.array(z.string()),
-  strength: text,
-  form: text,
-  route: text,
-  unit: text,
-  pack: text,
-  size: text,
-  agencyId: text,
-  manufacturerId: text,
-  country: text,
+  strength: textOrNull,
+  form: textOrNull,
+  route: textOrNull,
+  unit: textOrNull,
+  pack: textOrNull,
+  size: textOrNull,
+  agencyId: textOrNull,
+  manufacturerId: textOrNull,
+  country: textOrNull,
   modifiedAt: z.string(),
-  priceUpdatedAt: text,
+  priceUpdatedAt: textOrNull,
   active: z.boolean(),
   composition: z.unknown().describe('Derived from the text; its fields may change between releases.'),
 });
@@ -36,7 +36,7 @@ export const productDetailsSchema = productSchema.extend({
   manufacturer: manufacturerSchema.nullable(),
   equivalentIds: z.array(z.string()),
   price: z.int().nullable().optional().describe('Minor units. Paid users only.'),
-  leafletText: text.optional().describe('Paid users only.'),
+  leafletText: textOrNull.optional().describe('Paid users only.'),
   priceHistory: z
     .array(z.object({ price: z.int(), date: z.string() }))
     .optional()

@@ -1,9 +1,10 @@
+import { DAY_MS, isoOf } from '@drug-directory/core/dates';
 import { dailyLimit } from './refusals.js';
 
 const WRITES_PER_MINUTE = 60;
 const ROWS_PER_DAY = { posts: 200, photos: 60 };
 
-export const aDayAgo = () => new Date(Date.now() - 86_400_000).toISOString();
+export const aDayAgo = () => isoOf(Date.now() - DAY_MS);
 
 /** The config of a route that users write through. It counts by account, since a whole carrier shares an address. */
 export const USER_WRITE = {

@@ -1,52 +1,45 @@
 import { Refusal } from '../http/refusals.js';
 
-const refusal = (status, code, en, ar) => () => new Refusal(status, code, { en, ar });
+export const notOwner = () =>
+  new Refusal(403, 'not_owner', {
+    en: 'Only its author may change or delete a post.',
+    ar: 'لا يعدّل المنشور أو يحذفه إلا صاحبه.',
+  });
 
-export const notOwner = refusal(
-  403,
-  'not_owner',
-  'Only its author may change or delete a post.',
-  'لا يعدّل المنشور أو يحذفه إلا صاحبه.',
-);
+export const idTaken = () =>
+  new Refusal(422, 'id_taken', { en: 'This id is in use already.', ar: 'هذا المعرّف مستخدم من قبل.' });
 
-export const idTaken = refusal(422, 'id_taken', 'This id is in use already.', 'هذا المعرّف مستخدم من قبل.');
+export const postClosed = () => new Refusal(422, 'closed', { en: 'This post is closed.', ar: 'هذا المنشور مغلق.' });
 
-export const postClosed = refusal(422, 'closed', 'This post is closed.', 'هذا المنشور مغلق.');
+export const notAVacancy = () =>
+  new Refusal(422, 'not_a_vacancy', {
+    en: "You can apply only to another user's vacancy.",
+    ar: 'التقديم متاح على الوظائف الشاغرة التي نشرها غيرك فقط.',
+  });
 
-export const notAVacancy = refusal(
-  422,
-  'not_a_vacancy',
-  "You can apply only to another user's vacancy.",
-  'التقديم متاح على الوظائف الشاغرة التي نشرها غيرك فقط.',
-);
+export const alreadyApplied = () =>
+  new Refusal(422, 'already_applied', {
+    en: 'You have applied to this vacancy already.',
+    ar: 'سبق أن تقدّمت لهذه الوظيفة.',
+  });
 
-export const alreadyApplied = refusal(
-  422,
-  'already_applied',
-  'You have applied to this vacancy already.',
-  'سبق أن تقدّمت لهذه الوظيفة.',
-);
+export const halfALocation = () =>
+  new Refusal(422, 'half_a_location', {
+    en: 'Give both lat and lng, or neither.',
+    ar: 'أدخل خطي العرض والطول معًا أو اتركهما معًا.',
+  });
 
-export const halfALocation = refusal(
-  422,
-  'half_a_location',
-  'Give both lat and lng, or neither.',
-  'أدخل خطي العرض والطول معًا أو اتركهما معًا.',
-);
+export const notOnYourself = () =>
+  new Refusal(422, 'not_on_yourself', {
+    en: 'You cannot report or block yourself.',
+    ar: 'لا يمكنك الإبلاغ عن نفسك أو حظرها.',
+  });
 
-export const notOnYourself = refusal(
-  422,
-  'not_on_yourself',
-  'You cannot report or block yourself.',
-  'لا يمكنك الإبلاغ عن نفسك أو حظرها.',
-);
-
-export const editedMeanwhile = refusal(
-  409,
-  'edited_meanwhile',
-  'Its author has just edited this. Read it again.',
-  'عدّله صاحبه للتو. راجعه من جديد.',
-);
+export const editedMeanwhile = () =>
+  new Refusal(409, 'edited_meanwhile', {
+    en: 'Its author has just edited this. Read it again.',
+    ar: 'عدّله صاحبه للتو. راجعه من جديد.',
+  });
 
 export const dailyLimit = (table, limit) =>
   new Refusal(429, 'daily_limit', {

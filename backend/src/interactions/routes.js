@@ -1,18 +1,18 @@
 import { SEVERITIES } from '@drug-directory/core/interactions';
 import { z } from 'zod';
+import { textOrNull } from '../http/schemas.js';
 import { checkPair } from './checkPair.js';
 
-const text = z.string().nullable();
 const name = z.string().trim().min(1).max(200).describe("A scientific name's id, or a name that only one has.");
 
 const interactionSchema = z.object({
   id: z.string(),
   scientificA: z.string(),
   scientificB: z.string(),
-  qualifierA: text.describe('Narrows the record, as "topical" does.'),
-  qualifierB: text,
+  qualifierA: textOrNull.describe('Narrows the record, as "topical" does.'),
+  qualifierB: textOrNull,
   severity: z.enum(SEVERITIES),
-  description: text,
+  description: textOrNull,
 });
 
 export default async function interactionRoutes(app) {

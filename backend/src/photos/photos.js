@@ -35,8 +35,8 @@ export async function savePhoto(db, user, bytes, id = randomUUID()) {
 export async function attachPhotos(trx, user, postId, urls) {
   const ids = [...new Set(urls.map(photoIdOf))];
   const dropped = trx.deleteFrom('photos').where('postId', '=', postId);
-  if (ids.length === 0) return void (await dropped.execute());
-  await dropped.where('id', 'not in', ids).execute();
+  await dropped.$if(ids.length > 0, (query) => query.where('id', 'not in', ids)).execute();
+  if (ids.length === 0) return;
   const attached = await trx
     .updateTable('photos')
     .set({ postId })

@@ -2,22 +2,21 @@ import { REPORT_STATUSES, reportSchema } from '@drug-directory/core/reports';
 import { z } from 'zod';
 import { pageOf, pageQuery } from '../http/paging.js';
 import { Refusal } from '../http/refusals.js';
-import { idParams } from '../http/schemas.js';
+import { idParams, textOrNull } from '../http/schemas.js';
 import { addReport, listReports, setReportStatus } from './reports.js';
 
 const status = z.enum(REPORT_STATUSES);
-const text = z.string().nullable();
 
 const listedReport = z.object({
   id: z.string(),
   targetType: z.string(),
-  targetId: text,
-  field: text,
-  missingName: text,
+  targetId: textOrNull,
+  field: textOrNull,
+  missingName: textOrNull,
   comment: z.string(),
   status,
   createdAt: z.string(),
-  reporterName: text,
+  reporterName: textOrNull,
 });
 
 // A whole mobile carrier can stand behind one address, so it gets more than one user does.

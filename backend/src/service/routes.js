@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { textOrNull } from '../http/schemas.js';
 
 const open = (summary, response) => ({ config: { access: 'anyone' }, schema: { summary, response } });
-const setting = z.string().nullable();
 
 export default async function serviceRoutes(app) {
   app.get('/health', open('200 once the server can serve', { 200: z.object({ ok: z.boolean() }) }), async () => {
@@ -11,7 +11,7 @@ export default async function serviceRoutes(app) {
 
   const infoSchema = z.object({
     demo: z.boolean(),
-    contact: z.object({ phone: setting, whatsapp: setting, email: setting }),
+    contact: z.object({ phone: textOrNull, whatsapp: textOrNull, email: textOrNull }),
   });
   app.get('/info', open('Whether this is the demo, and how to reach the operator', { 200: infoSchema }), async () => {
     const { demo, CONTACT_PHONE = null, CONTACT_WHATSAPP = null, CONTACT_EMAIL = null } = app.config;

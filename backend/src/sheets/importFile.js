@@ -39,6 +39,7 @@ async function planTables(draft, tables, { onProgress, ...options }) {
   return tallies;
 }
 
+/** Undoes a plan in which every row was rejected, since it may have added the agency. */
 class NothingTaken extends Error {}
 
 /**

@@ -1,9 +1,8 @@
 import { findPlan } from '@drug-directory/core/billing';
+import { isoOf } from '@drug-directory/core/dates';
 import { recordPurchase } from '../entitlement.js';
 import { invalidReceipt } from '../refusals.js';
 import { readSignedByApple } from './appleSignature.js';
-
-const iso = (milliseconds) => new Date(milliseconds).toISOString();
 
 /**
  * A subscription stands as its latest period does, in Apple's latest word on that period. So the refund of an old
@@ -15,8 +14,8 @@ function statementOf(transaction, statedAt, graceEnd = 0) {
     store: 'apple',
     reference: `${environment} ${originalTransactionId}`,
     buyerId: transaction.appAccountToken?.toLowerCase(),
-    revision: `${iso(purchaseDate)} ${iso(statedAt)}`,
-    endsAt: revocationDate ? null : iso(Math.max(expiresDate, graceEnd)),
+    revision: `${isoOf(purchaseDate)} ${isoOf(statedAt)}`,
+    endsAt: revocationDate ? null : isoOf(Math.max(expiresDate, graceEnd)),
   };
 }
 

@@ -1,12 +1,12 @@
 import { isPaid } from '@drug-directory/core/accounts';
 import { findPlan } from '@drug-directory/core/billing';
+import { DAY_MS, isoOf } from '@drug-directory/core/dates';
 import { z } from 'zod';
 import { Refusal } from '../../http/refusals.js';
 import { purchaseId, recordPurchase } from '../entitlement.js';
 import { invalidReceipt, storeUnavailable } from '../refusals.js';
 import { openGoogleApi } from './googleApi.js';
 
-export const DAY_MS = 86_400_000;
 export const RETRY_MS = 15 * 60_000;
 const OUTAGE_ALLOWANCE_MS = 3 * DAY_MS;
 // A token goes into a path.
@@ -23,14 +23,12 @@ const subscriptionSchema = z.looseObject({
   lineItems: z.array(z.object({ productId: z.string(), expiryTime: z.string().optional() })),
 });
 
-export const iso = (milliseconds) => new Date(milliseconds).toISOString();
-
 function termsOf(state, expiry, now) {
-  if (!GRANTING.includes(state)) return { endsAt: null, checkAt: OVER.includes(state) ? null : iso(now + DAY_MS) };
+  if (!GRANTING.includes(state)) return { endsAt: null, checkAt: OVER.includes(state) ? null : isoOf(now + DAY_MS) };
   return {
-    endsAt: iso(expiry),
-    checkAt: iso(expiry > now ? Math.min(expiry, now + DAY_MS) : now + RETRY_MS),
-    holdUntil: RENEWING.includes(state) ? iso(expiry + OUTAGE_ALLOWANCE_MS) : null,
+    endsAt: isoOf(expiry),
+    checkAt: isoOf(expiry > now ? Math.min(expiry, now + DAY_MS) : now + RETRY_MS),
+    holdUntil: RENEWING.includes(state) ? isoOf(expiry + OUTAGE_ALLOWANCE_MS) : null,
   };
 }
 
@@ -42,9 +40,9 @@ export async function openGoogleStore({ db, config, log }) {
   const checkBy = (token, time) =>
     db
       .updateTable('purchases')
-      .set({ checkAt: iso(time) })
+      .set({ checkAt: isoOf(time) })
       .where('id', '=', purchaseId('google', token))
-      .where('checkAt', '>', iso(time))
+      .where('checkAt', '>', isoOf(time))
       .execute();
 
   /** Google refunds a purchase that is not acknowledged in three days, so a failure is soon tried again. */
@@ -57,7 +55,7 @@ export async function openGoogleStore({ db, config, log }) {
   /** Asks Google how a purchase stands, and records it. */
   async function refresh(token, userId) {
     const askedAt = Date.now();
-    const revision = iso(askedAt);
+    const revision = isoOf(askedAt);
     const answer = await api.subscription(token).catch((error) => {
       if (error.status !== 410) throw error;
     });

@@ -1,17 +1,18 @@
+import { DAY_MS, isoOf } from '@drug-directory/core/dates';
 import { takeAttempt } from '../../accounts/attempts.js';
 import { holdPurchase } from '../entitlement.js';
-import { DAY_MS, iso, RETRY_MS } from './google.js';
+import { RETRY_MS } from './google.js';
 
 const POLL_EVERY_MS = 60_000;
 const CHECKS_AT_ONCE = 10;
 
 /** Moving the next check ahead is what takes a purchase, so that only one of several server processes gets it. */
 function takeDuePurchases(db) {
-  const isDue = (column) => column('checkAt', '<=', iso(Date.now())).and('userId', 'is not', null);
+  const isDue = (column) => column('checkAt', '<=', isoOf(Date.now())).and('userId', 'is not', null);
   const due = db.selectFrom('purchases').select('id').where(isDue).orderBy('checkAt').limit(CHECKS_AT_ONCE);
   return db
     .updateTable('purchases')
-    .set({ checkAt: iso(Date.now() + RETRY_MS) })
+    .set({ checkAt: isoOf(Date.now() + RETRY_MS) })
     .where('id', 'in', due)
     .where(isDue)
     .returningAll()
@@ -21,7 +22,9 @@ function takeDuePurchases(db) {
 /** Follows renewals and refunds while the server runs, from its start. */
 export function pollGooglePlay(app, google) {
   const { db, log } = app;
-  let [timer, running, stopped] = [null, null, false];
+  let timer;
+  let running = null;
+  let stopped = false;
 
   /** The daily check would find these refunds too, but later. One process reads the list every 15 minutes. */
   async function noteRefunds() {
@@ -34,7 +37,7 @@ export function pollGooglePlay(app, google) {
       await google.refresh(purchase.reference);
     } catch (error) {
       log.warn(`A purchase could not be checked: ${error.message}`);
-      await holdPurchase(db, purchase.id, iso(Date.now() + RETRY_MS));
+      await holdPurchase(db, purchase.id, isoOf(Date.now() + RETRY_MS));
     }
   }
 

@@ -1,9 +1,8 @@
-import { dayOf } from '@drug-directory/core/dates';
+import { DAY_MS, dayOf } from '@drug-directory/core/dates';
 import { fold, tidy } from '@drug-directory/core/text';
 import { InputError } from '../../inputError.js';
 import { NO_VALUE, quoted, textOf, Unreadable } from './cell.js';
 
-const DAY_MS = 86_400_000;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 const EARLIEST_DAY = '1980-01-01';
 // A list may take effect next month. A mistyped year would shut out every later price.

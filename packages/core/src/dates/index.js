@@ -1,13 +1,16 @@
 import moment from 'moment';
 
-const STALE_AFTER_MS = moment.duration(365, 'days').asMilliseconds();
+export const DAY_MS = moment.duration(1, 'day').asMilliseconds();
+const STALE_AFTER_MS = 365 * DAY_MS;
 
 /** Yemen keeps UTC+3 all year. */
-export const YEMEN_UTC_OFFSET_MINUTES = 180;
+const YEMEN_UTC_OFFSET_MINUTES = 180;
 
 /** Both dates count, so that fixing a leaflet does not hide an old price. */
 export const isStale = ({ modifiedAt, priceUpdatedAt }, now = Date.now()) =>
   [modifiedAt, priceUpdatedAt].some((date) => Boolean(date) && now - Date.parse(date) > STALE_AFTER_MS);
+
+export const isoOf = (time) => new Date(time).toISOString();
 
 /** The calendar day in Yemen, as `2026-03-05`, whatever the interface's language. */
 export const dayOf = (instant) =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dayOf } from '../dates/index.js';
+import { DAY_MS, dayOf } from '../dates/index.js';
 import { priceSchema } from '../money/index.js';
 import { cleanLongText, cleanText, MAX_LONG_TEXT_LENGTH, MAX_TEXT_LENGTH } from '../text/index.js';
 import { worded } from '../validation/index.js';
@@ -47,7 +47,7 @@ export const MODERATOR_FIELDS = {
 export const isTenfoldChange = (before, after) =>
   Boolean(before && after) && Math.max(before, after) >= Math.min(before, after) * SUSPICIOUS_PRICE_RATIO;
 
-const TEN_YEARS_MS = 3653 * 86_400_000;
+const TEN_YEARS_MS = 3653 * DAY_MS;
 
 /** The last day of a paid period that a moderator grants. */
 export const lastPaidDaySchema = z.iso

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { latinDigits, tidy } from '../text/index.js';
 
-export const MINOR_UNITS_PER_RIAL = 100;
+const MINOR_UNITS_PER_RIAL = 100;
 /** A hundred billion rials: above any real price, and exact as a JavaScript number. */
 export const MAX_PRICE = 1e13;
 

@@ -10,8 +10,9 @@ export function companiesOf(records) {
     let entry = read.get(cell);
     if (!entry) {
       const { en: nameEn, ar: nameAr } = bothNames(main, arabic);
-      const key = records.find({ nameEn, nameAr })?.id ?? `new ${nameKey(nameEn ?? nameAr)}`;
-      read.set(cell, (entry = { names: { nameEn, nameAr }, key }));
+      const id = records.find({ nameEn, nameAr })?.id;
+      entry = { names: { nameEn, nameAr }, isStored: Boolean(id), key: id ?? `new ${nameKey(nameEn ?? nameAr)}` };
+      read.set(cell, entry);
     }
     return entry;
   }
@@ -23,6 +24,7 @@ export function companiesOf(records) {
   };
 
   return {
+    isStored: (name) => entryOf(name).isStored,
     /** The company's id if it is stored, else a key of its name. It adds nothing, since the row may yet be rejected. */
     keyOf: ifNamed(({ key }) => key),
     /** The company's id. One that is new is added. */

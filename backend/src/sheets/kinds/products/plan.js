@@ -24,8 +24,7 @@ export async function plan(draft, rows, options) {
   const products = await readRecords(draft.db, 'products');
   const agencies = companiesOf(draft.agencies);
   const makers = companiesOf(draft.manufacturers);
-  if (agency && agencies.keyOf(agency).startsWith('new '))
-    tally.note(`No agency was named "${agency}", so it is added.`);
+  if (agency && !agencies.isStored(agency)) tally.note(`No agency was named "${agency}", so it is added.`);
   const agencyId = agencies.idOf(agency) ?? null;
 
   function listing(row) {

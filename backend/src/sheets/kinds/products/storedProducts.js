@@ -11,7 +11,8 @@ function lazyIndex(products, keyOf) {
       index = new Map();
       for (const product of products) {
         const own = keyOf(product);
-        if (own && !index.get(own)?.push(product)) index.set(own, [product]);
+        if (index.has(own)) index.get(own).push(product);
+        else if (own) index.set(own, [product]);
       }
     }
     return index.get(key) ?? [];

@@ -44,7 +44,10 @@ export async function plan(draft, rows, { tally }) {
   const before = new Map(substances.records().map((record) => [record.id, structuredClone(record)]));
   const statements = new Map([...before.values()].map(({ key, stated }) => [key, structuredClone(stated) ?? []]));
   const listings = new Set();
-  const reject = (listing, reason) => (listings.delete(listing), tally.reject(listing.row, reason));
+  const reject = (listing, reason) => {
+    listings.delete(listing);
+    tally.reject(listing.row, reason);
+  };
   for (const row of rows) {
     const { en, ar } = bothNames(row.values.scientificName, row.values.scientificNameAr);
     const problem = nameProblem(en ?? ar, substances.reader());

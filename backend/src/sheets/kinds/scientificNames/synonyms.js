@@ -20,7 +20,8 @@ export function ownStatement(statements, { key, nameEn, nameAr }) {
   const all = statements.get(key);
   const name = substanceKey(nameEn ?? nameAr);
   const own = all.find((statement) => substanceKey(statement.nameEn ?? statement.nameAr) === name);
-  return own ?? all[all.push(nameEn ? { nameEn } : { nameAr }) - 1];
+  if (!own) all.push(nameEn ? { nameEn } : { nameAr });
+  return own ?? all.at(-1);
 }
 
 /** The cells of rows for one substance, by key. A row that is headed by a merged name adds to the others. */
