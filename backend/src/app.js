@@ -15,6 +15,9 @@ import { serveWebApp } from './http/webApp.js';
 import { importFromDomains } from './modules.js';
 import { VERSION } from './version.js';
 
+// A request that a dead phone left half sent would hold its socket for ever. The app gives a photo two minutes.
+const REQUEST_LIMIT_MS = 180_000;
+
 const OPENAPI = {
   info: { title: 'Drug Directory', version: VERSION },
   components: { securitySchemes: { token: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
@@ -43,6 +46,7 @@ export async function buildApp({ db, config, prepare }) {
     logger: loggerOptions(config),
     trustProxy: config.TRUST_PROXY ?? false,
     logController: new LogController({ disableRequestLogging: true }),
+    requestTimeout: REQUEST_LIMIT_MS,
     frameworkErrors: sendError,
   });
   app.decorate('db', db).decorate('config', config).decorate('catalogue', createLiveCatalogue(db));
