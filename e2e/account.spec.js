@@ -71,11 +71,11 @@ test('the deletion page explains itself to a visitor, and deletes after sign-in 
 
 test('Settings offers each role its own screens', async ({ page, server, signInAs }) => {
   const [{ agencyId }] = await server.addProducts([{ tradeNameEn: 'Sabadol', agency: 'Saba Trading' }]);
-  const offered = { reader: [], official: ['Agency panel'], moderator: ['Moderation'] };
+  const offered = { reader: [], official: ['Agency panel'], moderator: ['Staff'] };
   for (const [role, rows] of Object.entries(offered)) {
     await signInAs(await server.addUser({ role, agencyId: role === 'official' ? agencyId : null }));
     await page.goto('/settings');
-    await expect(button(page, /^(Agency panel|Moderation|Blocked users)$/)).toHaveText([...rows, 'Blocked users']);
+    await expect(button(page, /^(Agency panel|Staff|Blocked users)$/)).toHaveText([...rows, 'Blocked users']);
   }
   await expect(shown(page, /^Version \d+\.\d+\.\d+$/)).toBeVisible();
   await expectAccessible(page);

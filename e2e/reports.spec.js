@@ -96,7 +96,7 @@ test('a waiting report that is refused is shown, and can be kept for later', asy
 
 test("a signed-out reader reports an agency's phone, once the form is whole", async ({ page, server }) => {
   const product = await fillReport(page, server);
-  await page.getByRole('radio', { name: 'The agency' }).click();
+  await page.getByRole('radio', { name: 'The agent' }).click();
   await page.getByLabel('Comment').fill('Wrong');
   await send(page);
   await expect(shown(page, 'Choose what is wrong.')).toBeVisible();

@@ -28,7 +28,7 @@ test('invalid input is a 422 that names the field in the language asked for', as
   const { call } = await startTestApp(t);
   const request = { body: { ...account, password: 'short' }, headers: { 'accept-language': 'ar-YE,en;q=0.5' } };
   const { status, body } = await call('POST', '/auth/sign-up', request);
-  assert.deepEqual([status, body.fields], [422, { password: 'أقل عدد للأحرف 8.' }]);
+  assert.deepEqual([status, body.fields], [422, { password: 'اكتب 8 أحرف على الأقل.' }]);
 });
 
 test('a forged token is refused, also where none is needed', async (t) => {

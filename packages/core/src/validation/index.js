@@ -1,3 +1,9 @@
+function letters(count) {
+  if (count === 2) return 'حرفين';
+  const rest = count % 100;
+  return `${count} ${rest < 3 ? 'حرف' : rest <= 10 ? 'أحرف' : 'حرفًا'}`;
+}
+
 const TEXTS = {
   en: {
     required: 'This is required.',
@@ -15,7 +21,7 @@ const TEXTS = {
     required: 'هذا الحقل مطلوب.',
     invalid: 'القيمة غير صحيحة.',
     unknownFields: (fields) => `حقول غير مقبولة: ${fields}.`,
-    string: { atLeast: (n) => `أقل عدد للأحرف ${n}.`, atMost: (n) => `أكبر عدد للأحرف ${n}.` },
+    string: { atLeast: (n) => `اكتب ${letters(n)} على الأقل.`, atMost: (n) => `اكتب ${letters(n)} على الأكثر.` },
     number: {
       atLeast: (n) => `أدخل ${n} أو أكثر.`,
       atMost: (n) => `أدخل ${n} أو أقل.`,

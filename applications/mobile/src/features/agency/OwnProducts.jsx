@@ -5,7 +5,7 @@ import { DirectoryList, filterRecords } from '@features/directory';
 import { ProductRow } from '@features/product';
 import { api } from '@shared/api';
 import { useCatalogue, useSyncStatus } from '@shared/catalogue';
-import { Chip, ChipRow, EmptyState, errorMessage, IncompleteNotice, Notice } from '@shared/components';
+import { EmptyState, errorMessage, FilterChips, IncompleteNotice, Notice } from '@shared/components';
 import { useNameLanguage } from '@shared/settings';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -34,13 +34,14 @@ export function OwnProducts({ agencyId, filter }) {
   const listed = staleOnly ? stale : all;
   const shown = useMemo(() => filterRecords(listed, filter), [listed, filter]);
   const emptyTitle = listed.length > 0 ? 'noMatches' : staleOnly ? 'noneStale' : 'noProducts';
+  const lists = [
+    { value: false, label: t('all', { total: all.length }) },
+    { value: true, label: t('stale', { total: stale.length }) },
+  ];
 
   return (
     <>
-      <ChipRow className="py-1">
-        <Chip label={t('all', { total: all.length })} selected={!staleOnly} onPress={() => setStaleOnly(false)} />
-        <Chip label={t('stale', { total: stale.length })} selected={staleOnly} onPress={() => setStaleOnly(true)} />
-      </ChipRow>
+      <FilterChips options={lists} value={staleOnly} onChange={setStaleOnly} />
       <IncompleteNotice className="py-1" />
       {error && <Notice tone="warning" className="py-1" message={t('noPrices', { reason: errorMessage(error) })} />}
       <DirectoryList

@@ -1,10 +1,8 @@
 import { mdiFlagOutline } from '@mdi/js';
 import { usePagedQuery } from '@shared/api';
-import { Button, PagedList, RoleRequired, Screen } from '@shared/components';
+import { Button, FilterChips, ModeratorScreen, PagedList } from '@shared/components';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { FilterChips } from './FilterChips';
-import { Photo } from './photos/Photo';
 import { hidingAction } from './PostActions';
 import { joinFacts, PostCard } from './PostCard';
 import { usePostChange } from './posts';
@@ -22,9 +20,6 @@ function FlaggedPost({ post }) {
   };
   return (
     <PostCard post={post} detail={joinFacts(facts)}>
-      {post.photoUrls?.map((url) => (
-        <Photo key={url} url={url} />
-      ))}
       <View className="flex-row gap-2">
         {decision(false, 'secondary')}
         {!post.hidden && decision(true, 'danger')}
@@ -38,22 +33,22 @@ function FlaggedPosts() {
   const [state, setState] = useState('reported');
   const states = ['reported', 'hidden'].map((value) => ({ value, label: t(`flagged.${value}`) }));
   return (
-    <PagedList
-      query={usePagedQuery('/staff/posts', { state })}
-      header={<FilterChips options={states} value={state} onChange={setState} />}
-      empty={{ icon: mdiFlagOutline, title: t('nothingToReview') }}
-      renderItem={(post) => <FlaggedPost post={post} />}
-    />
+    <>
+      <FilterChips options={states} value={state} onChange={setState} />
+      <PagedList
+        query={usePagedQuery('/staff/posts', { state })}
+        empty={{ icon: mdiFlagOutline, title: t('nothingToReview') }}
+        renderItem={(post) => <FlaggedPost post={post} />}
+      />
+    </>
   );
 }
 
 export function FlaggedPostsScreen() {
   const t = useT();
   return (
-    <Screen title={t('flagged.title')} scroll={false}>
-      <RoleRequired role="moderator">
-        <FlaggedPosts />
-      </RoleRequired>
-    </Screen>
+    <ModeratorScreen title={t('flagged.title')} scroll={false}>
+      <FlaggedPosts />
+    </ModeratorScreen>
   );
 }

@@ -1,4 +1,5 @@
-import { Chip, goBack } from '@shared/components';
+import { mdiAccountCancelOutline, mdiEyeOffOutline, mdiEyeOutline, mdiFlagOutline } from '@mdi/js';
+import { ActionMenu, Chip } from '@shared/components';
 import { useSession } from '@shared/session';
 import { router } from 'expo-router';
 import { View } from 'react-native';
@@ -24,12 +25,14 @@ function ownerActions(t, post, leave) {
 const readerActions = (t, post, leave) => [
   {
     label: t('report'),
+    icon: mdiFlagOutline,
     question: { title: t('reportTitle'), message: t('reportMessage'), confirmLabel: t('report') },
     request: { method: 'put', url: `/post-reports/${post.id}` },
     done: t('reported'),
   },
   {
     label: t('block'),
+    icon: mdiAccountCancelOutline,
     question: {
       title: t('blockTitle', { name: post.authorName }),
       message: t('blockMessage'),
@@ -44,33 +47,39 @@ const readerActions = (t, post, leave) => [
 
 export const hidingAction = (t, post, hidden) => ({
   label: t(hidden ? 'hide' : 'show'),
+  icon: hidden ? mdiEyeOffOutline : mdiEyeOutline,
   request: { method: 'patch', url: `/staff/posts/${post.id}`, data: { hidden } },
   done: t('saved'),
 });
 
-function actionsFor(t, user, post, leave) {
-  if (user?.id === post.userId) return ownerActions(t, post, leave);
-  return user?.role === 'moderator' ? [hidingAction(t, post, !post.hidden)] : readerActions(t, post, leave);
-}
-
-/** What the reader may do to a post. `editPath` is its form; `fillsScreen` leaves the screen when the post goes. */
-export function PostActions({ post, editPath, fillsScreen = false }) {
+/** What the author may do to a post. */
+export function OwnerButtons({ post, editPath, leave }) {
   const t = useT();
-  const { user } = useSession();
   const { change, busy } = usePostChange();
   return (
     <View className="flex-row flex-wrap gap-x-2">
-      {user?.id === post.userId && (
-        <Chip label={t('edit')} onPress={() => router.push(`${editPath}?edit=${post.id}`)} />
-      )}
-      {actionsFor(t, user, post, fillsScreen ? goBack : undefined).map((action) => (
-        <Chip
-          key={action.label}
-          label={action.label}
-          disabled={busy}
-          onPress={() => (user ? change(action) : router.push('/sign-in'))}
-        />
+      <Chip label={t('edit')} onPress={() => router.push(`${editPath}?edit=${post.id}`)} />
+      {ownerActions(t, post, leave).map((action) => (
+        <Chip key={action.label} label={action.label} disabled={busy} onPress={() => change(action)} />
       ))}
+    </View>
+  );
+}
+
+/** What others may do to a post. It is seldom needed, so it stays behind three dots. */
+export function ReaderMenu({ post, leave }) {
+  const t = useT();
+  const { user } = useSession();
+  const { change, busy } = usePostChange();
+  const offered = user?.role === 'moderator' ? [hidingAction(t, post, !post.hidden)] : readerActions(t, post, leave);
+  const actions = offered.map((action) => ({
+    title: action.label,
+    icon: action.icon,
+    onPress: () => (user ? change(action) : router.push('/sign-in')),
+  }));
+  return (
+    <View className="-my-3 -me-3">
+      <ActionMenu tone="muted" label={t('menu')} title={t('menu')} disabled={busy} actions={actions} />
     </View>
   );
 }

@@ -24,7 +24,7 @@ export function CityField({ form }) {
     <PickerField
       form={form}
       name="city"
-      label={t('city')}
+      label={t('field.city')}
       hint={t('cityHint')}
       invalid={t('cityMissing')}
       placeholder={written}

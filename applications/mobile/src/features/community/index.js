@@ -1,10 +1,8 @@
 export { BlockedScreen } from './BlockedScreen';
 export { CityField, useCityLabel, useCityOptions } from './cities';
-export { FilterChips } from './FilterChips';
 export { FlaggedPostsScreen } from './FlaggedPostsScreen';
 export { Photo } from './photos/Photo';
 export { PhotoField } from './photos/PhotoField';
-export { PostActions } from './PostActions';
 export { joinFacts, PostCard } from './PostCard';
 export { PostQueryState, takesReplies, usePost, usePostChange } from './posts';
 export { PermissionNotice } from './PermissionNotice';

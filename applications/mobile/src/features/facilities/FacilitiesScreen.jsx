@@ -1,7 +1,7 @@
-import { FilterChips, useCityOptions } from '@features/community';
+import { useCityOptions } from '@features/community';
 import { mdiChevronDown, mdiHospitalBuilding, mdiMapMarkerOutline, mdiPlus } from '@mdi/js';
 import { usePagedQuery } from '@shared/api';
-import { Button, Chip, PagedList, PickerSheet, Screen } from '@shared/components';
+import { Button, Chip, FilterChips, PagedList, PickerSheet, Screen } from '@shared/components';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { FacilityCard, typeOptions } from './FacilityCard';
@@ -19,7 +19,7 @@ function CityChip({ value, onChange }) {
       <Chip label={label} icon={mdiMapMarkerOutline} endIcon={mdiChevronDown} onPress={() => setOpen(true)} />
       <PickerSheet
         visible={open}
-        title={t('city')}
+        title={t('field.city')}
         options={options}
         value={value}
         onSelect={onChange}
@@ -33,17 +33,15 @@ export function FacilitiesScreen() {
   const t = useT();
   const [city, setCity] = useState(ANY);
   const [type, setType] = useState(ANY);
-  const filters = (
-    <FilterChips options={[{ value: ANY, label: t('allTypes') }, ...typeOptions(t)]} value={type} onChange={setType}>
-      <CityChip value={city} onChange={setCity} />
-    </FilterChips>
-  );
+  const types = [{ value: ANY, label: t('allTypes') }, ...typeOptions(t)];
   const add = <Button icon={mdiPlus} title={t('add')} onPress={() => router.push('/facilities/add')} />;
   return (
     <Screen title={t('title')} scroll={false} footer={add}>
+      <FilterChips options={types} value={type} onChange={setType}>
+        <CityChip value={city} onChange={setCity} />
+      </FilterChips>
       <PagedList
         query={usePagedQuery('/facilities', { city: city || undefined, type: type || undefined })}
-        header={filters}
         empty={{ icon: mdiHospitalBuilding, title: t('none'), message: t('noneHint') }}
         renderItem={(facility) => (
           <FacilityCard facility={facility} onPress={() => router.push(`/facilities/${facility.id}`)} />

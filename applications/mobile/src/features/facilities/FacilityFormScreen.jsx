@@ -13,10 +13,10 @@ export function FacilityFormScreen() {
     <PostFormScreen title={t('add')} section="facilities" schema={facilitySchema} blank={BLANK}>
       {(form) => (
         <>
-          <TextField form={form} name="name" label={t('name')} />
+          <TextField form={form} name="name" label={t('field.name')} />
           <ChoiceField form={form} name="type" label={t('type')} options={typeOptions(t)} />
           <CityField form={form} />
-          <TextField form={form} name="phone" label={t('phone')} inputMode="tel" />
+          <TextField form={form} name="phone" label={t('field.phone')} inputMode="tel" />
           <LocationField form={form} />
           <Notice message={t('reviewNotice')} />
         </>

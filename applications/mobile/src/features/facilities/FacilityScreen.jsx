@@ -1,4 +1,4 @@
-import { PostActions, PostQueryState, usePost } from '@features/community';
+import { PostQueryState, usePost } from '@features/community';
 import { Notice, PhoneButtons, Screen } from '@shared/components';
 import { useLocalSearchParams } from 'expo-router';
 import { FacilityCard } from './FacilityCard';
@@ -14,11 +14,10 @@ export function FacilityScreen() {
         {(facility) => (
           <>
             {facility.status !== 'approved' && <Notice tone="warning" message={t(`explained.${facility.status}`)} />}
-            <FacilityCard facility={facility}>
+            <FacilityCard facility={facility} editPath="/facilities/add" fillsScreen>
               <PhoneButtons phone={facility.phone} />
               <FacilityPlace facility={facility} />
             </FacilityCard>
-            <PostActions post={facility} editPath="/facilities/add" fillsScreen />
           </>
         )}
       </PostQueryState>

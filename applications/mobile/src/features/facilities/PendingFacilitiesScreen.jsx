@@ -1,7 +1,7 @@
 import { usePostChange } from '@features/community';
 import { mdiHospitalBuilding } from '@mdi/js';
 import { usePagedQuery } from '@shared/api';
-import { Button, PagedList, RoleRequired, Screen } from '@shared/components';
+import { Button, ModeratorScreen, PagedList } from '@shared/components';
 import { View } from 'react-native';
 import { FacilityCard } from './FacilityCard';
 import { FacilityPlace } from './FacilityPlace';
@@ -54,10 +54,8 @@ function PendingFacilities() {
 export function PendingFacilitiesScreen() {
   const t = useT();
   return (
-    <Screen title={t('pendingTitle')} scroll={false}>
-      <RoleRequired role="moderator">
-        <PendingFacilities />
-      </RoleRequired>
-    </Screen>
+    <ModeratorScreen title={t('pendingTitle')} scroll={false}>
+      <PendingFacilities />
+    </ModeratorScreen>
   );
 }

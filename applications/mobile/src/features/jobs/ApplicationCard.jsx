@@ -1,13 +1,12 @@
-import { Photo, PostActions, PostCard } from '@features/community';
+import { Photo, PostCard } from '@features/community';
 import { useT } from './translations';
 
 export function ApplicationCard({ application, namesJob = false }) {
   const t = useT();
   const { cvPhotoUrl, jobTitle } = application;
   return (
-    <PostCard post={application} detail={namesJob && t('appliedTo', { title: jobTitle })}>
+    <PostCard post={application} editPath="/jobs/apply" detail={namesJob && t('appliedTo', { title: jobTitle })}>
       {cvPhotoUrl && <Photo key={cvPhotoUrl} url={cvPhotoUrl} />}
-      <PostActions post={application} editPath="/jobs/apply" />
     </PostCard>
   );
 }

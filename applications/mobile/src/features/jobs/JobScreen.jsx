@@ -1,7 +1,7 @@
-import { PostActions, PostQueryState, takesReplies, usePost } from '@features/community';
+import { PostQueryState, takesReplies, usePost } from '@features/community';
 import { mdiFileAccountOutline } from '@mdi/js';
 import { usePagedQuery } from '@shared/api';
-import { Button, PagedList, PhoneButtons, Screen, SectionTitle, Text } from '@shared/components';
+import { Button, Divider, Labelled, PagedList, PhoneButtons, Screen, SectionTitle, Text } from '@shared/components';
 import { useSession } from '@shared/session';
 import { router, useLocalSearchParams } from 'expo-router';
 import { ApplicationCard } from './ApplicationCard';
@@ -11,11 +11,12 @@ import { useT } from './translations';
 function JobDetails({ job }) {
   const t = useT();
   return (
-    <JobCard job={job}>
-      <Text variant="label">{t('contact')}</Text>
-      <Text selectable>{job.contact}</Text>
-      <PhoneButtons phone={job.contact} />
-      <PostActions post={job} editPath="/jobs/post" fillsScreen />
+    <JobCard job={job} editPath="/jobs/post" fillsScreen>
+      <Divider />
+      <Labelled label={t('contact')}>
+        <Text selectable>{job.contact}</Text>
+        <PhoneButtons phone={job.contact} />
+      </Labelled>
     </JobCard>
   );
 }

@@ -1,8 +1,7 @@
 import { JOB_KINDS } from '@drug-directory/core/community';
-import { FilterChips } from '@features/community';
 import { mdiBriefcaseOutline, mdiPlus } from '@mdi/js';
 import { usePagedQuery } from '@shared/api';
-import { Button, PagedList, Screen } from '@shared/components';
+import { Button, FilterChips, PagedList, Screen } from '@shared/components';
 import { useSession } from '@shared/session';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -26,17 +25,14 @@ export function JobsScreen() {
     JOB_KINDS.includes(list) ? { kind: list } : {},
   );
   const options = lists.map((value) => ({ value, label: t(`lists.${value}`) }));
+  const none = list === MINE ? 'noApplications' : 'none';
   const post = <Button icon={mdiPlus} title={t('post')} onPress={() => router.push('/jobs/post')} />;
   return (
     <Screen title={t('title')} scroll={false} footer={post}>
+      <FilterChips options={options} value={list} onChange={setChosen} />
       <PagedList
         query={query}
-        header={<FilterChips options={options} value={list} onChange={setChosen} />}
-        empty={{
-          icon: mdiBriefcaseOutline,
-          title: t(list === MINE ? 'noApplications' : 'none'),
-          message: t('noneHint'),
-        }}
+        empty={{ icon: mdiBriefcaseOutline, title: t(none), message: t(`${none}Hint`) }}
         renderItem={list === MINE ? renderApplication : renderJob}
       />
     </Screen>

@@ -1,7 +1,8 @@
 import { answerSchema, MAX_QUESTION_PHOTOS, questionSchema } from '@drug-directory/core/community';
-import { PhotoField, PostFormScreen } from '@features/community';
+import { PhotoField, PostCard, PostFormScreen, usePost } from '@features/community';
 import { mdiShieldAccountOutline } from '@mdi/js';
 import { Notice, TextField } from '@shared/components';
+import { useLocalSearchParams } from 'expo-router';
 import { useT } from './translations';
 
 export function AskScreen() {
@@ -25,8 +26,14 @@ export function AskScreen() {
   );
 }
 
+function Question({ id }) {
+  const { data } = usePost('questions', id);
+  return data && <PostCard post={data} />;
+}
+
 export function AnswerScreen() {
   const t = useT();
+  const { questionId } = useLocalSearchParams();
   return (
     <PostFormScreen
       title={t('answer')}
@@ -34,6 +41,7 @@ export function AnswerScreen() {
       parentKey="questionId"
       schema={answerSchema}
       blank={{ text: '' }}
+      below={questionId && <Question id={questionId} />}
     >
       {(form) => <TextField form={form} name="text" label={t('yourAnswer')} hint={t('answerHint')} multiline />}
     </PostFormScreen>

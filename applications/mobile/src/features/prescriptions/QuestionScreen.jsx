@@ -1,4 +1,4 @@
-import { Photo, PostActions, PostCard, PostQueryState, takesReplies, usePost } from '@features/community';
+import { PostCard, PostQueryState, takesReplies, usePost } from '@features/community';
 import { mdiCommentOutline, mdiInformationOutline } from '@mdi/js';
 import { usePagedQuery } from '@shared/api';
 import { Button, Notice, PagedList, Screen, SectionTitle } from '@shared/components';
@@ -9,23 +9,14 @@ function QuestionHead({ question }) {
   const t = useT();
   return (
     <>
-      <PostCard post={question}>
-        {question.photoUrls.map((url) => (
-          <Photo key={url} url={url} />
-        ))}
-        <PostActions post={question} editPath="/prescriptions/ask" fillsScreen />
-      </PostCard>
+      <PostCard post={question} editPath="/prescriptions/ask" fillsScreen />
       <SectionTitle title={t('answers')} />
       <Notice icon={mdiInformationOutline} tone="warning" message={t('notAdvice')} />
     </>
   );
 }
 
-const renderAnswer = (answer) => (
-  <PostCard post={answer}>
-    <PostActions post={answer} editPath="/prescriptions/answer" />
-  </PostCard>
-);
+const renderAnswer = (answer) => <PostCard post={answer} editPath="/prescriptions/answer" />;
 
 export function QuestionScreen() {
   const t = useT();

@@ -1,6 +1,5 @@
-import { QUERY_LENGTH } from '@drug-directory/core/search';
-import { IncompleteNotice, MarkedQuery, SearchBox, Sheet } from '@shared/components';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { IncompleteNotice, MarkedQuery, SearchSheet } from '@shared/components';
+import { useCallback } from 'react';
 import { drawRow, rowsOf } from './rows';
 import { useIndexAnswer } from './searchIndex';
 import { Hint, NoMatches, Waiting } from './states';
@@ -45,20 +44,8 @@ function NameChoices({ text, onSelect }) {
   );
 }
 
-function SearchSheet({ title, prompt, results: Results, onSelect, onClose }) {
+function Picker({ title, prompt, results: Results, onSelect, onClose }) {
   const t = useT();
-  const [text, setText] = useState('');
-  const searched = useDeferredValue(text);
-  const box = (
-    <SearchBox
-      outlined
-      autoFocus
-      value={text}
-      onChangeText={setText}
-      placeholder={t(prompt)}
-      maxLength={QUERY_LENGTH.max}
-    />
-  );
 
   function select(record) {
     onSelect(record);
@@ -66,15 +53,15 @@ function SearchSheet({ title, prompt, results: Results, onSelect, onClose }) {
   }
 
   return (
-    <Sheet visible title={title} onClose={onClose} header={box}>
-      {isSearchable(searched) ? <Results text={searched} onSelect={select} /> : <Hint>{t('tooShort')}</Hint>}
-    </Sheet>
+    <SearchSheet autoFocus title={title} placeholder={t(prompt)} onClose={onClose}>
+      {(text) => (isSearchable(text) ? <Results text={text} onSelect={select} /> : <Hint>{t('tooShort')}</Hint>)}
+    </SearchSheet>
   );
 }
 
 /** Each picker takes `{ visible, title, onSelect, onClose }`, gives `onSelect` the record and then closes. */
 export const ProductPicker = ({ visible, ...props }) =>
-  visible ? <SearchSheet prompt="prompts.names" results={ProductChoices} {...props} /> : null;
+  visible ? <Picker prompt="prompts.names" results={ProductChoices} {...props} /> : null;
 
 export const ScientificNamePicker = ({ visible, ...props }) =>
-  visible ? <SearchSheet prompt="prompts.scientific" results={NameChoices} {...props} /> : null;
+  visible ? <Picker prompt="prompts.scientific" results={NameChoices} {...props} /> : null;

@@ -10,12 +10,11 @@ import {
   mdiShieldLockOutline,
   mdiStoreEditOutline,
 } from '@mdi/js';
-import { Button, confirm, Screen, Text } from '@shared/components';
+import { Button, confirm, Rows, Screen, Text } from '@shared/components';
 import { signOut, useSession } from '@shared/session';
 import Constants from 'expo-constants';
 import { usePlanRow } from './account/PlanCard';
 import { LanguageCard } from './LanguageCard';
-import { Rows } from './Rows';
 import { useT } from './translations';
 
 const PAGES = {

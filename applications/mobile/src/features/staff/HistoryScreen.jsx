@@ -2,10 +2,9 @@ import { tradeNameOf } from '@drug-directory/core/catalogue';
 import { FieldChanges } from '@features/agency';
 import { usePagedQuery } from '@shared/api';
 import { useCatalogue } from '@shared/catalogue';
-import { Card, PagedList, Text } from '@shared/components';
+import { Card, ModeratorScreen, PagedList, Text } from '@shared/components';
 import { useNameLanguage } from '@shared/settings';
 import { useLocalSearchParams } from 'expo-router';
-import { ModeratorScreen } from './ModeratorScreen';
 import { Byline } from './Byline';
 import { useT } from './translations';
 

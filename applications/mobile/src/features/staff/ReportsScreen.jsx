@@ -1,10 +1,8 @@
 import { REPORT_STATUSES } from '@drug-directory/core/reports';
 import { mdiFlagOutline } from '@mdi/js';
 import { usePagedQuery } from '@shared/api';
-import { PagedList } from '@shared/components';
+import { FilterChips, ModeratorScreen, PagedList } from '@shared/components';
 import { useState } from 'react';
-import { FilterChips } from './FilterChips';
-import { ModeratorScreen } from './ModeratorScreen';
 import { ReportCard, REPORTS_PATH } from './ReportCard';
 import { useT } from './translations';
 
@@ -12,9 +10,10 @@ function Reports() {
   const t = useT();
   const [status, setStatus] = useState('open');
   const query = usePagedQuery(REPORTS_PATH, { status });
+  const statuses = REPORT_STATUSES.map((value) => ({ value, label: t(`reports.statuses.${value}`) }));
   return (
     <>
-      <FilterChips values={REPORT_STATUSES} labels="reports.statuses" value={status} onChange={setStatus} />
+      <FilterChips options={statuses} value={status} onChange={setStatus} />
       <PagedList
         query={query}
         renderItem={(report) => <ReportCard report={report} />}

@@ -1,9 +1,8 @@
 import { ProductPicker } from '@features/search';
 import { mdiAccountMultipleOutline, mdiFlagOutline, mdiForumOutline, mdiHospitalBuilding, mdiPill } from '@mdi/js';
-import { Card, ListRow } from '@shared/components';
+import { ModeratorScreen, Rows } from '@shared/components';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ModeratorScreen } from './ModeratorScreen';
 import { useT } from './translations';
 
 const SECTIONS = {
@@ -18,19 +17,15 @@ export function StaffScreen() {
   const t = useT();
   const [picking, setPicking] = useState(false);
   const open = (section) => (section === 'products' ? setPicking(true) : router.push(`/staff/${section}`));
+  const rows = Object.entries(SECTIONS).map(([section, look]) => ({
+    ...look,
+    title: t(`${section}.title`),
+    subtitle: t(`${section}.about`),
+    onPress: () => open(section),
+  }));
   return (
     <ModeratorScreen title={t('title')}>
-      <Card flush>
-        {Object.entries(SECTIONS).map(([section, look]) => (
-          <ListRow
-            key={section}
-            {...look}
-            title={t(`${section}.title`)}
-            subtitle={t(`${section}.about`)}
-            onPress={() => open(section)}
-          />
-        ))}
-      </Card>
+      <Rows rows={rows} />
       <ProductPicker
         visible={picking}
         title={t('products.title')}

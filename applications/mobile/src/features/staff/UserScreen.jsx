@@ -1,8 +1,7 @@
 import { api } from '@shared/api';
-import { QueryState } from '@shared/components';
+import { ModeratorScreen, QueryState } from '@shared/components';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { ModeratorScreen } from './ModeratorScreen';
 import { useT } from './translations';
 import { AgencyCard, PaidPeriodCard, PasswordCard } from './UserActions';
 import { UserCard } from './UserCard';

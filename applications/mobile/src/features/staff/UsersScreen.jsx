@@ -1,10 +1,8 @@
 import { mdiAccountSearchOutline } from '@mdi/js';
 import { usePagedQuery } from '@shared/api';
-import { PagedList, SearchBox } from '@shared/components';
+import { FilterChips, ModeratorScreen, PagedList, SearchBox } from '@shared/components';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { FilterChips } from './FilterChips';
-import { ModeratorScreen } from './ModeratorScreen';
 import { useT } from './translations';
 import { UserCard } from './UserCard';
 
@@ -14,9 +12,10 @@ function Users({ q }) {
   const t = useT();
   const [group, setGroup] = useState('all');
   const query = usePagedQuery('/staff/users', { q, role: group === 'all' ? undefined : group });
+  const groups = GROUPS.map((value) => ({ value, label: t(`users.groups.${value}`) }));
   return (
     <>
-      <FilterChips values={GROUPS} labels="users.groups" value={group} onChange={setGroup} />
+      <FilterChips options={groups} value={group} onChange={setGroup} />
       <PagedList
         query={query}
         renderItem={(user) => <UserCard user={user} onPress={() => router.push(`/staff/users/${user.id}`)} />}

@@ -48,6 +48,23 @@ export function ChipRow({ children, ...props }) {
   );
 }
 
+/** One choice among a list's filters. `children` are further chips at the start of the row. */
+export function FilterChips({ options, value, onChange, children }) {
+  return (
+    <ChipRow className="pt-1">
+      {children}
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
 export function Badge({ label, icon, tone = 'primary' }) {
   const backgroundColor = tintOf(useColors(), tone);
   return (

@@ -1,3 +1,4 @@
+import { QUERY_LENGTH } from '@drug-directory/core/search';
 import { hasArabic } from '@drug-directory/core/text';
 import { mdiCloseCircle, mdiMagnify } from '@mdi/js';
 import { useIsRtl } from '@shared/settings';
@@ -11,7 +12,7 @@ import { Icon } from './Icon';
 const NO_OUTLINE = Platform.select({ web: { outlineStyle: 'none' } });
 
 /** Bare text entry in the theme's font. Sixteen points keeps Safari from zooming in on it. */
-export function Input({ value, multiline, as: Component = TextInput, ...props }) {
+export function Input({ value, multiline, ...props }) {
   const colors = useColors();
   const rtl = useIsRtl();
   const look = {
@@ -26,7 +27,7 @@ export function Input({ value, multiline, as: Component = TextInput, ...props })
     textAlignVertical: multiline ? 'top' : 'center',
   };
   return (
-    <Component
+    <TextInput
       value={value}
       multiline={multiline}
       placeholderTextColor={colors.muted}
@@ -50,7 +51,7 @@ export function SearchBox({ value, onChangeText, placeholder, icon = mdiMagnify,
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxLength={100}
+        maxLength={QUERY_LENGTH.max}
         {...props}
       />
       {value !== '' && (

@@ -1,11 +1,9 @@
 import { filterByName } from '@drug-directory/core/search';
 import { mdiCheck } from '@mdi/js';
 import { useCommonT } from '@shared/translations';
-import { useState } from 'react';
 import { ListRow } from './Card';
 import { Icon } from './Icon';
-import { SearchBox } from './Input';
-import { Sheet } from './Sheet';
+import { SearchSheet } from './SearchSheet';
 import { Text } from './Text';
 
 const FILTER_FROM = 9;
@@ -20,15 +18,11 @@ const OptionEnd = ({ count, chosen }) => (
   </>
 );
 
-function OpenPicker({ title, options, value, onSelect, onClose }) {
+function Options({ query, options, value, onSelect, onClose }) {
   const t = useCommonT();
-  const [query, setQuery] = useState('');
   const matches = query.trim() === '' ? options : filterByName(options, query, namesOf);
-  const filter = options.length >= FILTER_FROM && (
-    <SearchBox outlined value={query} onChangeText={setQuery} placeholder={t('filter')} />
-  );
   return (
-    <Sheet visible title={title} onClose={onClose} header={filter}>
+    <>
       {matches.slice(0, MOST_SHOWN).map((option) => (
         <ListRow
           key={option.value}
@@ -46,9 +40,17 @@ function OpenPicker({ title, options, value, onSelect, onClose }) {
           {t(matches.length === 0 ? 'noMatches' : 'typeForMore')}
         </Text>
       )}
-    </Sheet>
+    </>
   );
 }
 
 /** `options` are `{ value, label, detail, keywords, count }`. A long list gets a filter that takes either script. */
-export const PickerSheet = ({ visible, ...props }) => (visible ? <OpenPicker {...props} /> : null);
+export function PickerSheet({ visible, title, ...props }) {
+  const t = useCommonT();
+  if (!visible) return null;
+  return (
+    <SearchSheet title={title} placeholder={props.options.length >= FILTER_FROM && t('filter')} onClose={props.onClose}>
+      {(query) => <Options query={query} {...props} />}
+    </SearchSheet>
+  );
+}

@@ -1,14 +1,14 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
 import { mdiClose } from '@mdi/js';
 import { useColors } from '@shared/theme';
 import { useCommonT } from '@shared/translations';
-import { useEffect, useRef } from 'react';
+import { Fragment, useEffect, useRef } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
-const SNAP_POINTS = ['85%'];
+const TALL = { snapPoints: ['85%'], enableDynamicSizing: false };
 const UNSPOKEN = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
 const Backdrop = (props) => <BottomSheetBackdrop {...props} {...UNSPOKEN} appearsOnIndex={0} disappearsOnIndex={-1} />;
@@ -25,19 +25,20 @@ function useAndroidBack(onBack) {
   }, [onBack]);
 }
 
-function OpenSheet({ title, onClose, header, footer, children }) {
+/** Open for as long as it is drawn. It is as high as its content, unless it is `tall`. */
+export function Sheet({ title, tall = false, onClose, children }) {
   const t = useCommonT();
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const sheet = useRef(null);
   useEffect(() => sheet.current.present(), []);
   useAndroidBack(onClose);
+  const Frame = tall ? Fragment : BottomSheetView;
   return (
     <BottomSheetModal
       ref={sheet}
       {...UNSPOKEN}
-      snapPoints={SNAP_POINTS}
-      enableDynamicSizing={false}
+      {...(tall && TALL)}
       topInset={top}
       onDismiss={onClose}
       handleComponent={null}
@@ -45,25 +46,23 @@ function OpenSheet({ title, onClose, header, footer, children }) {
       backgroundComponent={Background}
       backgroundStyle={{ backgroundColor: colors.card }}
     >
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        className="w-full max-w-page flex-1 self-center"
-        style={{ paddingBottom: bottom }}
-      >
-        <View className="flex-row items-center pe-2 ps-4 pt-2">
-          <Text role="heading" aria-level={2} variant="title" className="flex-1">
-            {title}
-          </Text>
-          <IconButton icon={mdiClose} tone="muted" label={t('close')} onPress={onClose} />
+      <Frame>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className={`w-full max-w-page self-center ${tall ? 'flex-1' : ''}`}
+          style={{ paddingBottom: bottom }}
+        >
+          <View className="flex-row items-center pe-2 ps-4 pt-2">
+            <Text role="heading" aria-level={2} variant="title" className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon={mdiClose} tone="muted" label={t('close')} onPress={onClose} />
+          </View>
+          {children}
         </View>
-        {header && <View className="px-4 pb-2">{header}</View>}
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{children}</BottomSheetScrollView>
-        {footer && <View className="border-t border-line px-4 py-2">{footer}</View>}
-      </View>
+      </Frame>
     </BottomSheetModal>
   );
 }
-
-export const Sheet = ({ visible, ...props }) => (visible ? <OpenSheet {...props} /> : null);

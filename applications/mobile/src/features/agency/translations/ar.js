@@ -12,13 +12,12 @@ export default {
   stillCorrect: 'السعر ما زال صحيحًا',
   onSale: 'متداول',
   discontinued: 'متوقف',
-  saved: 'تم الحفظ',
   unchanged: 'لم تغيّر شيئًا بعد.',
   newerValues: 'تغيّر أثناء تعديلك',
   was: 'كان: {{value}}',
   tenfold: {
     title: 'هل هذا السعر صحيح؟',
-    message: 'السعر {{after}} يختلف عشرة أضعاف أو أكثر عن السعر الحالي {{before}}.',
+    message: 'السعر الحالي {{before}} والجديد {{after}}، والفرق بينهما عشرة أضعاف أو أكثر.',
   },
   newPack: {
     title: 'كم سعر العبوة الجديدة؟',

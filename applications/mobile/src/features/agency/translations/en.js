@@ -12,7 +12,6 @@ export default {
   stillCorrect: 'Price is still correct',
   onSale: 'On sale',
   discontinued: 'Discontinued',
-  saved: 'Saved',
   unchanged: 'Nothing has changed yet.',
   newerValues: 'Changed while you were editing',
   was: 'Was: {{value}}',

@@ -10,7 +10,7 @@ import { useT } from '../translations';
 import { usePhoto } from './usePhoto';
 
 const FITTED = { width: '100%', height: 240 };
-const ENLARGED_WIDTH = 720;
+const ENLARGED_WIDTH = 960;
 const FILLING = { flex: 1 };
 
 /** Fills its parent, with a spinner until there is a `uri`. */

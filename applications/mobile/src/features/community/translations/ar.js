@@ -1,7 +1,6 @@
 import { arabicPlural } from '@shared/translations/arabicPlural';
 
 export default {
-  city: 'المدينة',
   cityHint: 'أو أقرب مدينة.',
   cityMissing: 'اختر مدينة.',
   status: {
@@ -14,20 +13,20 @@ export default {
   },
   section: { questions: 'سؤال', answers: 'إجابة', facilities: 'منشأة', jobs: 'وظيفة', applications: 'طلب توظيف' },
   gone: 'هذا المنشور لم يعد متاحًا',
-  signInToPost: 'النشر يحتاج إلى حساب.',
+  signInToPost: 'تحتاج إلى حساب لتنشر.',
   send: 'إرسال',
   posted: 'تم الإرسال',
-  saved: 'تم الحفظ',
   closePost: 'إغلاق المنشور',
   reopen: 'إعادة فتح',
   deleteTitle: 'حذف هذا المنشور؟',
   deleteMessage: 'ستُحذف معه صوره والردود عليه، ولا يمكن التراجع.',
   deleted: 'تم الحذف',
+  menu: 'خيارات المنشور',
   report: 'إبلاغ',
   reportTitle: 'الإبلاغ عن هذا المنشور؟',
   reportMessage: 'سيراجعه أحد المشرفين، ولن يعرف صاحبه من أبلغ عنه.',
   reported: 'وصل بلاغك. شكرًا لك.',
-  block: 'حظر الكاتب',
+  block: 'حظر صاحب المنشور',
   blockTitle: 'حظر {{name}}؟',
   blockMessage: 'لن ترى منشوراته بعد الآن. يمكنك إلغاء الحظر من الإعدادات.',
   blocked: 'تم الحظر',
@@ -50,7 +49,7 @@ export default {
   },
   draft: {
     restored: 'هذه مسودتك التي لم تُرسل.',
-    published: 'منشورك السابق وصل إلى الخادم. هذا النموذج لمنشور جديد.',
+    published: 'تم إرسال منشورك السابق. هذا النموذج لمنشور جديد.',
     failed: 'تعذّر حفظ المسودة على الجهاز. أرسلها قبل أن تغادر.',
     discard: 'حذف المسودة',
   },
@@ -62,7 +61,7 @@ export default {
     enlarge: 'تكبير الصورة',
     reduce: 'تصغير الصورة',
     signIn: 'سجّل الدخول لرؤية الصورة',
-    failed: 'تعذّر تحميل الصورة. حاول مجددًا',
+    failed: 'تعذّر تحميل الصورة. أعد المحاولة',
     unreadable: 'تعذّرت قراءة هذه الصورة. جرّب صورة أخرى.',
     denied: {
       camera: 'لا يملك التطبيق إذن الكاميرا. اسمح به من الإعدادات أو اختر من المعرض.',

@@ -1,5 +1,4 @@
 export default {
-  city: 'City',
   cityHint: 'Or the nearest one.',
   cityMissing: 'Choose a city.',
   status: {
@@ -21,12 +20,12 @@ export default {
   signInToPost: 'Posting needs an account.',
   send: 'Send',
   posted: 'Sent',
-  saved: 'Saved',
   closePost: 'Mark as closed',
   reopen: 'Reopen',
   deleteTitle: 'Delete this post?',
   deleteMessage: 'Its photos and replies go with it. This cannot be undone.',
   deleted: 'Deleted',
+  menu: 'Post options',
   report: 'Report',
   reportTitle: 'Report this post?',
   reportMessage: 'A moderator will check it. Its author is not told who reported it.',
@@ -56,7 +55,7 @@ export default {
   },
   draft: {
     restored: 'This is the draft that you did not send.',
-    published: 'Your last post did reach the server. This form is for a new one.',
+    published: 'Your last post was sent after all. This form is for a new one.',
     failed: 'The device cannot keep this draft. Send it before you leave.',
     discard: 'Discard the draft',
   },

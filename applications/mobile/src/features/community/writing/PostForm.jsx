@@ -1,5 +1,15 @@
 import { mdiAlertCircleOutline } from '@mdi/js';
-import { Button, Card, confirm, goBack, Notice, Screen, SubmitButton, toast, useSchemaForm } from '@shared/components';
+import {
+  Button,
+  Card,
+  confirmDiscard,
+  FormFooter,
+  goBack,
+  Notice,
+  Screen,
+  toast,
+  useSchemaForm,
+} from '@shared/components';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { refreshPosts } from '../posts';
@@ -7,7 +17,7 @@ import { useT } from '../translations';
 import { sendPost } from './sendPost';
 import { useKeptDraft } from './useKeptDraft';
 
-export function PostForm({ title, section, schema, parent, isNew, draft, start, onDiscard, children }) {
+export function PostForm({ title, section, schema, parent, isNew, draft, start, onDiscard, below, children }) {
   const t = useT();
   const navigation = useNavigation();
   const [uploaded] = useState(() => new Set());
@@ -29,17 +39,17 @@ export function PostForm({ title, section, schema, parent, isNew, draft, start, 
   const draftFailed = useKeptDraft(form, draft);
 
   async function discard() {
-    const question = { title: t('discard.title'), confirmLabel: t('discard.confirm'), destructive: true };
-    if (await confirm(question)) onDiscard();
+    if (await confirmDiscard()) onDiscard();
   }
 
   return (
-    <Screen title={title} footer={<SubmitButton form={form} title={t(isNew ? 'send' : 'save')} />}>
+    <Screen title={title} footer={<FormFooter form={form} title={t(isNew ? 'send' : 'save')} />}>
       {start.published && <Notice tone="success" message={t('draft.published')} />}
       {start.restored && <Notice message={t('draft.restored')} />}
       {draftFailed && <Notice role="alert" icon={mdiAlertCircleOutline} tone="warning" message={t('draft.failed')} />}
       <Card className="gap-4">{children(form)}</Card>
       {start.restored && <Button variant="text" title={t('draft.discard')} onPress={discard} />}
+      {below}
     </Screen>
   );
 }

@@ -52,7 +52,7 @@ function DraftLoader({ userId, editId, blank, parentKey, ...form }) {
 
 /**
  * Writes a post of `section`, or edits the one that the address names as `edit`. `blank` holds the empty fields,
- * and `children(form)` draws them. A reply's address names its post as `parentKey`.
+ * and `children(form)` draws them. A reply's address names its post as `parentKey`, and `below` may show it.
  */
 export function PostFormScreen({ title, ...form }) {
   const t = useT();

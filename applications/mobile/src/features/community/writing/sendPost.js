@@ -1,16 +1,11 @@
-import { photoIdOf } from '@drug-directory/core/community';
 import { api } from '@shared/api';
-
-const bytesOf = (base64) => Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+import { uploadPhoto } from '../photos/transfer';
 
 /** Each photo goes in a call of its own, and one that is in `uploaded` is not sent again by a retry. */
 async function uploadPictures(pictures, uploaded) {
   for (const [url, base64] of Object.entries(pictures)) {
     if (uploaded.has(url)) continue;
-    await api.post('/photos', bytesOf(base64), {
-      params: { id: photoIdOf(url) },
-      headers: { 'Content-Type': 'image/jpeg' },
-    });
+    await uploadPhoto(url, base64);
     uploaded.add(url);
   }
 }

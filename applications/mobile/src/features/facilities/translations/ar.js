@@ -2,10 +2,7 @@ export default {
   title: 'المنشآت الطبية',
   facility: 'منشأة',
   add: 'أضف منشأة',
-  name: 'الاسم',
   type: 'النوع',
-  city: 'المدينة',
-  phone: 'الهاتف',
   types: { pharmacy: 'صيدلية', clinic: 'عيادة', hospital: 'مستشفى', lab: 'مختبر', store: 'مخزن أدوية' },
   allCities: 'كل المدن',
   allTypes: 'كل الأنواع',
@@ -19,10 +16,10 @@ export default {
   openMap: 'فتح في تطبيق الخرائط',
   problem: {
     denied: 'لا يملك التطبيق إذن الموقع.',
-    unavailable: 'خدمة الموقع مغلقة أو غير متاحة.',
+    unavailable: 'خدمة الموقع متوقفة أو غير متاحة.',
     slow: 'تأخر تحديد موقعك.',
   },
-  savedWithout: 'يمكن حفظ المنشأة بدونه.',
+  savedWithout: 'يمكنك حفظ المنشأة دون موقع.',
   reviewNotice: 'تظهر المنشأة الجديدة أو المعدّلة للآخرين بعد موافقة مشرف.',
   explained: {
     pending: 'لا يراها إلا صاحبها والمشرفون إلى أن تُعتمد.',

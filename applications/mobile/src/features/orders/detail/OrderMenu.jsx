@@ -1,12 +1,11 @@
 import {
   mdiArchiveCheckOutline,
   mdiContentCopy,
-  mdiDotsVertical,
   mdiPencilOutline,
   mdiSendCheckOutline,
   mdiTrashCanOutline,
 } from '@mdi/js';
-import { confirm, HeaderButton, ListRow, Sheet, toastError } from '@shared/components';
+import { ActionMenu, confirm, toastError } from '@shared/components';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -18,7 +17,7 @@ import { useT } from '../translations';
 export function OrderMenu({ order }) {
   const t = useT();
   const [shown, show] = useState(null);
-  const hide = () => show((now) => (now === shown ? null : now));
+  const hide = () => show(null);
   const saving = useMutation({ mutationFn: (save) => save(), onError: (error) => toastError(error) });
 
   const actions = {
@@ -45,29 +44,23 @@ export function OrderMenu({ order }) {
     router.replace(orderPath(id));
   }
 
-  const row = (action, icon, tone) => (
-    <ListRow
-      title={t(action)}
-      icon={icon}
-      tone={tone}
-      end={null}
-      onPress={() => {
-        hide();
-        actions[action]();
-      }}
-    />
-  );
+  const row = (action, icon, tone) => ({ title: t(action), icon, tone, onPress: actions[action] });
 
   return (
     <>
-      <HeaderButton icon={mdiDotsVertical} label={t('menu')} disabled={saving.isPending} onPress={() => show('menu')} />
-      <Sheet visible={shown === 'menu'} title={order.title} onClose={hide}>
-        {row('rename', mdiPencilOutline)}
-        {row('duplicate', mdiContentCopy)}
-        {order.status === 'draft' && row('markSent', mdiSendCheckOutline)}
-        {order.status !== 'closed' && row('closeOrder', mdiArchiveCheckOutline)}
-        {row('deleteOrder', mdiTrashCanOutline, 'danger')}
-      </Sheet>
+      <ActionMenu
+        tone="on-header"
+        label={t('menu')}
+        title={order.title}
+        disabled={saving.isPending}
+        actions={[
+          row('rename', mdiPencilOutline),
+          row('duplicate', mdiContentCopy),
+          order.status === 'draft' && row('markSent', mdiSendCheckOutline),
+          order.status !== 'closed' && row('closeOrder', mdiArchiveCheckOutline),
+          row('deleteOrder', mdiTrashCanOutline, 'danger'),
+        ]}
+      />
       {shown === 'rename' && (
         <TitleDialog
           title={t('rename')}

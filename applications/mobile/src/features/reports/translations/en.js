@@ -1,7 +1,7 @@
 export default {
   title: 'Report an Error',
   target: 'The error is in',
-  targets: { product: 'The item', agency: 'The agency', manufacturer: 'The manufacturer' },
+  targets: { product: 'The product', agency: 'The agent', manufacturer: 'The manufacturer' },
   whatIsWrong: 'What is wrong?',
   comment: 'Comment',
   commentHint: 'Say what is right, and how you know. 10 to 1000 characters.',

@@ -1,7 +1,6 @@
 import { mdiAccountOutline, mdiCardAccountDetailsOutline, mdiDeleteOutline, mdiKeyOutline } from '@mdi/js';
-import { Screen, SignInRequired } from '@shared/components';
+import { Rows, Screen, SignInRequired } from '@shared/components';
 import { useSession } from '@shared/session';
-import { Rows } from '../Rows';
 import { useT } from '../translations';
 import { PlanCard } from './PlanCard';
 import { useAccount } from './useAccount';

@@ -43,6 +43,7 @@ function DeletionForm() {
 /** Its web address is the page for deletion that Google Play asks for, so it explains itself before sign-in. */
 export function DeleteAccountScreen() {
   const t = useT();
+  const paid = useSession((session) => session.paid);
   return (
     <Screen title={t('deletion.title')}>
       <Card>
@@ -50,7 +51,7 @@ export function DeleteAccountScreen() {
         <Notice icon={mdiAlertOutline} tone="warning" message={t('deletion.billing')} />
       </Card>
       <SignInRequired>
-        <PlanCard />
+        {paid && <PlanCard />}
         <DeletionForm />
       </SignInRequired>
     </Screen>

@@ -1,8 +1,7 @@
 import { mdiCreditCardOutline, mdiStarOutline } from '@mdi/js';
-import { openLink } from '@shared/components';
+import { openLink, Rows } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useSession } from '@shared/session';
-import { Rows } from '../Rows';
 import { useT } from '../translations';
 import { useAccount } from './useAccount';
 

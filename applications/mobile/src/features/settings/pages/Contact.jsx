@@ -1,7 +1,6 @@
 import { mdiEmailOutline, mdiPhoneOutline, mdiWhatsapp } from '@mdi/js';
 import { useServerInfo } from '@shared/api';
-import { callLink, EmptyState, openLink, Screen, whatsAppLink } from '@shared/components';
-import { Rows } from '../Rows';
+import { callLink, EmptyState, openLink, Rows, Screen, whatsAppLink } from '@shared/components';
 import { useT } from '../translations';
 
 const WAYS = [

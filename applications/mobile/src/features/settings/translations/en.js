@@ -4,7 +4,7 @@ export default {
   nameLanguage: 'Language of drug names',
   signInHint: 'To post, or to use a paid plan',
   agency: 'Agency panel',
-  staff: 'Moderation',
+  staff: 'Staff',
   blocked: 'Blocked users',
   signOut: 'Sign out',
   signOutQuestion: 'Sign out?',

@@ -11,15 +11,15 @@ export default {
   history: { title: 'سجل التعديلات', added: 'أُضيف إلى الدليل', unchanged: 'حُفظ دون تغيير' },
   reports: {
     title: 'بلاغات الأخطاء',
-    about: 'ما يبلّغ عنه القراء من خطأ أو نقص',
+    about: 'ما يبلّغ عنه القراء من أخطاء وأصناف غير مدرجة',
     none: 'لا توجد بلاغات هنا',
     signedOut: 'دون تسجيل دخول',
     open: 'فتح في الدليل',
     correct: 'تصحيح',
-    targets: { product: 'صنف', agency: 'وكيل', manufacturer: 'شركة مصنّعة', missing: 'صنف ناقص' },
+    targets: { product: 'صنف', agency: 'وكيل', manufacturer: 'شركة مصنّعة', missing: 'صنف غير مدرج' },
     statuses: { open: 'مفتوحة', fixed: 'مصحَّحة', rejected: 'مرفوضة' },
     mark: { open: 'إعادة فتح', fixed: 'تم التصحيح', rejected: 'رفض' },
-    marked: { open: 'أُعيد فتح البلاغ', fixed: 'نُقل البلاغ إلى المصحَّحة', rejected: 'رُفض البلاغ' },
+    marked: { open: 'أُعيد فتح البلاغ', fixed: 'سُجّل البلاغ مصحَّحًا', rejected: 'رُفض البلاغ' },
   },
   users: {
     title: 'المستخدمون',

@@ -5,7 +5,7 @@ export default {
   facilities: { title: 'Facilities', about: 'Approve new entries' },
   posts: { title: 'Posts', about: 'Hide or restore community posts' },
   products: { title: 'Products', about: 'Correct a product, or read its history' },
-  correction: { products: 'Correct product', agencies: 'Correct agency', manufacturers: 'Correct manufacturer' },
+  correction: { products: 'Correct product', agencies: 'Correct agent', manufacturers: 'Correct manufacturer' },
   history: { title: 'History', added: 'Added to the directory', unchanged: 'Saved without a change' },
   reports: {
     title: 'Error reports',
@@ -14,7 +14,7 @@ export default {
     signedOut: 'Not signed in',
     open: 'Open in the directory',
     correct: 'Correct',
-    targets: { product: 'Item', agency: 'Agency', manufacturer: 'Manufacturer', missing: 'Missing product' },
+    targets: { product: 'Product', agency: 'Agent', manufacturer: 'Manufacturer', missing: 'Missing product' },
     statuses: { open: 'Open', fixed: 'Fixed', rejected: 'Rejected' },
     mark: { open: 'Reopen', fixed: 'Mark fixed', rejected: 'Reject' },
     marked: { open: 'The report is open again', fixed: 'Marked as fixed', rejected: 'The report is rejected' },

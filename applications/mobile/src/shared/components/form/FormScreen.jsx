@@ -1,12 +1,10 @@
 import { mdiAlertCircleOutline } from '@mdi/js';
 import { useCommonT } from '@shared/translations';
 import { useStore } from '@tanstack/react-form';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { Button } from '../Button';
 import { Notice } from '../Card';
-import { confirm } from '../Dialog';
 import { Screen } from '../Screen';
+import { useDiscardQuestion } from './useDiscardQuestion';
 import { submitForm } from './useSchemaForm';
 
 export function SubmitButton({ form, ...props }) {
@@ -20,24 +18,20 @@ export function SubmitButton({ form, ...props }) {
   );
 }
 
-function useDiscardQuestion(form) {
+/** For a screen's footer, where the field that holds the form up may be scrolled out of sight. */
+export function FormFooter({ form, title }) {
   const t = useCommonT();
-  const navigation = useNavigation();
-  const unsaved = useStore(form.store, (state) => !state.isDefaultValue && !state.isSubmitted);
-  usePreventRemove(unsaved, async ({ data }) => {
-    const question = {
-      title: t('discard.title'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      destructive: true,
-    };
-    // A form that leaves from inside its own `onSubmit` has been saved.
-    if (form.state.isSubmitting || (await confirm(question))) navigation.dispatch(data.action);
-  });
+  const invalid = useStore(form.store, (state) => !state.isFieldsValid);
+  return (
+    <>
+      {invalid && <Notice icon={mdiAlertCircleOutline} tone="danger" message={t('checkFields')} />}
+      <SubmitButton form={form} title={title} />
+    </>
+  );
 }
 
 /** A screen whose submit button stays above the keyboard, and which asks before typed text is lost. */
 export function FormScreen({ form, submitLabel, ...props }) {
   useDiscardQuestion(form);
-  return <Screen footer={<SubmitButton form={form} title={submitLabel} />} {...props} />;
+  return <Screen footer={<FormFooter form={form} title={submitLabel} />} {...props} />;
 }

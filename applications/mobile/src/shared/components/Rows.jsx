@@ -1,6 +1,6 @@
-import { Card, Divider, ListRow } from '@shared/components';
 import { router } from 'expo-router';
 import { Fragment } from 'react';
+import { Card, Divider, ListRow } from './Card';
 
 /** A card of ListRows. A row with `href` opens that screen, and a falsy one is left out. */
 export function Rows({ rows }) {

@@ -1,4 +1,5 @@
-import { RoleRequired, Screen } from '@shared/components';
+import { RoleRequired } from './RoleRequired';
+import { Screen } from './Screen';
 
 export const ModeratorScreen = ({ children, ...props }) => (
   <Screen {...props}>

@@ -1,0 +1,51 @@
+import { addPairs } from '@drug-directory/backend/interactions/testing/pairs.js';
+import { button, expect, field, shown, test } from './support/index.js';
+
+test.use({ standIn: { sample: false } });
+
+async function openReport(page, server) {
+  const [{ id }] = await server.addProducts([{ tradeNameEn: 'Sabamol' }]);
+  await page.goto(`/products/${id}`);
+  await button(page, 'Report an Error').click();
+}
+
+test("the browser's Back asks before typed text is lost", async ({ page, server }) => {
+  await openReport(page, server);
+  await field(page, 'Comment').fill('The box holds 30.');
+  const session = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
+  // Playwright's own goBack would wait for a navigation that is held up.
+  const pressBack = () => session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+
+  await pressBack();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Comment')).toHaveValue('The box holds 30.');
+  await pressBack();
+  await button(page, 'Discard').click();
+  await expect(page).toHaveURL(/products\/\d+$/);
+  await expect(button(page, 'Add to order')).toBeVisible();
+});
+
+test('a form that a field holds up says so at its button, until the field is mended', async ({ page, server }) => {
+  await openReport(page, server);
+  await field(page, 'Comment').fill('The box holds 30.');
+  await button(page, 'Send report').click();
+  await expect(shown(page, 'Check the marked fields')).toBeInViewport();
+  await page.getByRole('radio', { name: 'Pack' }).click();
+  await expect(shown(page, 'Check the marked fields')).toHaveCount(0);
+});
+
+test("a sheet's search box keeps every letter of quick typing, and leaves the screen in place", async ({
+  page,
+  server,
+}) => {
+  await addPairs(server.db, [['Warfarin', 'Paracetamol']]);
+  await page.goto('/interactions');
+  await page.getByRole('button', { name: 'Scientific name A' }).click();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await expect(button(page, 'Close')).toBeInViewport();
+  await button(page, 'Close').hover();
+  await page.keyboard.type('paracetamol');
+  await expect(page.getByRole('searchbox')).toHaveValue('paracetamol');
+  await expect(page.getByRole('heading', { level: 1 }).last()).toBeInViewport({ ratio: 1 });
+});
