@@ -74,6 +74,18 @@ test('a visitor on plain HTTP signs in to buy, and comes back to the product', a
   await expect(shown(page, PRICE)).toBeVisible();
 });
 
+test('a subscriber on a new device signs in from the plans, and comes back to the product', async ({
+  page,
+  server,
+}) => {
+  await page.goto(await addProducts(server));
+  await button(page, 'Upgrade').click();
+  await button(page, 'Have a plan? Sign in to restore it').click();
+  await signInWithForm(page, await server.addUser({ paidUntil: daysFromNow(1) }));
+  await expect(shown(page, PRICE)).toBeVisible();
+  await expect(page).toHaveURL(/products\/\d+$/);
+});
+
 test('Restore delivers a purchase that never reached the server, to one account', async ({
   page,
   server,

@@ -26,6 +26,34 @@ test("the browser's Back asks before typed text is lost", async ({ page, server 
   await expect(button(page, 'Add to order')).toBeVisible();
 });
 
+test('Back during a slow save asks first, and the late answer closes no other screen', async ({ page, server }) => {
+  await openReport(page, server);
+  await page.getByRole('radio', { name: 'Pack' }).click();
+  await field(page, 'Comment').fill('The box holds 30.');
+  const held = new Promise((resolve) => page.route(/error-reports/, resolve));
+  await button(page, 'Send report').click();
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(button(page, 'Add to order')).toBeVisible();
+
+  await (await held).continue();
+  await expect(shown(page, 'Your report was sent')).toBeVisible();
+  await expect(shown(page, 'Your report was sent')).toHaveCount(0);
+  await expect(button(page, 'Add to order')).toBeVisible();
+});
+
+test('two tabs have their own titles, and keep the favourites of both', async ({ page, context, server }) => {
+  const products = await server.addProducts([{ tradeNameEn: 'Sabamol' }, { tradeNameEn: 'Adenol' }]);
+  const tabs = [page, await context.newPage()];
+  for (const [at, tab] of tabs.entries()) await tab.goto(`/products/${products[at].id}`);
+  for (const tab of tabs) await button(tab, 'Add to favourites').click();
+
+  await button(page, 'Go to Home').click();
+  await expect(page.getByRole('group', { name: 'Favourites' }).getByRole('link')).toHaveText([/Adenol/, /Sabamol/]);
+  await expect(page).toHaveTitle('Drug Directory');
+  await expect(tabs[1]).toHaveTitle(/.+ · Drug Directory/);
+});
+
 test('a form that a field holds up says so at its button, until the field is mended', async ({ page, server }) => {
   await openReport(page, server);
   await field(page, 'Comment').fill('The box holds 30.');

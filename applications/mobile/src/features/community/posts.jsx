@@ -29,15 +29,13 @@ export function PostQueryState({ query, children }) {
 export function usePostChange() {
   const { mutate, isPending } = useMutation({
     mutationFn: ({ request }) => api.request(request),
-    onSuccess(response, { done, after }) {
-      toast(done);
-      after?.();
-    },
+    onSuccess: (response, { done }) => toast(done),
     onError: (error) => toastError(error),
     onSettled: (response, error) => error?.unreachable || refreshPosts(),
   });
-  async function change({ question, ...action }) {
-    if (!question || (await confirm(question))) mutate(action);
+  async function change({ question, after, ...action }) {
+    // Given to the call itself, `after` is dropped if the user has left meanwhile.
+    if (!question || (await confirm(question))) mutate(action, { onSuccess: after });
   }
   return { change, busy: isPending };
 }

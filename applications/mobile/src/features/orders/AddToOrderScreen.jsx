@@ -1,6 +1,6 @@
 import { ProductRow } from '@features/product';
 import { useProductDetails } from '@shared/catalogue';
-import { Card, FormScreen, goBack, PickerField, QueryState, Screen, useSchemaForm } from '@shared/components';
+import { Card, FormScreen, PickerField, QueryState, Screen, useSchemaForm } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useSession } from '@shared/session';
 import { useStore } from '@tanstack/react-form';
@@ -37,7 +37,6 @@ function AddForm({ product, drafts }) {
   async function onSubmit({ orderId, title, ...fields }) {
     const order = orderId === NEW_ORDER ? await createOrder({ id: newOrderId, title }) : { id: orderId };
     await addProduct(order.id, product.id, fields, requestId);
-    goBack();
   }
 
   const form = useSchemaForm({ schema: schemaFor(drafts), defaultValues, onSubmit });

@@ -1,10 +1,11 @@
 import { ContactCard, PlanCard } from '@features/settings';
 import { mdiAlertCircleOutline, mdiCheck, mdiInformationOutline, mdiTestTube } from '@mdi/js';
 import { useServerInfo } from '@shared/api';
-import { Button, Card, errorMessage, goBack, Icon, Notice, Screen, Text, toast } from '@shared/components';
+import { Button, Card, errorMessage, Icon, Notice, Screen, Text, toast, useLeaveWhen } from '@shared/components';
 import { useSession } from '@shared/session';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { buyPlan, restorePurchases, useBilling } from './billing';
 import { Plans } from './Plans';
@@ -26,30 +27,34 @@ function Benefits() {
   );
 }
 
+/** By a purchase, or by signing in to an account that has a plan. */
+function useBecamePaid() {
+  const { ready, paid } = useSession();
+  const [wasFree, setWasFree] = useState(false);
+  if (ready && !paid && !wasFree) setWasFree(true);
+  return wasFree && paid;
+}
+
 export function PaywallScreen() {
   const t = useT();
   const billing = useBilling();
   const { demo } = useServerInfo();
   const { user, paid } = useSession();
+  useLeaveWhen(useBecamePaid());
   const { mutate, isPending, variables, error } = useMutation({
     mutationFn: ({ planId }) => (planId ? buyPlan(billing, planId) : restorePurchases(billing)),
+    onSuccess: (unlocked) => unlocked && toast(t('unlocked')),
   });
 
-  function finish(isPaid) {
-    if (!isPaid) return;
-    toast(t('unlocked'));
-    goBack();
-  }
-
   // A purchase belongs to an account, so there must be one first.
-  const start = (planId) => (user ? mutate({ planId }, { onSuccess: finish }) : router.push('/sign-in'));
+  const start = (planId) => (user ? mutate({ planId }) : router.push('/sign-in'));
 
   const footer = !paid && (
     <>
       {error && <Notice role="alert" icon={mdiAlertCircleOutline} tone="danger" message={errorMessage(error)} />}
       <Button
         variant="secondary"
-        title={t('restore')}
+        title={t(user ? 'restore' : 'signInToRestore')}
         loading={isPending && !variables.planId}
         disabled={isPending}
         onPress={() => start(null)}

@@ -1,5 +1,5 @@
 import { useCatalogue } from '@shared/catalogue';
-import { createStoredState } from '@shared/settings';
+import { createStoredState } from '@shared/storage';
 
 const RECENT_KEPT = 10;
 

@@ -1,17 +1,7 @@
 import { nameOf, tradeNameOf } from '@drug-directory/core/catalogue';
 import { REPORT_FIELDS, reportSchema } from '@drug-directory/core/reports';
 import { useProductDetails } from '@shared/catalogue';
-import {
-  Card,
-  ChoiceField,
-  FormScreen,
-  goBack,
-  QueryState,
-  Screen,
-  TextField,
-  toast,
-  useSchemaForm,
-} from '@shared/components';
+import { Card, ChoiceField, FormScreen, QueryState, Screen, TextField, toast, useSchemaForm } from '@shared/components';
 import { useNameLanguage, useUiLanguage } from '@shared/settings';
 import { useStore } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
@@ -25,7 +15,6 @@ function useReportForm(defaultValues) {
     defaultValues: { ...defaultValues, comment: '' },
     async onSubmit(report) {
       toast(t((await submitReport(report)) ? 'sent' : 'queued'));
-      goBack();
     },
   });
 }

@@ -1,4 +1,4 @@
-import { createStoredState } from '@shared/settings';
+import { createStoredState } from '@shared/storage';
 import { useQuestion } from './question';
 
 const KEPT = 8;

@@ -31,8 +31,8 @@ function useUserChange(user, part) {
     const words = (key) => t(`users.${action}.${key}`, { name: user.displayName, ...values });
     if (!(await confirm({ title: words('question'), confirmLabel: words('action') }))) return false;
     const { data } = await api.put(`/staff/users/${user.id}/${part}`, body);
-    queryClient.setQueryData(['/staff/users', user.id], data);
-    queryClient.invalidateQueries({ queryKey: ['/staff/users', {}] });
+    queryClient.setQueryData([`/staff/users/${user.id}`], data);
+    queryClient.invalidateQueries({ queryKey: ['/staff/users'] });
     toast(words('done'));
     return true;
   };

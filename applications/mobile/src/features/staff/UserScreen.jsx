@@ -1,6 +1,5 @@
-import { api } from '@shared/api';
+import { useApiQuery } from '@shared/api';
 import { ModeratorScreen, QueryState } from '@shared/components';
-import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useT } from './translations';
 import { AgencyCard, PaidPeriodCard, PasswordCard } from './UserActions';
@@ -8,11 +7,7 @@ import { UserCard } from './UserCard';
 
 function User() {
   const { id } = useLocalSearchParams();
-  const query = useQuery({
-    queryKey: ['/staff/users', id],
-    queryFn: async () => (await api.get(`/staff/users/${encodeURIComponent(id)}`)).data,
-    gcTime: 0,
-  });
+  const query = useApiQuery(`/staff/users/${encodeURIComponent(id)}`, { gcTime: 0 });
   return (
     <QueryState query={query}>
       {(user) => (

@@ -32,7 +32,7 @@ export function UsersScreen() {
     <ModeratorScreen
       scroll={false}
       title={t('users.title')}
-      header={<SearchBox value={q} onChangeText={setQ} placeholder={t('users.search')} />}
+      header={<SearchBox value={q} onChangeText={setQ} placeholder={t('users.search')} maxLength={100} />}
     >
       <Users q={q} />
     </ModeratorScreen>

@@ -1,13 +1,10 @@
+import { commonT } from '@shared/translations';
 import axios from 'axios';
 import { restoreSession, signIn, signOut, useSession } from '@shared/session';
 import { useSettings } from '@shared/settings';
 import { setOnline } from './connection';
 
 const TIMEOUT_MS = 15_000;
-const UNREACHABLE = {
-  en: 'The server cannot be reached. Check your connection and try again.',
-  ar: 'تعذّر الوصول إلى الخادم. تحقق من اتصالك وحاول مجددًا.',
-};
 
 /** `message` can always be shown. `details` is the rest of the server's refusal, such as `fields`. */
 class ApiError extends Error {
@@ -21,7 +18,7 @@ export const api = axios.create({ baseURL: `${process.env.EXPO_PUBLIC_API_URL ??
 
 function unreachable() {
   setOnline(false);
-  return new ApiError(null, { code: 'unreachable', message: UNREACHABLE[useSettings.getState().uiLanguage] });
+  return new ApiError(null, { code: 'unreachable', message: commonT('unreachable') });
 }
 
 const bearer = () => useSession.getState().token && `Bearer ${useSession.getState().token}`;

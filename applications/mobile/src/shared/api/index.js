@@ -1,4 +1,4 @@
 export { api, renewSession } from './client';
 export { onReconnect, useConnection, useOnline, watchNetwork } from './connection';
-export { queryClient, useServerInfo } from './queries';
+export { queryClient, useApiQuery, useServerInfo } from './queries';
 export { usePagedQuery } from './usePagedQuery';

@@ -1,9 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { useSession } from '@shared/session';
+import { createStoredState } from '@shared/storage';
 import { api } from './client';
 import { onReconnect } from './connection';
 
@@ -24,20 +22,15 @@ useSession.subscribe((now, before) => {
 
 onReconnect(() => queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.error?.unreachable }));
 
-const useStoredInfo = create(
-  persist(() => ({ demo: false, contact: {} }), {
-    name: 'server-info',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+/** A route's answer, under the key `[path]`. */
+export const useApiQuery = (path, options) =>
+  useQuery({ queryKey: [path], queryFn: async () => (await api.get(path)).data, ...options });
+
+const useStoredInfo = createStoredState('server-info', { demo: false, contact: {} });
 
 /** `{ demo, contact }`, as last heard, so that the contact and the demo's notice also show offline. */
 export function useServerInfo() {
-  const { data } = useQuery({
-    queryKey: ['info'],
-    queryFn: async () => (await api.get('/info')).data,
-    staleTime: Infinity,
-  });
+  const { data } = useApiQuery('/info', { staleTime: Infinity });
   useEffect(() => {
     if (data) useStoredInfo.setState(data);
   }, [data]);

@@ -7,6 +7,7 @@ import { StatusBanners } from './Banners';
 import { IconButton } from './Button';
 import { goBack, goHome } from './navigation';
 import { Text } from './Text';
+import { usePageTitle } from './usePageTitle';
 
 const COLUMN = 'w-full max-w-page self-center';
 
@@ -21,6 +22,7 @@ export function HomeButton() {
 function Header({ title, subtitle, tab, start, actions, children }) {
   const t = useCommonT();
   const { top } = useSafeAreaInsets();
+  usePageTitle(title);
   return (
     <View className="bg-header" style={{ paddingTop: top }}>
       <View className={`${COLUMN} min-h-[52px] flex-row items-center gap-1 pe-1 ${tab ? 'ps-4' : 'ps-1'}`}>

@@ -10,8 +10,7 @@ import { IconTile } from './Icon';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 
-export const errorMessage = (error) =>
-  error.unreachable ? commonT('unreachable') : error.message || commonT('failed');
+export const errorMessage = (error) => error.message || commonT('failed');
 
 export function EmptyState({ icon = mdiTrayRemove, tone, title, message, action, children }) {
   return (
@@ -65,7 +64,6 @@ export function QueryState({ query, empty, isEmpty = isEmptyList, children }) {
     return isEmpty(query.data) ? <EmptyState title={t('nothingHere')} {...empty} /> : children(query.data);
   }
   if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
-  if (query.fetchStatus === 'paused') return <ErrorState error={{ unreachable: true }} onRetry={query.refetch} />;
   return <Skeleton />;
 }
 

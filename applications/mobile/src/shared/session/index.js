@@ -1,7 +1,8 @@
 import { isPaid } from '@drug-directory/core/accounts';
+import { onChangedElsewhere } from '@shared/storage';
 import { jwtDecode } from 'jwt-decode';
 import { create } from 'zustand';
-import { onTokenChangedElsewhere, readToken, writeToken } from './tokenStore';
+import { readToken, TOKEN_KEY, writeToken } from './tokenStore';
 
 // Timers stop while a phone sleeps, so the expiry is looked at again at least this often.
 const EXPIRY_CHECK_MS = 30_000;
@@ -26,12 +27,13 @@ function adopt(token) {
   useSession.setState({ ready: true, token, paid, user: { id, displayName, role, agencyId, entitlementExpires } });
 }
 
-async function readSession() {
-  onTokenChangedElsewhere(adopt);
-  await readToken()
+const readSession = () =>
+  readToken()
     .then(adopt)
     .catch(() => adopt(null));
-}
+
+// Signing in or out in one tab does so in all.
+onChangedElsewhere(TOKEN_KEY, readSession);
 
 let restoring;
 

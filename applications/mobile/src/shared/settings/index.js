@@ -1,19 +1,16 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStoredState } from '@shared/storage';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
-import { useSyncExternalStore } from 'react';
-
-/** A zustand store of small values that outlive the app. */
-export const createStoredState = (name, initial) =>
-  create(persist(() => initial, { name, storage: createJSONStorage(() => AsyncStorage) }));
 
 const deviceLanguage = getLocales()[0]?.languageCode === 'ar' ? 'ar' : 'en';
 
-export const useSettings = createStoredState('settings', { uiLanguage: deviceLanguage, nameLanguage: deviceLanguage });
+export const useSettingsReady = create(() => false);
 
-export const useSettingsReady = () =>
-  useSyncExternalStore(useSettings.persist.onFinishHydration, useSettings.persist.hasHydrated);
+export const useSettings = createStoredState(
+  'settings',
+  { uiLanguage: deviceLanguage, nameLanguage: deviceLanguage },
+  () => useSettingsReady.setState(true),
+);
 
 export const useUiLanguage = () => useSettings((settings) => settings.uiLanguage);
 

@@ -1,1 +1,3 @@
 export { deviceStore } from './deviceStore';
+export { onChangedElsewhere } from './otherTabs';
+export { createStoredState } from './storedState';

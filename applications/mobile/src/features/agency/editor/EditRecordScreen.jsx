@@ -1,9 +1,8 @@
 import { nameOf, tradeNameOf } from '@drug-directory/core/catalogue';
-import { api } from '@shared/api';
+import { useApiQuery } from '@shared/api';
 import { Card, FormScreen, QueryState, RoleRequired, Screen, Text } from '@shared/components';
 import { useSession } from '@shared/session';
 import { useNameLanguage } from '@shared/settings';
-import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useT } from '../translations';
@@ -39,12 +38,7 @@ function Editor({ role, url, fields, opened, ...heading }) {
 export function EditRecordScreen({ path, fields, role, ...heading }) {
   const url = `${path}/${encodeURIComponent(useLocalSearchParams().id)}`;
   const user = useSession((session) => session.user);
-  const query = useQuery({
-    queryKey: [url],
-    queryFn: async () => (await api.get(url)).data,
-    enabled: user?.role === role,
-    gcTime: 0,
-  });
+  const query = useApiQuery(url, { enabled: user?.role === role, gcTime: 0 });
 
   // Signing out empties the query. Held here, the typed text waits for the same user to sign in again.
   const [held, setHeld] = useState(null);

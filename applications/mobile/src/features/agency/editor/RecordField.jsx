@@ -1,5 +1,5 @@
 import { mdiCheck } from '@mdi/js';
-import { Button, ChoiceField, PickerField, TextField, toastError } from '@shared/components';
+import { Button, ChoiceField, PickerField, TextField, toastError, useLeaveWhen } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useStore } from '@tanstack/react-form';
 import { useMutation } from '@tanstack/react-query';
@@ -20,6 +20,7 @@ function PriceField({ record: { price, priceUpdatedAt }, save, ...props }) {
   const format = useFormat();
   const untouched = useStore(props.form.store, (state) => state.isDefaultValue);
   const confirming = useMutation({ mutationFn: () => save({ price }), onError: toastError });
+  useLeaveWhen(confirming.isSuccess);
   return (
     <>
       <TextField

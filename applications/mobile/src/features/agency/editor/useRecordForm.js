@@ -1,7 +1,7 @@
 import { isTenfoldChange } from '@drug-directory/core/edits';
 import { api } from '@shared/api';
 import { syncNow } from '@shared/catalogue';
-import { confirm, goBack, toast, useSchemaForm } from '@shared/components';
+import { confirm, toast, useSchemaForm } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useState } from 'react';
 import { useT } from '../translations';
@@ -38,7 +38,6 @@ export function useRecordForm({ url, fields, opened }) {
     }
     syncNow();
     toast(t('saved'));
-    goBack();
   }
 
   async function confirmPrice(doubt, price) {

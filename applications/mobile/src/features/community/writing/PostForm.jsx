@@ -4,13 +4,12 @@ import {
   Card,
   confirmDiscard,
   FormFooter,
-  goBack,
   Notice,
   Screen,
   toast,
+  useLeaveWhenSent,
   useSchemaForm,
 } from '@shared/components';
-import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { refreshPosts } from '../posts';
 import { useT } from '../translations';
@@ -19,7 +18,6 @@ import { useKeptDraft } from './useKeptDraft';
 
 export function PostForm({ title, section, schema, parent, isNew, draft, start, onDiscard, below, children }) {
   const t = useT();
-  const navigation = useNavigation();
   const [uploaded] = useState(() => new Set());
   const form = useSchemaForm({
     schema,
@@ -32,10 +30,9 @@ export function PostForm({ title, section, schema, parent, isNew, draft, start, 
       await draft.remove();
       refreshPosts();
       toast(t(isNew ? 'posted' : 'saved'));
-      // On a slow line the user may have left already.
-      if (navigation.isFocused()) goBack();
     },
   });
+  useLeaveWhenSent(form);
   const draftFailed = useKeptDraft(form, draft);
 
   async function discard() {

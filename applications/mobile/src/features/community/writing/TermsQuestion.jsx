@@ -1,7 +1,7 @@
 import { mdiHandshakeOutline } from '@mdi/js';
 import { api } from '@shared/api';
 import { Button, EmptyState, toastError } from '@shared/components';
-import { createStoredState } from '@shared/settings';
+import { createStoredState } from '@shared/storage';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useT } from '../translations';

@@ -1,4 +1,4 @@
-import { createStoredState } from '@shared/settings';
+import { createStoredState } from '@shared/storage';
 import { useState } from 'react';
 
 const BY_NAME = { by: 'name', descending: false };

@@ -16,6 +16,7 @@ export default {
   noPlans: 'The store offers no plans right now',
   noStore: 'Store billing is not available here. Contact us to get a paid plan.',
   restore: 'Restore purchases',
+  signInToRestore: 'Have a plan? Sign in to restore it',
   nothingToRestore: 'No purchase was found to restore.',
   notDelivered: 'Your purchase is safe, but has not reached our server. Tap Restore purchases when you are online.',
   unlocked: 'Your paid plan is active',

@@ -8,13 +8,14 @@ import { useAccount } from './useAccount';
 export function AccountScreen() {
   const t = useT();
   const { user } = useSession();
-  const login = useAccount().data?.login;
+  const { data: account, isError } = useAccount();
+  const login = account?.login ?? t(isError ? 'unreachable' : 'loading');
   return (
     <Screen title={t('account.title')}>
       <SignInRequired>
         <Rows
           rows={[
-            { title: t('account.login'), subtitle: login ?? '…', icon: mdiCardAccountDetailsOutline },
+            { title: t('account.login'), subtitle: login, icon: mdiCardAccountDetailsOutline },
             { title: t('account.name'), subtitle: user?.displayName, icon: mdiAccountOutline, href: '/settings/name' },
             { title: t('password.title'), icon: mdiKeyOutline, href: '/settings/password' },
           ]}

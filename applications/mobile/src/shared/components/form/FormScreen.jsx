@@ -5,7 +5,7 @@ import { Button } from '../Button';
 import { Notice } from '../Card';
 import { Screen } from '../Screen';
 import { useDiscardQuestion } from './useDiscardQuestion';
-import { submitForm } from './useSchemaForm';
+import { submitForm, useLeaveWhenSent } from './useSchemaForm';
 
 export function SubmitButton({ form, ...props }) {
   const submitting = useStore(form.store, (state) => state.isSubmitting);
@@ -30,8 +30,9 @@ export function FormFooter({ form, title }) {
   );
 }
 
-/** A screen whose submit button stays above the keyboard, and which asks before typed text is lost. */
+/** A screen whose submit button stays above the keyboard. It asks before typed text is lost, and leaves once it is sent. */
 export function FormScreen({ form, submitLabel, ...props }) {
   useDiscardQuestion(form);
+  useLeaveWhenSent(form);
   return <Screen footer={<FormFooter form={form} title={submitLabel} />} {...props} />;
 }

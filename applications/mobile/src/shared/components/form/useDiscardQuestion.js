@@ -18,7 +18,6 @@ export function useDiscardQuestion(form) {
   const unsaved = useStore(form.store, (state) => !state.isDefaultValue && !state.isSubmitted);
   useBrowserExits(unsaved);
   usePreventRemove(unsaved, async ({ data }) => {
-    // A form that leaves from inside its own `onSubmit` has been saved.
-    if (form.state.isSubmitting || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 }

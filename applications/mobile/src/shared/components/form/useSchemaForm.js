@@ -1,6 +1,7 @@
 import { describeIssue } from '@drug-directory/core/validation';
 import { useSettings } from '@shared/settings';
-import { revalidateLogic, useForm } from '@tanstack/react-form';
+import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
+import { useLeaveWhen } from '../navigation';
 import { errorMessage } from '../States';
 
 function fieldErrors(schema, values) {
@@ -24,6 +25,8 @@ export function useSchemaForm({ schema, defaultValues, onSubmit }) {
     onSubmit: ({ value }) => onSubmit(schema.parse(value)),
   });
 }
+
+export const useLeaveWhenSent = (form) => useLeaveWhen(useStore(form.store, (state) => state.isSubmitted));
 
 /** Submits, and keeps a refusal in the form's own state. */
 export async function submitForm(form) {

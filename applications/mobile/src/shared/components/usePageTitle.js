@@ -1,0 +1,2 @@
+/** A phone has no tabs or history to name. */
+export function usePageTitle() {}
