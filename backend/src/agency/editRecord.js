@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { oncePer } from '@drug-directory/core/catalogue';
 import { createSerial } from '@drug-directory/core/sync';
 import { changeCatalogue } from '../catalogue/changeCatalogue.js';
@@ -30,12 +31,17 @@ async function isRepeat(db, record, fields, user) {
   return !differs(record, fields) && (await lastEdit.executeTakeFirst())?.actorId === user.id;
 }
 
-// Edits wait for an import here. Waiting in PostgreSQL, ten of them would hold every connection and stop all readers.
 const queueOf = oncePer(createSerial);
+
+/**
+ * Edits wait for an import here: waiting in PostgreSQL, ten of them would hold every connection and stop all readers.
+ * SQLite answers without leaving the event loop's turn, so readers get one between two edits.
+ */
+const inTurn = (db, edit) => queueOf(db)(() => nextTurn().then(edit));
 
 /** Saves `fields`, unless the record has passed the `version` that the user saw. */
 export const editRecord = (db, kind, id, user, { version, ...fields }) =>
-  queueOf(db)(() =>
+  inTurn(db, () =>
     changeCatalogue(db, { source: user.role, actorId: user.id }, async (draft) => {
       const record = await openRecord(draft.db, kind, id, user);
       if (version === undefined || version === record.version) return kind.save(draft, record, fields);

@@ -6,14 +6,12 @@ import { textOrNull } from '../http/schemas.js';
 /** How products are shown to, and saved by, those who edit them. */
 export const editedProducts = {
   table: 'products',
-  shown: productSchema
-    .omit({ composition: true })
-    .extend({
-      scientificName: textOrNull,
-      scientificNameAr: textOrNull,
-      price: z.int().nullable(),
-      leafletText: textOrNull,
-    }),
+  shown: productSchema.omit({ composition: true }).extend({
+    scientificName: textOrNull,
+    scientificNameAr: textOrNull,
+    price: z.int().nullable(),
+    leafletText: textOrNull,
+  }),
 
   /** Every save is dated, even one that changes no text. A price that is sent again counts as confirmed. */
   save(draft, product, fields) {
