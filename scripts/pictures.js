@@ -1,4 +1,4 @@
-// Makes the README's pictures from the sample catalogue. Needs the web export: `npm run build:web`.
+// Makes the README's pictures from the sample catalogue. Needs the web export: `npm run build`.
 import { fileURLToPath } from 'node:url';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from '@drug-directory/backend/demo/sample.js';
 import { startStandIn } from '@drug-directory/backend/testing/standIn.js';
