@@ -1,8 +1,9 @@
 import { MAX_PRICE, toMinorUnits } from '@drug-directory/core/money';
 import { fold, tidy } from '@drug-directory/core/text';
 import { InputError } from '../../inputError.js';
+import { RANK } from '../headers/wordings.js';
 import { NO_VALUE, quoted, textOf, Unreadable } from './cell.js';
-import { foreignCurrencyOf, splitCurrency } from './currencies.js';
+import { foreignCurrencyOf, isQuotedInYemen, splitCurrency } from './currencies.js';
 
 const PLAIN = /^\d+(?:\.\d{1,2})?$/;
 const GROUPED_BY_SPACES = /(?<=^\d{1,3}(?:[ '’]\d{3})*)[ '’](?=\d{3}(?!\d))/g;
@@ -63,7 +64,7 @@ function survey(cells) {
 }
 
 /** Makes the reader of one column's prices, in minor units. A blank, a dash and 0 are null. */
-export function priceReader({ header, cells }, { decimalMark, note }) {
+export function priceReader({ header, cells, rank }, { decimalMark, note }) {
   const { mark: likelyMark, doubtful, currency } = survey(cells);
   if (doubtful && !decimalMark) {
     throw new InputError(
@@ -73,6 +74,12 @@ export function priceReader({ header, cells }, { decimalMark, note }) {
   }
   const mark = decimalMark ?? likelyMark;
   const named = currency ?? foreignCurrencyOf(header);
+  if (named && isQuotedInYemen(named) && rank !== RANK.chosen) {
+    throw new InputError(
+      `The column "${header}" is in ${named.toUpperCase()}, and prices are kept in Yemeni rials. Convert it, leave it out ` +
+        `with --column "${header}=ignore", or take its amounts as rials with --column "${header}=price".`,
+    );
+  }
   if (named) note(`The column "${header}" names the currency ${named.toUpperCase()}. Its amounts are taken as rials.`);
 
   return (cell) => {

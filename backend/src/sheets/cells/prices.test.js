@@ -48,8 +48,8 @@ test("a workbook's numbers are rounded to the fils and have no say in the mark",
 test('a price in another currency than the rest is rejected, and a foreign column is pointed out', () => {
   assert.deepEqual(read(['1200', '1300 YER', '$5', '20 ريال سعودي']), [120000, 130000, REJECTED, REJECTED]);
   const notes = [];
-  assert.deepEqual(read(['5'], { header: 'price_usd', notes }), [500]);
-  assert.match(notes[0], /USD/);
+  assert.deepEqual(read(['5'], { header: 'price_egp', notes }), [500]);
+  assert.match(notes[0], /EGP/);
 });
 
 test('any prices, as any of these places writes them, are read right', () => {
