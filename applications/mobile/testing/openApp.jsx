@@ -1,12 +1,19 @@
-import { api } from '@shared/api';
+import { api, queryClient } from '@shared/api';
 import { syncNow } from '@shared/catalogue';
-import { signIn } from '@shared/session';
+import { signIn, signOut } from '@shared/session';
 import { useSettings } from '@shared/settings';
 import { configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// A subscription's expiry and the cached answers each hold a timer, which would keep jest from ending.
+afterAll(async () => {
+  await syncNow();
+  await signOut();
+  queryClient.clear();
+});
 
 async function tokenOf(account) {
   const { data } = await api.post('/auth/sign-in', { login: `${account}@example.com`, password: 'sample-password' });
