@@ -54,6 +54,14 @@ test('two tabs have their own titles, and keep the favourites of both', async ({
   await expect(tabs[1]).toHaveTitle(/.+ · Drug Directory/);
 });
 
+test('a double tap opens a screen once', async ({ page }) => {
+  await page.goto('/settings');
+  // A busy phone takes both taps before it draws.
+  await button(page, 'Disclaimer').evaluate((row) => [row.click(), row.click()]);
+  await button(page, 'Back').click();
+  await expect(button(page, 'Disclaimer')).toBeVisible();
+});
+
 test('a form that a field holds up says so at its button, until the field is mended', async ({ page, server }) => {
   await openReport(page, server);
   await field(page, 'Comment').fill('The box holds 30.');

@@ -44,6 +44,7 @@ test('once the list is on the device, the check works offline', async ({ page, s
   await page.goto(`/interactions?a=${diclofenac}`);
   await pick(page, { B: 'Paracetamol' });
   await expect(result(page)).toHaveText(/No recorded interaction.*does not mean that they are safe/);
+  await expect(result(page)).not.toContainText('no interactions at all');
 
   server.fail({ offline: true });
   await page.reload();
@@ -67,6 +68,13 @@ test('without the list the server answers, and a failed check is no "No recorded
   await expect(result(page)).toContainText('Major interaction');
   await pick(page, { A: 'Paracetamol' });
   await expect(result(page)).toContainText('No recorded interaction');
+});
+
+test('a directory without any interactions says so', async ({ page, server }) => {
+  await server.addProducts(['Warfarin', 'Ibuprofen'].map((name) => ({ tradeNameEn: name, scientificName: name })));
+  await page.goto('/interactions');
+  await pick(page, { A: 'Warfarin', B: 'Ibuprofen' });
+  await expect(result(page)).toContainText('holds no interactions at all');
 });
 
 test('a name that arrived after the list is not answered from that list', async ({ page, server }) => {

@@ -40,7 +40,10 @@ test('after the plan ends an order is read-only, and the device holds no price',
   await expect(lineOf(page, 'Total')).toContainText('400.10 YER');
   await expect.poll(storedText(page)).toContain('40010');
 
-  await setGrantedPeriod(server.db, buyer.user.id, null);
+  // The plan ends while the edit is on its way, so that no sync can notice it first.
+  await page.route(/\/lines\//, (route) =>
+    setGrantedPeriod(server.db, buyer.user.id, null).then(() => route.continue()),
+  );
   await lineOf(page, 'Dolex').getByRole('checkbox').click();
   await expect(shown(page, 'Your plan has ended')).toBeVisible();
   await expect.poll(storedText(page)).not.toMatch(/\b40010\b/);

@@ -15,6 +15,10 @@ afterAll(async () => {
   queryClient.clear();
 });
 
+// `clear` leaves the timers of mutations running.
+const defaults = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({ ...defaults, mutations: { ...defaults.mutations, gcTime: Infinity } });
+
 async function tokenOf(account) {
   const { data } = await api.post('/auth/sign-in', { login: `${account}@example.com`, password: 'sample-password' });
   return data.token;

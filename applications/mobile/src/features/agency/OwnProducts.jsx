@@ -52,7 +52,7 @@ export function OwnProducts({ agencyId, filter }) {
           <ProductRow
             product={item}
             price={prices && priceOf({ prices }, item)}
-            onPress={() => router.push(`/agency/products/${item.id}`)}
+            onPress={() => router.navigate(`/agency/products/${item.id}`)}
           />
         )}
         ListEmptyComponent={<EmptyState title={t(emptyTitle)} />}

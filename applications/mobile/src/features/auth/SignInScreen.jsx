@@ -21,7 +21,7 @@ export function SignInScreen() {
         <SubmitButton form={form} title={t('signIn')} />
       </Card>
       <Button variant="text" title={t('toSignUp')} onPress={() => router.replace('/sign-up')} />
-      <Button variant="text" title={t('forgotten')} onPress={() => router.push('/settings/contact')} />
+      <Button variant="text" title={t('forgotten')} onPress={() => router.navigate('/settings/contact')} />
     </Screen>
   );
 }

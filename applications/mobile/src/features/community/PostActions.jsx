@@ -58,7 +58,7 @@ export function OwnerButtons({ post, editPath, leave }) {
   const { change, busy } = usePostChange();
   return (
     <View className="flex-row flex-wrap gap-x-2">
-      <Chip label={t('edit')} onPress={() => router.push(`${editPath}?edit=${post.id}`)} />
+      <Chip label={t('edit')} onPress={() => router.navigate(`${editPath}?edit=${post.id}`)} />
       {ownerActions(t, post, leave).map((action) => (
         <Chip key={action.label} label={action.label} disabled={busy} onPress={() => change(action)} />
       ))}
@@ -75,7 +75,7 @@ export function ReaderMenu({ post, leave }) {
   const actions = offered.map((action) => ({
     title: action.label,
     icon: action.icon,
-    onPress: () => (user ? change(action) : router.push('/sign-in')),
+    onPress: () => (user ? change(action) : router.navigate('/sign-in')),
   }));
   return (
     <View className="-my-3 -me-3">

@@ -30,7 +30,7 @@ export function usePostChange() {
   const { mutate, isPending } = useMutation({
     mutationFn: ({ request }) => api.request(request),
     onSuccess: (response, { done }) => toast(done),
-    onError: (error) => toastError(error),
+    onError: toastError,
     onSettled: (response, error) => error?.unreachable || refreshPosts(),
   });
   async function change({ question, after, ...action }) {

@@ -34,7 +34,7 @@ export function FacilitiesScreen() {
   const [city, setCity] = useState(ANY);
   const [type, setType] = useState(ANY);
   const types = [{ value: ANY, label: t('allTypes') }, ...typeOptions(t)];
-  const add = <Button icon={mdiPlus} title={t('add')} onPress={() => router.push('/facilities/add')} />;
+  const add = <Button icon={mdiPlus} title={t('add')} onPress={() => router.navigate('/facilities/add')} />;
   return (
     <Screen title={t('title')} scroll={false} footer={add}>
       <FilterChips options={types} value={type} onChange={setType}>
@@ -44,7 +44,7 @@ export function FacilitiesScreen() {
         query={usePagedQuery('/facilities', { city: city || undefined, type: type || undefined })}
         empty={{ icon: mdiHospitalBuilding, title: t('none'), message: t('noneHint') }}
         renderItem={(facility) => (
-          <FacilityCard facility={facility} onPress={() => router.push(`/facilities/${facility.id}`)} />
+          <FacilityCard facility={facility} onPress={() => router.navigate(`/facilities/${facility.id}`)} />
         )}
       />
     </Screen>

@@ -46,7 +46,7 @@ function Interaction({ record }) {
   );
 }
 
-function NoRecord({ asOf }) {
+function NoRecord({ asOf, listIsEmpty }) {
   const t = useT();
   const format = useFormat();
   return (
@@ -54,6 +54,7 @@ function NoRecord({ asOf }) {
       <Text role="heading" aria-level={2} variant="heading">
         {t('noRecord')}
       </Text>
+      {listIsEmpty && <Notice icon={mdiAlertOutline} tone="warning" message={t('emptyList')} />}
       <Text>{t('noRecordHint')}</Text>
       <Text variant="caption" tone="muted">
         {t('asOf', { date: format.date(asOf) })}
@@ -81,11 +82,11 @@ function Unfinished({ query, hasRecords }) {
 
 export function PairResult({ a, b }) {
   const t = useT();
-  const { records, certain, asOf, query } = usePairCheck(a, b);
+  const { records, certain, asOf, listIsEmpty, query } = usePairCheck(a, b);
   return (
     <View role="region" aria-label={t('result')} aria-live="polite" className="gap-3">
       {!certain && <Unfinished query={query} hasRecords={records.length > 0} />}
-      {certain && records.length === 0 && <NoRecord asOf={asOf} />}
+      {certain && records.length === 0 && <NoRecord asOf={asOf} listIsEmpty={listIsEmpty} />}
       {records.map((record) => (
         <Interaction key={record.id} record={record} />
       ))}

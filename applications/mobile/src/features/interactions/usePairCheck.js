@@ -22,6 +22,6 @@ export function usePairCheck(a, b) {
     gcTime: 0,
   });
 
-  if (onDevice) return { records: found, certain: true, asOf: syncedAt, query };
+  if (onDevice) return { records: found, certain: true, asOf: syncedAt, listIsEmpty: interactions.size === 0, query };
   return { records: query.data ?? found, certain: Boolean(query.data), asOf: query.dataUpdatedAt, query };
 }

@@ -31,7 +31,7 @@ export function JobScreen() {
   const isPoster = Boolean(user) && query.data?.userId === user.id;
   const listsApplications = applications.data?.length > 0 || (isPoster && isVacancy);
   const apply = isVacancy && !listsApplications && takesReplies(query) && (
-    <Button title={t('apply')} onPress={() => router.push(`/jobs/apply?jobId=${id}`)} />
+    <Button title={t('apply')} onPress={() => router.navigate(`/jobs/apply?jobId=${id}`)} />
   );
 
   const withApplications = (job) => (

@@ -11,7 +11,7 @@ import { useT } from './translations';
 
 const MINE = 'mine';
 
-const renderJob = (job) => <JobCard job={job} onPress={() => router.push(`/jobs/${job.id}`)} />;
+const renderJob = (job) => <JobCard job={job} onPress={() => router.navigate(`/jobs/${job.id}`)} />;
 const renderApplication = (application) => <ApplicationCard application={application} namesJob />;
 
 export function JobsScreen() {
@@ -26,7 +26,7 @@ export function JobsScreen() {
   );
   const options = lists.map((value) => ({ value, label: t(`lists.${value}`) }));
   const none = list === MINE ? 'noApplications' : 'none';
-  const post = <Button icon={mdiPlus} title={t('post')} onPress={() => router.push('/jobs/post')} />;
+  const post = <Button icon={mdiPlus} title={t('post')} onPress={() => router.navigate('/jobs/post')} />;
   return (
     <Screen title={t('title')} scroll={false} footer={post}>
       <FilterChips options={options} value={list} onChange={setChosen} />

@@ -1,7 +1,6 @@
 import { ProductRow } from '@features/product';
 import { useProductDetails } from '@shared/catalogue';
 import { Card, FormScreen, PickerField, QueryState, Screen, useSchemaForm } from '@shared/components';
-import { useFormat } from '@shared/format';
 import { useSession } from '@shared/session';
 import { useStore } from '@tanstack/react-form';
 import { Redirect, useLocalSearchParams } from 'expo-router';
@@ -9,7 +8,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { addProduct, NEW_LINE } from './addProduct';
 import { createOrder } from './edits';
-import { LineFields, lineFieldsSchema, TitleField, titleSchema, useRequestId } from './forms';
+import { LineFields, lineFieldsSchema, TitleField, titleSchema, useOfferedTitle, useRequestId } from './forms';
 import { useOrders } from './queries';
 import { useT } from './translations';
 
@@ -26,12 +25,12 @@ const schemaFor = (drafts) =>
 
 function AddForm({ product, drafts }) {
   const t = useT();
-  const format = useFormat();
+  const offeredTitle = useOfferedTitle();
   const [newOrderId, requestId] = [useRequestId(), useRequestId()];
   const [defaultValues] = useState(() => ({
     ...NEW_LINE,
     orderId: drafts[0]?.id ?? NEW_ORDER,
-    title: t('offeredName', { date: format.date(Date.now()) }),
+    title: offeredTitle,
   }));
 
   async function onSubmit({ orderId, title, ...fields }) {

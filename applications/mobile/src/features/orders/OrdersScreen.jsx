@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { createOrder } from './edits';
-import { TitleDialog } from './forms';
+import { TitleDialog, useOfferedTitle } from './forms';
 import { openPaywall, PlanEnded, StatusBadge } from './marks';
 import { orderPath, useOrders } from './queries';
 import { useT } from './translations';
@@ -15,7 +15,7 @@ function OrderCard({ order }) {
   const t = useT();
   const format = useFormat();
   return (
-    <Card role="link" onPress={() => router.push(orderPath(order.id))}>
+    <Card role="link" onPress={() => router.navigate(orderPath(order.id))}>
       <View className="flex-row gap-2">
         <Text variant="heading" className="flex-1">
           {order.title}
@@ -26,6 +26,24 @@ function OrderCard({ order }) {
         {`${t('products', { count: order.lineCount })} · ${format.date(order.createdAt)}`}
       </Text>
     </Card>
+  );
+}
+
+async function create({ title }, id) {
+  await createOrder({ id, title });
+  router.navigate(orderPath(id));
+}
+
+function NewOrderDialog({ onClose }) {
+  const t = useT();
+  return (
+    <TitleDialog
+      title={t('newOrder')}
+      initial={useOfferedTitle()}
+      submitLabel={t('create')}
+      onSave={create}
+      onClose={onClose}
+    />
   );
 }
 
@@ -49,11 +67,6 @@ export function OrdersScreen() {
     hasOrders && <PlanEnded />
   );
 
-  async function create({ title }, id) {
-    await createOrder({ id, title });
-    router.push(orderPath(id));
-  }
-
   return (
     <Screen tab scroll={false} title={t('tabs.orders')} footer={footer}>
       {ready && !user ? (
@@ -61,14 +74,7 @@ export function OrdersScreen() {
       ) : (
         <PagedList query={query} empty={empty} renderItem={(order) => <OrderCard order={order} />} />
       )}
-      {creating && (
-        <TitleDialog
-          title={t('newOrder')}
-          submitLabel={t('create')}
-          onSave={create}
-          onClose={() => setCreating(false)}
-        />
-      )}
+      {creating && <NewOrderDialog onClose={() => setCreating(false)} />}
     </Screen>
   );
 }

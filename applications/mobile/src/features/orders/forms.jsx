@@ -1,5 +1,6 @@
 import { lineChangeSchema, newOrderSchema, PRIORITIES } from '@drug-directory/core/orders';
 import { Button, ChoiceField, Dialog, SubmitButton, submitForm, TextField, useSchemaForm } from '@shared/components';
+import { useFormat } from '@shared/format';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useT } from './translations';
@@ -9,6 +10,11 @@ export const lineFieldsSchema = lineChangeSchema.pick({ qty: true, priority: tru
 
 /** One id for all of a form's tries, so that they count once. */
 export const useRequestId = () => useState(randomUUID)[0];
+
+export function useOfferedTitle() {
+  const format = useFormat();
+  return useT()('offeredName', { date: format.date(useState(Date.now)[0]) });
+}
 
 export function TitleField({ form, ...props }) {
   const t = useT();
@@ -50,7 +56,7 @@ export function FormDialog({ title, submitLabel, schema, defaultValues, onSave, 
   );
 }
 
-export const TitleDialog = ({ initial = '', ...props }) => (
+export const TitleDialog = ({ initial, ...props }) => (
   <FormDialog schema={titleSchema} defaultValues={{ title: initial }} {...props}>
     {(form) => <TitleField form={form} autoFocus selectTextOnFocus />}
   </FormDialog>

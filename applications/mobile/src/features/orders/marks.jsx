@@ -5,7 +5,7 @@ import { useT } from './translations';
 
 const STATUS_TONES = { draft: 'primary', sent: 'violet', closed: 'success' };
 
-export const openPaywall = () => router.push('/paywall');
+export const openPaywall = () => router.navigate('/paywall');
 
 export function StatusBadge({ status }) {
   return <Badge tone={STATUS_TONES[status]} label={useT()(`statuses.${status}`)} />;

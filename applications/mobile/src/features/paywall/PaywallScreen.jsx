@@ -47,7 +47,7 @@ export function PaywallScreen() {
   });
 
   // A purchase belongs to an account, so there must be one first.
-  const start = (planId) => (user ? mutate({ planId }) : router.push('/sign-in'));
+  const start = (planId) => (user ? mutate({ planId }) : router.navigate('/sign-in'));
 
   const footer = !paid && (
     <>
@@ -82,8 +82,8 @@ export function PaywallScreen() {
         </>
       )}
       <View className="flex-row flex-wrap justify-center">
-        <Button variant="text" title={t('terms')} onPress={() => router.push('/settings/terms')} />
-        <Button variant="text" title={t('privacy')} onPress={() => router.push('/settings/privacy')} />
+        <Button variant="text" title={t('terms')} onPress={() => router.navigate('/settings/terms')} />
+        <Button variant="text" title={t('privacy')} onPress={() => router.navigate('/settings/privacy')} />
       </View>
     </Screen>
   );

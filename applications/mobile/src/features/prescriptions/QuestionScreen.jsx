@@ -24,7 +24,7 @@ export function QuestionScreen() {
   const query = usePost('questions', id);
   const answers = usePagedQuery('/answers', { questionId: id });
   const answer = takesReplies(query) && (
-    <Button title={t('answer')} onPress={() => router.push(`/prescriptions/answer?questionId=${id}`)} />
+    <Button title={t('answer')} onPress={() => router.navigate(`/prescriptions/answer?questionId=${id}`)} />
   );
   return (
     <Screen title={t('question')} scroll={false} footer={answer}>

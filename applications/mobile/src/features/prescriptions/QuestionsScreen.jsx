@@ -12,12 +12,14 @@ function QuestionRow({ question }) {
     answerCount > 0 && t('answerCount', { count: answerCount }),
     photoUrls.length > 0 && t('photoCount', { count: photoUrls.length }),
   ];
-  return <PostCard post={question} detail={joinFacts(counts)} onPress={() => router.push(`/prescriptions/${id}`)} />;
+  return (
+    <PostCard post={question} detail={joinFacts(counts)} onPress={() => router.navigate(`/prescriptions/${id}`)} />
+  );
 }
 
 export function QuestionsScreen() {
   const t = useT();
-  const ask = <Button icon={mdiPlus} title={t('ask')} onPress={() => router.push('/prescriptions/ask')} />;
+  const ask = <Button icon={mdiPlus} title={t('ask')} onPress={() => router.navigate('/prescriptions/ask')} />;
   return (
     <Screen title={t('title')} scroll={false} footer={ask}>
       <PagedList

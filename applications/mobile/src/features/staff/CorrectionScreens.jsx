@@ -21,7 +21,7 @@ function Correction({ table, actions }) {
 export function CorrectProductScreen() {
   const t = useT();
   const { id } = useLocalSearchParams();
-  const openHistory = () => router.push(`/staff/products/${id}/history`);
+  const openHistory = () => router.navigate(`/staff/products/${id}/history`);
   return (
     <Correction
       table="products"

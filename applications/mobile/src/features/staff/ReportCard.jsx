@@ -32,8 +32,12 @@ function Target({ report: { targetType, targetId, field } }) {
           {t(`field.${field}`)}
         </Text>
       </View>
-      <IconButton icon={mdiOpenInNew} mirror label={t('reports.open')} onPress={() => router.push(page)} />
-      <IconButton icon={mdiPencilOutline} label={t('reports.correct')} onPress={() => router.push(`/staff${page}`)} />
+      <IconButton icon={mdiOpenInNew} mirror label={t('reports.open')} onPress={() => router.navigate(page)} />
+      <IconButton
+        icon={mdiPencilOutline}
+        label={t('reports.correct')}
+        onPress={() => router.navigate(`/staff${page}`)}
+      />
     </View>
   );
 }

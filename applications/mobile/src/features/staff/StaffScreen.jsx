@@ -16,7 +16,7 @@ const SECTIONS = {
 export function StaffScreen() {
   const t = useT();
   const [picking, setPicking] = useState(false);
-  const open = (section) => (section === 'products' ? setPicking(true) : router.push(`/staff/${section}`));
+  const open = (section) => (section === 'products' ? setPicking(true) : router.navigate(`/staff/${section}`));
   const rows = Object.entries(SECTIONS).map(([section, look]) => ({
     ...look,
     title: t(`${section}.title`),
@@ -29,7 +29,7 @@ export function StaffScreen() {
       <ProductPicker
         visible={picking}
         title={t('products.title')}
-        onSelect={({ id }) => router.push(`/staff/products/${id}`)}
+        onSelect={({ id }) => router.navigate(`/staff/products/${id}`)}
         onClose={() => setPicking(false)}
       />
     </ModeratorScreen>

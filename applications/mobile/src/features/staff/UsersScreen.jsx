@@ -18,7 +18,7 @@ function Users({ q }) {
       <FilterChips options={groups} value={group} onChange={setGroup} />
       <PagedList
         query={query}
-        renderItem={(user) => <UserCard user={user} onPress={() => router.push(`/staff/users/${user.id}`)} />}
+        renderItem={(user) => <UserCard user={user} onPress={() => router.navigate(`/staff/users/${user.id}`)} />}
         empty={{ icon: mdiAccountSearchOutline, title: t('noMatches') }}
       />
     </>

@@ -11,7 +11,7 @@ export function Rows({ rows }) {
       {shown.map(({ href, ...row }, index) => (
         <Fragment key={index}>
           {index > 0 && <Divider />}
-          <ListRow onPress={href && (() => router.push(href))} {...row} />
+          <ListRow onPress={href && (() => router.navigate(href))} {...row} />
         </Fragment>
       ))}
     </Card>

@@ -88,6 +88,6 @@ export function SignInRequired({ message, children }) {
   const { ready, user } = useSession();
   if (!ready) return <Skeleton />;
   if (user) return children;
-  const action = { title: t('signIn'), onPress: () => router.push('/sign-in') };
+  const action = { title: t('signIn'), onPress: () => router.navigate('/sign-in') };
   return <EmptyState icon={mdiAccountLockOutline} title={t('signInRequired')} message={message} action={action} />;
 }

@@ -4,7 +4,7 @@ export { Button, IconButton } from './Button';
 export { Card, Divider, ListRow, Notice, SectionTitle } from './Card';
 export { Badge, Chip, ChipRow, FilterChips } from './Chip';
 export { confirm, Dialog, DialogHost } from './Dialog';
-export { Choice, ChoiceField, Labelled, Picker, PickerBox, PickerField, TextBox, TextField } from './form/Fields';
+export { Choice, ChoiceField, Labelled, Picker, PickerBox, PickerField, TextField } from './form/Fields';
 export { FormFooter, FormScreen, SubmitButton } from './form/FormScreen';
 export { confirmDiscard } from './form/useDiscardQuestion';
 export { submitForm, useLeaveWhenSent, useSchemaForm } from './form/useSchemaForm';

@@ -4,13 +4,15 @@ import { useSession } from '@shared/session';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { Platform, Pressable, ScrollView, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useT } from '../translations';
 import { usePhoto } from './usePhoto';
 
-const FITTED = { width: '100%', height: 240 };
-const ENLARGED_WIDTH = 960;
+const FITTED = { flexGrow: 1, height: 320 };
+const ENLARGED_WIDTH = 800;
+// A prescription's drug names are in Latin letters, so an enlarged photo starts at its left in either interface.
+const LEFT_TO_RIGHT = Platform.select({ web: { dir: 'ltr' }, default: { style: { direction: 'ltr' } } });
 const FILLING = { flex: 1 };
 
 /** Fills its parent, with a spinner until there is a `uri`. */
@@ -34,7 +36,7 @@ export function Photo({ url }) {
         variant="secondary"
         icon={mdiLockOutline}
         title={t('photo.signIn')}
-        onPress={() => router.push('/sign-in')}
+        onPress={() => router.navigate('/sign-in')}
       />
     );
   }
@@ -44,19 +46,21 @@ export function Photo({ url }) {
     );
   }
   return (
-    <ScrollView horizontal className="grow-0 rounded-xl bg-tint" contentContainerClassName="grow">
-      <Pressable
-        role="button"
-        aria-label={t(enlarged ? 'photo.reduce' : 'photo.enlarge')}
-        style={enlarged ? { width: ENLARGED_WIDTH, aspectRatio } : FITTED}
-        onPress={() => setEnlarged(!enlarged)}
-      >
-        <Picture
-          uri={photo.data}
-          contentFit="contain"
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-        />
-      </Pressable>
-    </ScrollView>
+    <View {...LEFT_TO_RIGHT}>
+      <ScrollView horizontal className="grow-0 rounded-xl bg-tint" contentContainerClassName="grow">
+        <Pressable
+          role="button"
+          aria-label={t(enlarged ? 'photo.reduce' : 'photo.enlarge')}
+          style={enlarged ? { width: ENLARGED_WIDTH, aspectRatio } : FITTED}
+          onPress={() => setEnlarged(!enlarged)}
+        >
+          <Picture
+            uri={photo.data}
+            contentFit="contain"
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+          />
+        </Pressable>
+      </ScrollView>
+    </View>
   );
 }

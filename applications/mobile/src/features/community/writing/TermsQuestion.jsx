@@ -14,14 +14,14 @@ export const useTermsAccepted = (userId) => useAcceptedBy((users) => Boolean(use
 export function TermsQuestion({ userId }) {
   const t = useT();
   const { mutate, isPending } = useMutation({
-    mutationFn: () => api.put('/terms-acceptance'),
+    mutationFn: () => api.put('/terms-acceptance', {}),
     onSuccess: () => useAcceptedBy.setState({ [userId]: true }),
-    onError: (error) => toastError(error),
+    onError: toastError,
   });
   const accept = { title: t('terms.accept'), loading: isPending, onPress: () => mutate() };
   return (
     <EmptyState icon={mdiHandshakeOutline} title={t('terms.title')} message={t('terms.message')} action={accept}>
-      <Button variant="text" title={t('terms.read')} onPress={() => router.push('/settings/terms')} />
+      <Button variant="text" title={t('terms.read')} onPress={() => router.navigate('/settings/terms')} />
     </EmptyState>
   );
 }

@@ -15,6 +15,7 @@ export default {
   noRecord: 'No recorded interaction',
   noRecordHint:
     'This does not mean that they are safe together. The list is not exhaustive, so check a clinical reference.',
+  emptyList: 'The directory holds no interactions at all yet, so this says nothing about these two.',
   asOf: 'Records as of {{date}}',
   notChecked: 'This pair could not be checked.',
   mayBeMore: 'This pair may have more records, and worse ones.',

@@ -22,7 +22,7 @@ const ROW = 'border-b border-line bg-card';
 
 function EditableLine({ line, name, above, below, onEdit }) {
   const t = useT();
-  const saving = useMutation({ mutationFn: ({ save }) => save(), onError: (error) => toastError(error) });
+  const saving = useMutation({ mutationFn: ({ save }) => save(), onError: toastError });
   // The list may give this row to another line while a save is on its way.
   const busy = saving.isPending && saving.variables.id === line.id;
   const run = (save) => saving.mutate({ id: line.id, save });

@@ -43,7 +43,7 @@ export function LineSummary({ line, name }) {
     <Pressable
       role="link"
       className="gap-1 px-4 pt-3 active:opacity-60"
-      onPress={() => router.push(`/products/${line.productId}`)}
+      onPress={() => router.navigate(`/products/${line.productId}`)}
     >
       <View className="flex-row gap-2">
         <View className="flex-1">

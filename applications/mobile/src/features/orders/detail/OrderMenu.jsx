@@ -18,7 +18,7 @@ export function OrderMenu({ order }) {
   const t = useT();
   const [shown, show] = useState(null);
   const hide = () => show(null);
-  const saving = useMutation({ mutationFn: (save) => save(), onError: (error) => toastError(error) });
+  const saving = useMutation({ mutationFn: (save) => save(), onError: toastError });
 
   const actions = {
     rename: () => show('rename'),

@@ -14,7 +14,7 @@ function TextPage({ page, sections }) {
           <Text>{t(`${page}.${section}.text`)}</Text>
         </Card>
       ))}
-      <Button variant="text" title={t('contact.title')} onPress={() => router.push('/settings/contact')} />
+      <Button variant="text" title={t('contact.title')} onPress={() => router.navigate('/settings/contact')} />
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ export function Labelled({ label, hint, error, children }) {
   );
 }
 
-export function TextBox({ label, hint, error, secureTextEntry = false, ...props }) {
+function TextBox({ label, hint, error, secureTextEntry = false, ...props }) {
   const t = useCommonT();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
