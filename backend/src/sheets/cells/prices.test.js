@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { RANK } from '../headers/wordings.js';
 import { Unreadable } from './cell.js';
 import { priceReader } from './prices.js';
 
 const REJECTED = 'rejected';
 
-function read(cells, { header = 'Price', notes = [], ...options } = {}) {
-  const reader = priceReader({ header, cells }, { ...options, note: (text) => notes.push(text) });
+function read(cells, { header = 'Price', rank, notes = [], ...options } = {}) {
+  const reader = priceReader({ header, cells, rank }, { ...options, note: (text) => notes.push(text) });
   return cells.map(reader).map((price) => (price instanceof Unreadable ? REJECTED : price));
 }
 
@@ -69,7 +70,7 @@ test('any prices, as any of these places writes them, are read right', () => {
 test('any text is a price, unknown or rejected', () => {
   const text = fc.string({ unit: fc.constantFrom(...'0159.,- ٫٬٣e$') });
   const staysInRange = fc.property(text, fc.constantFrom('.', ','), (cell, decimalMark) => {
-    const [price] = read([cell], { decimalMark });
+    const [price] = read([cell], { decimalMark, rank: RANK.chosen });
     assert.ok(price === null || price === REJECTED || (Number.isSafeInteger(price) && price > 0), cell);
   });
   fc.assert(staysInRange, { seed: 1, numRuns: 2000 });
