@@ -1,3 +1,4 @@
+import { oncePer } from '../catalogue/index.js';
 import { unitPriceOf } from '../composition/index.js';
 import { compareKeys } from '../text/index.js';
 import { byId, ORDERS, sortedByKey } from './alphabet.js';
@@ -37,10 +38,15 @@ export function sortedByValue(records, valueOf, descending) {
   return known.map(({ record }) => record).concat(unknown);
 }
 
+// Every sort starts from the order of names, so a list that is sorted again does not work that out anew.
+const nameOrdersOf = oncePer(() => ({}));
+const inNameOrder = (products, language) =>
+  (nameOrdersOf(products)[language] ??= sortedByKey(products, ORDERS.tradeName[language], byStrengthAndPack));
+
 /** `by` is one of PAID_SORTS. Discontinued products go last. */
 export function sortProducts(products, { by, descending = false, language, priceOf }) {
-  let sorted = sortedByKey(products, ORDERS.tradeName[language], byStrengthAndPack);
+  let sorted = inNameOrder(products, language);
   if (by !== 'name') sorted = sortedByValue(sorted, (product) => VALUES[by](product, priceOf), descending);
-  else if (descending) sorted.reverse();
+  else if (descending) sorted = [...sorted].reverse();
   return sorted.filter(({ active }) => active).concat(sorted.filter(({ active }) => !active));
 }
