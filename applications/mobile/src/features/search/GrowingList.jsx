@@ -2,17 +2,24 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 const USUAL_ROW_HEIGHT = 90;
-const FRAME_HEIGHT = 210;
+const FRAME_HEIGHT = 220;
+
+function countFilling(room, rows) {
+  let count = 0;
+  for (let left = room; left > 0 && count < rows.length; count++) left -= rows[count].height ?? USUAL_ROW_HEIGHT;
+  return count;
+}
 
 /**
  * Draws the rows that fill the window, and more as it is scrolled; a new `subject` starts it over. FlashList measures
  * and draws rows beyond the window each time that they change, which doubles the time from a key to its results.
+ * A row that is shorter than usual gives its `height`, so that the window is filled in one pass.
  */
 export function GrowingList({ subject, rows, renderRow, header, footer }) {
   const room = Math.max(useWindowDimensions().height - FRAME_HEIGHT, USUAL_ROW_HEIGHT);
   const [added, setAdded] = useState({ subject, rows: 0 });
   if (added.rows > 0 && added.subject !== subject) setAdded({ subject, rows: 0 });
-  const count = Math.ceil(room / USUAL_ROW_HEIGHT) + added.rows;
+  const count = countFilling(room, rows) + added.rows;
   const unfinished = count < rows.length;
   const view = useRef(null);
   const offset = useRef(0);

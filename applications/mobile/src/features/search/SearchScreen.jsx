@@ -1,7 +1,8 @@
 import { QUERY_LENGTH, SEARCH_MODES } from '@drug-directory/core/search';
 import { Chip, ChipRow, Screen, SearchBox } from '@shared/components';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { ask, useQuestion } from './question';
 import { rememberSearch } from './recentSearches';
 import { SearchResults } from './SearchResults';
@@ -60,10 +61,22 @@ function ModeChips() {
   );
 }
 
-/** Deferred, so that a letter shows in the box before its results are drawn. */
+const Pane = ({ shown, children }) => <View style={shown ? { flex: 1 } : { display: 'none' }}>{children}</View>;
+
+/** Between searches the results are only hidden, because filling their rows in again is cheaper than making them. */
 function Answer() {
-  const { text, mode } = useDeferredValue(useQuestion());
-  return isSearchable(text) ? <SearchResults text={text} mode={mode} /> : <SearchStart />;
+  const question = useQuestion();
+  const searching = isSearchable(question.text);
+  const [last, setLast] = useState(null);
+  if (searching && last !== question) setLast(question);
+  return (
+    <>
+      <Pane shown={!searching}>
+        <SearchStart />
+      </Pane>
+      <Pane shown={searching}>{last && <SearchResults {...last} />}</Pane>
+    </>
+  );
 }
 
 export function SearchScreen() {

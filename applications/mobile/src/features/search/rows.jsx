@@ -8,11 +8,14 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useT } from './translations';
 
+const HEIGHTS = { name: 57, heading: 57 };
+
 // Rows are keyed by their place, because filling one in is cheaper than making one.
 const asRows = (kind, results) =>
   results.map((result, at) => ({
     kind,
     key: `${kind} ${at}`,
+    height: HEIGHTS[kind],
     record: result.record,
     matched: isMatch(result),
   }));
@@ -23,7 +26,7 @@ export function rowsOf({ products = [], scientificNames = [] }) {
   const guesses = rows.filter((row) => !row.matched);
   return [
     ...rows.filter((row) => row.matched),
-    ...(guesses.length > 0 ? [{ kind: 'heading', key: 'similar' }] : []),
+    ...(guesses.length > 0 ? [{ kind: 'heading', key: 'similar', height: HEIGHTS.heading }] : []),
     ...guesses,
   ];
 }

@@ -38,7 +38,8 @@ export function useSearch(text, mode, limit) {
     useCallback((search, catalogue) => search.find(catalogue, text, { mode, limit }), [text, mode, limit]),
   );
   const server = useQuery({
-    queryKey: ['search', text, mode, limit],
+    // Once the device answers, a key makes no new entry in the cache.
+    queryKey: complete && onDevice ? ['search'] : ['search', text, mode, limit],
     queryFn: ({ signal }) => askServer({ q: text, mode, limit }, signal),
     enabled: loaded && !complete && isSearchable(text),
     placeholderData: (shorter, { queryKey } = {}) =>

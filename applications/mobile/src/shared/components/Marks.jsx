@@ -1,7 +1,7 @@
 import { markedParts } from '@drug-directory/core/search';
 import { useColors } from '@shared/theme';
 import { createContext, use } from 'react';
-import { Text as NativeText } from 'react-native';
+import { TextSpan } from './TextElement';
 
 /** The query to mark in each `<Text marked>` below. As a context, a new letter redraws the marks and not their rows. */
 export const MarkedQuery = createContext('');
@@ -11,9 +11,9 @@ export function Marks({ name }) {
   const backgroundColor = useColors().mark;
   return markedParts(name, use(MarkedQuery)).map(({ text, marked }, at) =>
     marked ? (
-      <NativeText key={at} testID="marked" style={{ backgroundColor }}>
+      <TextSpan key={at} testID="marked" style={{ backgroundColor }}>
         {text}
-      </NativeText>
+      </TextSpan>
     ) : (
       text
     ),

@@ -1,8 +1,9 @@
 import { hasArabic } from '@drug-directory/core/text';
 import { useIsRtl } from '@shared/settings';
 import { fontFamily, TYPE_SCALE, useColors } from '@shared/theme';
-import { Platform, StyleSheet, Text as NativeText } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Marks } from './Marks';
+import { TextElement } from './TextElement';
 
 const WEB = Platform.OS === 'web';
 // Arabic letters sit smaller than Poppins' at one size.
@@ -51,8 +52,8 @@ export function Text({ variant = 'body', tone, bold, align = 'start', marked, st
   const color = colors[tone ?? (scale.bold ? 'heading' : 'ink')];
   const look = lookOf(variant, color, bold ?? scale.bold, align, arabic, rtl);
   return (
-    <NativeText dir={directionOf(arabic, rtl)} style={style ? [look, style] : look} {...props}>
+    <TextElement dir={directionOf(arabic, rtl)} style={style ? [look, style] : look} {...props}>
       {marked ? <Marks name={children} /> : children}
-    </NativeText>
+    </TextElement>
   );
 }

@@ -12,9 +12,13 @@ export const useSettings = createStoredState(
   () => useSettingsReady.setState(true),
 );
 
-export const useUiLanguage = () => useSettings((settings) => settings.uiLanguage);
+// Every text asks for its language, and a selector made anew would cost an effect at each drawing.
+const uiLanguageOf = (settings) => settings.uiLanguage;
+const nameLanguageOf = (settings) => settings.nameLanguage;
 
-export const useNameLanguage = () => useSettings((settings) => settings.nameLanguage);
+export const useUiLanguage = () => useSettings(uiLanguageOf);
+
+export const useNameLanguage = () => useSettings(nameLanguageOf);
 
 export const otherLanguage = (language) => (language === 'ar' ? 'en' : 'ar');
 

@@ -1,0 +1,1 @@
+export { Text as TextElement, Text as TextSpan } from 'react-native';
