@@ -6,7 +6,7 @@ import { answer, isMatch } from './readings.js';
 
 export const SEARCH_MODES = ['trade', ...Object.keys(LINKS)];
 export const MOST_RESULTS = 200;
-const DEFAULT_MODES = ['trade', 'scientific'];
+const OPENING = { letters: 3, brands: 25 };
 const DEFAULT_LIMIT = 30;
 const NAMES_BESIDE_PRODUCTS = 3;
 
@@ -58,24 +58,31 @@ export function createSearch() {
   }
 
   /** The scientific names themselves, including those that no product has, as `[{ record, match }]`, best first. */
-  function scientificNames(catalogue, text, limit) {
+  function scientificNames(catalogue, text, limit, guessing = true) {
     prepare(catalogue);
-    return answer(
-      text,
-      limit,
-      (query, reach) => namedCandidates(indexes.scientificNames, query, reach, limit),
-      asSubstance,
-    );
+    const candidatesFor = (query, reach) => namedCandidates(indexes.scientificNames, query, reach, limit);
+    return answer(text, limit, candidatesFor, { adapt: asSubstance, guessing });
+  }
+
+  /** A few letters that start many brands start thousands of substances' products too, which would only be noise. */
+  function tradeAndScientific(catalogue, query, ...request) {
+    const brands = productCandidates(catalogue, 'trade', query, ...request);
+    const [{ text, bit }, ...others] = query.terms;
+    const opening = others.length === 0 && text.length <= OPENING.letters && !indexes.scientificNames.lexicon.get(text);
+    if (opening && brands.filter(({ spelt }) => spelt === bit).length >= OPENING.brands) return brands;
+    return brands.concat(productCandidates(catalogue, 'scientific', query, ...request));
   }
 
   /** `{ products, scientificNames }`. Without a mode, trade and scientific names are searched together. */
   function find(catalogue, text, { mode, limit = DEFAULT_LIMIT } = {}) {
     prepare(catalogue);
-    const modes = mode ? [mode] : DEFAULT_MODES;
     const products = answer(text, limit, (query, reach) =>
-      modes.flatMap((each) => productCandidates(catalogue, each, query, reach, limit)),
+      mode
+        ? productCandidates(catalogue, mode, query, reach, limit)
+        : tradeAndScientific(catalogue, query, reach, limit),
     );
-    const names = modes.includes('scientific') ? scientificNames(catalogue, text, NAMES_BESIDE_PRODUCTS) : [];
+    if (mode && mode !== 'scientific') return { products, scientificNames: [] };
+    const names = scientificNames(catalogue, text, NAMES_BESIDE_PRODUCTS, !products.some(isMatch));
     // A guess at a name is worth offering only if it explains the first product, or there is none.
     const explains = ({ record }) => products[0]?.record.scientificNameIds.includes(record.id) ?? true;
     return { products, scientificNames: names.filter((name) => isMatch(name) || explains(name)) };

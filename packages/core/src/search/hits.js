@@ -60,6 +60,12 @@ function wholeHits(lexicon, term) {
   return hits;
 }
 
+/** Letters that start a listed word are most likely on their way to it, and need no wide search for a slip. */
+function startsAWord(hits, text) {
+  for (const word of hits.keys()) if (word.second === null && word.text.startsWith(text)) return true;
+  return false;
+}
+
 export function termHits(lexicon, term, reach, early) {
   const hits = wholeHits(lexicon, term);
   const { text } = term;
@@ -68,8 +74,8 @@ export function termHits(lexicon, term, reach, early) {
     for (const word of wordsLike(lexicon, text)) note(hits, word, FIT.pattern, PATTERN);
     return hits;
   }
-  const thorough = early && reach >= REACH.sounds && hits.size === 0;
   if (text.length > 1) noteSpelling(hits, lexicon, text, text.length < SHORTEST_INSIDE);
+  const thorough = early && reach >= REACH.sounds && !startsAWord(hits, text);
   noteWhole(hits, lexicon, [withoutArticle(text)], FIT.start, PARTIAL);
   if (reach === REACH.letters || term.role === 'chatter') return hits;
   const similar = wordsSounding(lexicon, text, thorough);

@@ -1,9 +1,10 @@
 import { descriptorOf } from './descriptors.js';
 import { appended, NONE } from './lists.js';
-import { createTree, nodeFor } from './skeletonTree.js';
+import { SkeletonTree } from './skeletonTree.js';
 import { soundsOf } from './sounds.js';
 import { WordBlocks } from './wordBlocks.js';
-import { canonical, isNumber } from './words.js';
+import { isNumber } from './words.js';
+import { hashOf, WordTable } from './wordTable.js';
 
 /** A word stays in the lexicon after the last name that held it has gone. */
 export const isInUse = (word) => word.leads.length > 0 || word.others.length > 0 || word.narrows.length > 0;
@@ -17,7 +18,8 @@ function createWord(text, number, descriptor, second) {
     descriptor,
     naming,
     second,
-    node: null,
+    node: 0,
+    alike: null,
     sounds: null,
     pairs: NONE,
     leads: NONE,
@@ -26,28 +28,26 @@ function createWord(text, number, descriptor, second) {
   };
 }
 
-export const soundsOfWord = (word) => (word.sounds ??= soundsOf(word.text));
-
-function fileUnder(node, word) {
-  node.words = appended(node.words, word);
-  word.node = node;
+function soundsOfPair({ text, second }) {
+  const sounds = soundsOf(text.slice(0, -second.text.length)).concat(soundsOf(second.text));
+  return sounds.filter((sound, at) => sound !== sounds[at - 1]);
 }
+
+export const soundsOfWord = (word) => (word.sounds ??= word.second ? soundsOfPair(word) : soundsOf(word.text));
 
 /** The distinct words of one table, to be found by their letters or their sound. */
 export class Lexicon {
-  words = new Map();
+  table = new WordTable();
   blocks = new WordBlocks();
-  skeletons = createTree();
+  skeletons = new SkeletonTree();
 
-  add(text) {
-    let word = this.words.get(text);
-    if (word !== undefined) return word;
-    word =
-      canonical(text) === text ? createWord(text, isNumber(text), descriptorOf(text), null) : this.add(canonical(text));
-    this.words.set(text, word);
+  /** `text` must be new. */
+  add(text, hash = hashOf(text)) {
+    const word = createWord(text, isNumber(text), descriptorOf(text), null);
+    this.table.add(word, hash);
     if (!word.number) {
       this.blocks.add(word);
-      fileUnder(nodeFor(this.skeletons, soundsOf(text)), word);
+      this.skeletons.add(word, soundsOf(text));
     }
     return word;
   }
@@ -57,13 +57,13 @@ export class Lexicon {
     for (let at = 0; at < first.pairs.length; at++) if (first.pairs[at].second === second) return first.pairs[at];
     const pair = createWord(first.text + second.text, false, null, second);
     first.pairs = appended(first.pairs, pair);
-    fileUnder(nodeFor(first.node, soundsOfWord(second)), pair);
+    this.skeletons.add(pair, soundsOfWord(second), first.node);
     return pair;
   }
 
   get(text) {
-    const word = this.words.get(text);
-    return word !== undefined && isInUse(word) ? word : null;
+    const word = this.table.find(text);
+    return word !== null && isInUse(word) ? word : null;
   }
 
   /** The words that hold `part`, or only those that start with it. */
@@ -75,7 +75,7 @@ export class Lexicon {
   pairsStarting(text) {
     const found = [];
     for (let seam = 1; seam < text.length; seam++) {
-      const pairs = this.words.get(text.slice(0, seam))?.pairs;
+      const pairs = this.table.find(text.slice(0, seam))?.pairs;
       if (pairs) found.push(...pairs.filter((pair) => pair.text.startsWith(text) && isInUse(pair)));
     }
     return found;

@@ -19,12 +19,13 @@ function rangesOf(typed, words) {
 
 /** A name as written, cut into `{ text, marked }`. Only what was typed letter for letter is marked, never a guess. */
 export function markedParts(name, query) {
-  const letters = [...name].map((written) => ({ written, folded: fold(written) }));
-  const words = placedWords(letters.map((letter) => letter.folded).join(''));
+  const words = placedWords(fold(name));
   const ranges = typedWords(query).flatMap((typed) => rangesOf(typed, words));
+  if (ranges.length === 0) return [{ text: name, marked: false }];
   const parts = [];
   let at = 0;
-  for (const { written, folded } of letters) {
+  for (const written of name) {
+    const folded = fold(written);
     const last = parts[parts.length - 1];
     // A vowel mark folds to nothing, and stays with its letter.
     const marked = folded === '' && last ? last.marked : ranges.some(({ start, end }) => start <= at && at < end);

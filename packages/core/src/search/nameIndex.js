@@ -1,18 +1,16 @@
 import { oncePer } from '../catalogue/index.js';
 import { Lexicon } from './lexicon.js';
 import { appended, NONE } from './lists.js';
-import { createWordReader } from './wordReader.js';
+import { readWords } from './wordReader.js';
 
 const RECORDS_PER_STEP = 50;
 
-const withEntry = (list, entry) => (list.length > 0 && list[list.length - 1] === entry ? list : appended(list, entry));
 const sameTexts = (a, b) => a.length === b.length && a.every((text, at) => text === b[at]);
 const isCurrent = (entry) => entry.record !== null;
 
 /** The names of one table's records, word by word. `detailsOf` gives further texts that narrow a search. */
 export class NameIndex {
   lexicon = new Lexicon();
-  readWords = createWordReader((text) => this.lexicon.add(text));
   entries = new Map();
   rows = null;
   /** The entries of a list of current records. */
@@ -26,9 +24,10 @@ export class NameIndex {
   /** Brings the index up to `rows`, pausing often. Records that kept their identity or their texts cost little. */
   *follow(rows) {
     const stale = new Set();
+    const first = this.entries.size === 0;
     let count = 0;
     for (const record of rows.values()) {
-      const entry = this.entries.get(record.id);
+      const entry = first ? undefined : this.entries.get(record.id);
       if (entry !== undefined && this.readsAlike(entry.record, record)) entry.record = record;
       else {
         if (entry !== undefined) this.retire(entry, stale);
@@ -65,12 +64,12 @@ export class NameIndex {
       const { words, lead, pair } = names[index];
       for (let at = 0; at < words.length; at++) {
         const word = words[at];
-        if (at <= lead) word.leads = withEntry(word.leads, entry);
-        else word.others = withEntry(word.others, entry);
+        if (at <= lead) word.leads = appended(word.leads, entry);
+        else word.others = appended(word.others, entry);
       }
-      if (pair !== null) pair.leads = withEntry(pair.leads, entry);
+      if (pair !== null) pair.leads = appended(pair.leads, entry);
     }
-    for (let at = 0; at < details.length; at++) details[at].narrows = withEntry(details[at].narrows, entry);
+    for (let at = 0; at < details.length; at++) details[at].narrows = appended(details[at].narrows, entry);
     this.entries.set(record.id, entry);
   }
 
@@ -87,12 +86,12 @@ export class NameIndex {
     const texts = this.namesOf(record);
     for (let at = 0; at < texts.length; at++) if (texts[at]) names.push(this.readName(texts[at]));
     const details = this.detailsOf(record);
-    return { names, details: details.some(Boolean) ? this.readWords(details.join(' ')) : NONE };
+    return { names, details: details.some(Boolean) ? readWords(this.lexicon, details.join(' ')) : NONE };
   }
 
   /** A name's `lead` is its first word that is no number or descriptor; `pair` is that word glued to the next. */
   readName(text) {
-    const words = this.readWords(text);
+    const words = readWords(this.lexicon, text);
     let lead = 0;
     while (lead < words.length && !words[lead].naming) lead++;
     if (lead === words.length) lead = 0;

@@ -3,9 +3,10 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { emptyCatalogue } from '../catalogue/index.js';
 import { createSearch, isMatch, markedParts, SEARCH_MODES } from './index.js';
+import { Lexicon } from './lexicon.js';
 import { catalogueOf, changed, productOf } from './testing/catalogue.js';
-import { createWordReader } from './wordReader.js';
-import { wordsOf } from './words.js';
+import { readWords } from './wordReader.js';
+import { canonical, wordsOf } from './words.js';
 
 const check = (...parts) => fc.assert(fc.property(...parts), { seed: 1, numRuns: 200 });
 const from = (letters, minLength, maxLength) => fc.string({ unit: fc.constantFrom(...letters), minLength, maxLength });
@@ -16,11 +17,25 @@ const name = fc
 const anyText = fc.oneof(fc.string({ unit: 'grapheme' }), from('ab 010.,*?؟أَ٥ـ(\\', 0, 30));
 
 test('the quick reader finds the same words as the plain one', () => {
-  const read = createWordReader((text) => ({ text }));
-  check(anyText, (text) =>
+  const lexicon = new Lexicon();
+  check(anyText, (text) => {
+    const words = readWords(lexicon, text);
     assert.deepEqual(
-      read(text).map((each) => each.text),
-      wordsOf(text),
+      words.map((each) => each.text),
+      wordsOf(text).map(canonical),
+    );
+    for (const each of words) assert.equal(lexicon.table.find(each.text), each);
+  });
+});
+
+test('a part is found in every word that holds it, however many words there are', () => {
+  const texts = [...new Set(fc.sample(word, { seed: 1, numRuns: 3000 }))];
+  const lexicon = new Lexicon();
+  readWords(lexicon, texts.join(' '));
+  check(from('abdknosp', 1, 4), fc.boolean(), (part, atStart) =>
+    assert.deepEqual(
+      lexicon.blocks.holding(part, atStart).map((each) => each.text),
+      texts.filter((text) => (atStart ? text.startsWith(part) : text.includes(part))),
     ),
   );
 });

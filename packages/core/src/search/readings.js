@@ -13,9 +13,9 @@ const asGuess = (result) => ({ ...result, match: SIMILAR });
 
 /**
  * Answers a query as typed and, where that matches nothing, by its other readings.
- * `candidatesFor(query, reach)` does the finding.
+ * `candidatesFor(query, reach)` does the finding; `adapt` may change the query first.
  */
-export function answer(typed, limit, candidatesFor, adapt = (query) => query) {
+export function answer(typed, limit, candidatesFor, { adapt = (query) => query, guessing = true } = {}) {
   const text = typed.trim().slice(0, QUERY_LENGTH.max);
   if (text.length < QUERY_LENGTH.min) return [];
   const read = (reading, reach) => {
@@ -23,8 +23,8 @@ export function answer(typed, limit, candidatesFor, adapt = (query) => query) {
     return query.terms.length === 0 ? [] : judge(candidatesFor(query, reach), query);
   };
 
-  const results = read(text, REACH.sounds);
-  if (!hasMatch(results)) {
+  const results = read(text, guessing ? REACH.sounds : REACH.letters);
+  if (guessing && !hasMatch(results)) {
     const plain = text.replace(WILDCARDS, ' ');
     if (plain !== text) results.push(...read(plain, REACH.sounds).map(asGuess));
     const retyped = inOtherLayout(plain);

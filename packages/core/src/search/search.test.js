@@ -67,6 +67,33 @@ test('a name is found by its sound in the other script, also while it is unfinis
   assert.deepEqual(first('amoxil'), ['أَمُوكْسِيل', 'similar']);
 });
 
+test('spellings by ear are offered first, and only as guesses', () => {
+  const cases = [
+    ['سانا', 'Sanadolex', 'Suhul'], // an unfinished name with two consonants
+    ['قلوكوتاب', 'Glucotab', 'Flucotab'],
+    ['ممتازول', 'Mumtazol', 'Matazol'],
+    ['ساباكف', 'Sabacough', 'Sabacin'],
+    ['نايتول', 'Nightol', 'Notal'],
+    ['اكسبان', 'X-Ban', 'Kasban'],
+    ['فيتامين دي', 'Vitamin D', 'Vitamin A'],
+  ];
+  for (const [query, wanted, rival] of cases) {
+    const [{ record, match }] = createSearch().find(catalogueOf([rival, wanted]), query).products;
+    assert.deepEqual([record.tradeNameEn, match], [wanted, 'similar']);
+  }
+});
+
+test('three letters that start many brands bring a scientific name, and a fourth its products', () => {
+  const brands = Array.from({ length: 25 }, (_, at) => `Metrozed ${at}`);
+  const catalogue = catalogueOf([...brands, ['Adenform', { scientificNameIds: ['m'] }]], {
+    scientificNames: [named('m', 'Metformin')],
+  });
+  const find = (query) => createSearch().find(catalogue, query);
+  assert.equal(find('met').products.length, brands.length);
+  assert.equal(find('met').scientificNames[0].record.id, 'm');
+  assert.equal(find('metf').products[0].record.tradeNameEn, 'Adenform');
+});
+
 test('a part of a name matches, the start of a name before its inside', () => {
   assert.deepEqual(first('pan'), ['Panadol', 'partial']);
   assert.deepEqual(first('extra'), ['Panadol Extra 24 tab', 'partial']);

@@ -1,11 +1,13 @@
 import Fuse from 'fuse.js/basic';
+import { hasArabic } from '../text/index.js';
 import { isInUse, soundsOfWord } from './lexicon.js';
-import { nodesNear } from './skeletonTree.js';
 import { SLIP, soundDistance } from './soundDistance.js';
 import { soundsOf } from './sounds.js';
 import { FIT } from './weights.js';
 
 const SHORTEST = 3;
+/** Two Arabic letters may be a Latin letter's name, such as سي. */
+const SHORTEST_ARABIC = 2;
 /** The share of a word's sounds that may be slips. */
 const TOLERANCE = 0.33;
 /** Spellings that cost this much more than the best one are not offered. */
@@ -21,7 +23,7 @@ const FUSE = { shortlist: 200, options: { threshold: 0.34, ignoreLocation: true,
  */
 export function wordsSounding(lexicon, text, thorough) {
   const sounds = soundsOf(text);
-  if (sounds.length < SHORTEST) return [];
+  if (sounds.length < (hasArabic(text) ? SHORTEST_ARABIC : SHORTEST)) return [];
   const costs = new Map();
   let limit = sounds.length * SLIP * TOLERANCE;
   let best = Infinity;
@@ -32,10 +34,8 @@ export function wordsSounding(lexicon, text, thorough) {
     best = Math.min(best, cost);
     limit = Math.min(limit, best + MARGIN);
   };
-  const compareNear = (wide) =>
-    nodesNear(lexicon.skeletons, sounds, wide).forEach((node) => node.words.forEach(compare));
-  compareNear(false);
-  if (thorough && best > CLOSE) compareNear(true);
+  lexicon.skeletons.visitNear(sounds, false, compare);
+  if (thorough && best > CLOSE) lexicon.skeletons.visitNear(sounds, true, compare);
 
   const found = [];
   costs.forEach((cost, word) => {
@@ -53,8 +53,8 @@ export function wordsSounding(lexicon, text, thorough) {
 export function wordsApproximating(lexicon, text) {
   if (text.length <= SHORTEST) return [];
   const lengthGap = (word) => Math.abs(word.text.length - text.length);
-  const pool =
-    lexicon.words.size <= FUSE.shortlist ? [...lexicon.words.values()] : lexicon.holding(text.slice(0, 2), true);
+  const { words } = lexicon.blocks;
+  const pool = words.length <= FUSE.shortlist ? words : lexicon.holding(text.slice(0, 2), true);
   const shortlist = pool
     .filter((word) => word.naming && isInUse(word))
     .sort((a, b) => lengthGap(a) - lengthGap(b) || (a.text < b.text ? -1 : 1))

@@ -1,18 +1,19 @@
-import { NONE } from './lists.js';
 import { ALPHABET } from './sounds.js';
 
 /**
- * A word's skeleton is its consonants alone, with those that are mistaken for each other made one family. Most
- * misspellings keep it, so a tree of skeletons finds the words that may sound alike without a scan.
+ * A word's skeleton is its first consonants, with those that sound alike taken as one. Two spellings of a name nearly
+ * always have the same skeleton, or one a single edit away, so a tree of skeletons finds the words that may sound alike
+ * without a scan.
  */
-const FAMILIES = ['bp', 'fv', 'tT', 'd', 'szS', 'kC', 'gj', 'l', 'm', 'n', 'r'];
+const FAMILIES = ['bp', 'fv', 'tT', 'd', 'szS', 'kCQ', 'gj', 'l', 'm', 'n', 'r'];
 const FAMILY_OF = [...ALPHABET].map((sound) => FAMILIES.findIndex((family) => family.includes(sound)));
+const WIDTH = FAMILIES.length;
 const DEPTH = 6;
-const SHORTEST_STEM = 3;
-
-const createNode = (family, depth, sibling) => ({ family, depth, sibling, child: null, words: NONE });
-
-export const createTree = () => createNode(-1, 0, null);
+/** Two syllables of an unfinished name, such as ديلا, have only two consonants. */
+const SHORTEST_STEM = 2;
+/** Nodes are numbers. This one stands for a branch that is not there, and leads only to itself. */
+const NOWHERE = 0;
+const ROOT = 1;
 
 const skeletonOf = (sounds) =>
   sounds
@@ -20,55 +21,76 @@ const skeletonOf = (sounds) =>
     .filter((family) => family >= 0)
     .filter((family, at, all) => family !== all[at - 1]);
 
-function childOf(node, family) {
-  let child = node.child;
-  while (child !== null && child.family !== family) child = child.sibling;
-  return child;
-}
+/** Flat arrays, because tens of thousands of small objects would take a good part of the time to build an index. */
+export class SkeletonTree {
+  children = new Int32Array(2 * WIDTH);
+  /** For each node, the word filed last. Each word's `alike` is the one filed before it. */
+  lastWords = [null, null];
+  depths = [0, 0];
+  families = [-1, -1];
 
-/** The node that these sounds lead to from `start`, which is made if need be. */
-export function nodeFor(start, sounds) {
-  let node = start;
-  for (let at = 0; at < sounds.length && node.depth < DEPTH; at++) {
-    const family = FAMILY_OF[sounds[at]];
-    if (family < 0 || family === node.family) continue;
-    node = childOf(node, family) ?? (node.child = createNode(family, node.depth + 1, node.child));
-  }
-  return node;
-}
-
-function collectBelow(node, nodes) {
-  for (let child = node.child; child !== null; child = child.sibling) {
-    nodes.add(child);
-    collectBelow(child, nodes);
-  }
-}
-
-/**
- * The nodes whose skeleton is that of `sounds`. With `wide`, also those that are one edit from it, that start it or that
- * it starts.
- */
-export function nodesNear(root, sounds, wide) {
-  const skeleton = skeletonOf(sounds);
-  const nodes = new Set();
-  const step = (node, at) => (node === null || node.depth === DEPTH ? node : childOf(node, skeleton[at]));
-  function finish(start, from) {
+  /** Files a word where its sounds lead from `start`, and notes that `node` on it. */
+  add(word, sounds, start = ROOT) {
     let node = start;
-    for (let at = from; at < skeleton.length; at++) node = step(node, at);
-    if (node !== null) nodes.add(node);
+    for (let at = 0; at < sounds.length && this.depths[node] < DEPTH; at++) {
+      const family = FAMILY_OF[sounds[at]];
+      if (family < 0 || family === this.families[node]) continue;
+      node = this.children[node * WIDTH + family] || this.branch(node, family);
+    }
+    word.node = node;
+    word.alike = this.lastWords[node];
+    this.lastWords[node] = word;
   }
 
-  finish(root, 0);
-  for (let node = root, at = 0; wide && node !== null && at <= skeleton.length; node = step(node, at++)) {
-    if (node.depth >= SHORTEST_STEM) nodes.add(node);
-    if (node.depth >= SHORTEST_STEM && at === skeleton.length) collectBelow(node, nodes);
-    for (let child = node.child; child !== null; child = child.sibling) {
-      finish(child, at); // one was left out
-      finish(child, at + 1); // one is wrong
+  branch(parent, family) {
+    const node = this.lastWords.push(null) - 1;
+    this.depths.push(this.depths[parent] + 1);
+    this.families.push(family);
+    if (node * WIDTH === this.children.length) {
+      const wider = new Int32Array(2 * this.children.length);
+      wider.set(this.children);
+      this.children = wider;
     }
-    finish(node, at + 1); // one too many
-    if (skeleton.length >= DEPTH) finish(node, at + 2); // a syllable too many
-    if (at + 1 < skeleton.length) finish(step(step(node, at + 1), at), at + 2); // two changed places
+    return (this.children[parent * WIDTH + family] = node);
   }
-  return nodes;
+
+  /**
+   * Visits the words whose skeleton is that of `sounds`. With `wide`, also those whose skeleton is one edit from it,
+   * starts it or is started by it.
+   */
+  visitNear(sounds, wide, visit) {
+    const { children, depths, lastWords } = this;
+    const skeleton = skeletonOf(sounds);
+    const nodes = new Set();
+    const step = (node, at) => (depths[node] === DEPTH ? node : children[node * WIDTH + skeleton[at]]);
+    function finish(start, from) {
+      let node = start;
+      for (let at = from; at < skeleton.length && node !== NOWHERE; at++) node = step(node, at);
+      nodes.add(node);
+    }
+    function collect(node) {
+      if (node === NOWHERE) return;
+      nodes.add(node);
+      for (let family = 0; family < WIDTH; family++) collect(children[node * WIDTH + family]);
+    }
+
+    finish(ROOT, 0);
+    for (let node = ROOT, at = 0; wide && node !== NOWHERE && at < DEPTH; node = step(node, at++)) {
+      if (at >= SHORTEST_STEM) nodes.add(node);
+      for (let family = 0; family < WIDTH; family++) {
+        finish(children[node * WIDTH + family], at); // one was left out
+        finish(children[node * WIDTH + family], at + 1); // one is wrong
+      }
+      if (at === skeleton.length) {
+        if (at >= SHORTEST_STEM) collect(node);
+        break;
+      }
+      finish(node, at + 1); // one too many
+      if (skeleton.length >= DEPTH) finish(node, at + 2); // a syllable too many
+      if (at + 1 < skeleton.length) finish(step(step(node, at + 1), at), at + 2); // two changed places
+    }
+    nodes.forEach((node) => {
+      for (let word = lastWords[node]; word !== null; word = word.alike) visit(word);
+    });
+  }
 }

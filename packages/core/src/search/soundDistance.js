@@ -14,9 +14,9 @@ const CONFUSIONS = [
   [12, 'aeiouywAIUEHY'],
   [16, 'mn td bf pf bv kg ks sS jS jz lr vw vU'],
   [8, 'aeiy aeou Ao Au Ae Iu YA Ye Ya'],
-  [5, 'sz tT sT zT eiy ouw EA Eo Eu AH YI'],
+  [5, 'Qg Qj QC sz tT sT zT eiy ouw EA Eo Eu AH YI'],
   [2, 'Ie Ee Ei Ha Hh CS Ck'],
-  [1, 'Yi Yy bp fv gj'],
+  [1, 'Qk Yi Yy bp fv gj'],
   [0, 'Aa Ea Ii Iy Uo Uu Uw'],
 ];
 /** The cost of a sound that only one of the two words has. Arabic leaves short vowels unwritten. */

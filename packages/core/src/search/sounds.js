@@ -3,15 +3,20 @@
  * Capitals are sounds with no Latin letter of their own:
  *   A I U  the Arabic long vowels      E  an opening alef, which carries any vowel
  *   S  sh      T  th      C  ch, which is k or sh      H  a closing ه, which is mostly a vowel
+ *   Q  ق, which is k in loanwords and g in Yemen and the Gulf
  *   Y  اي inside a word, which is how Arabic writes the English i of "line"
  */
-export const ALPHABET = 'aeiouywAIUEHYhbpfvtTdszSCkgjlmnr';
+export const ALPHABET = 'aeiouywAIUEHYhbpfvtTdszSCQkgjlmnr';
 
 /** Each is `letters:sounds`. The first that fits is taken; ^ and $ are the ends of the word. */
 const SPELLINGS = [
-  'tion:Sion ph:f sh:S th:T ch:C gh:g kh:k ce:se ci:si cy:si ^x:z ee:i oo:u c:k q:k x:ks',
+  // Silent and irregular letters: cough, night, psycho, pneumo, rhino.
+  'ough:of igh:i ^ps:s ^pn:n rh:r',
+  'tion:Sion sion:Sion ph:f sh:S th:T ch:C gh:g kh:k ce:se ci:si cy:si ^x:z ee:i oo:u c:k q:k x:ks',
+  // Arabic cannot open with a doubled consonant, so a vowel stands between the two: ببتك is peptic.
+  '^بب:beb ^تت:tet ^دد:ded ^سس:ses ^فف:fef ^كك:kek ^مم:mem ^نن:nen',
   '^ا:E ه$:H تش:C اي:Y',
-  'ا:A ب:b ت:t ث:T ج:j ح:h خ:k د:d ذ:z ر:r ز:z س:s ش:S ص:s ض:d ط:t ظ:z ع:A غ:g ف:f ڨ:v ق:k ك:k گ:g',
+  'ا:A ب:b ت:t ث:T ج:j ح:h خ:k د:d ذ:z ر:r ز:z س:s ش:S ص:s ض:d ط:t ظ:z ع:A غ:g ف:f ڨ:v ق:Q ك:k گ:g',
   'ل:l م:m ن:n ه:h و:U ي:I',
   ...[...ALPHABET].map((sound) => `${sound}:${sound}`),
 ];
@@ -30,8 +35,15 @@ for (const [pattern, sounds] of SPELLINGS.flatMap((line) => line.split(' ')).map
   });
 }
 
+/** A letter that stands alone is read by its name: Vitamin C is فيتامين سي. */
+const LETTER_NAMES = 'ey bi si di i ef ji eC ay jey key el em en o bi kyu ar es ti yu vi dabelyu eks way zed'.split(
+  ' ',
+);
+
 /** A folded word's sounds, as places in ALPHABET. A repeated sound counts once. */
 export function soundsOf(word) {
+  const name = word.length === 1 && LETTER_NAMES[word.charCodeAt(0) - 'a'.charCodeAt(0)];
+  if (name) return codesOf(name);
   const sounds = [];
   let last = -1;
   for (let at = 0; at < word.length; at++) {

@@ -1,34 +1,35 @@
 const BLOCK_SIZE = 32;
-const BITS = 2048;
+/** A shelf has as many blocks as a number has bits. */
+const SHELF_SIZE = 32 * BLOCK_SIZE;
+const SLOTS = 4096;
 const START = 1;
 
-const bitOf = (a, b, c) => (a * 1369 + b * 37 + c) & (BITS - 1);
+const slotOf = (a, b, c) => (a * 1369 + b * 37 + c) & (SLOTS - 1);
 
-/** The bits of a text's runs of three letters. The start of a word counts as a letter. */
-function bitsOf(text, atStart) {
+/** The slots of a text's runs of three letters. The start of a word counts as a letter. */
+function slotsOf(text, atStart) {
   const codes = Array.from(text, (letter) => letter.charCodeAt(0));
   if (atStart) codes.unshift(START);
-  return codes.slice(2).map((code, at) => bitOf(codes[at], codes[at + 1], code));
+  return codes.slice(2).map((code, at) => slotOf(codes[at], codes[at + 1], code));
 }
 
 /**
- * Words, to be found by any part. Each block of them notes which runs of three letters it holds, so that a search reads
- * only a few blocks. That costs a fraction of what a full trigram index does to build.
+ * Words, to be found by any part. For each run of three letters a shelf notes which of its blocks of words hold it, so
+ * that a search reads only a few blocks. That costs a fraction of what a full trigram index does to build.
  */
 export class WordBlocks {
-  blocks = [];
+  words = [];
+  shelves = [];
 
   add(word) {
-    let block = this.blocks[this.blocks.length - 1];
-    if (block === undefined || block.words.length === BLOCK_SIZE) {
-      this.blocks.push((block = { words: [], runs: new Uint8Array(BITS / 8) }));
-    }
-    block.words.push(word);
+    const place = (this.words.push(word) - 1) % SHELF_SIZE;
+    if (place === 0) this.shelves.push(new Int32Array(SLOTS));
+    const shelf = this.shelves[this.shelves.length - 1];
+    const block = 1 << Math.floor(place / BLOCK_SIZE);
     const { text } = word;
     for (let at = 1, a = START, b = text.charCodeAt(0); at < text.length; at++) {
       const c = text.charCodeAt(at);
-      const bit = bitOf(a, b, c);
-      block.runs[bit >> 3] |= 1 << (bit & 7);
+      shelf[slotOf(a, b, c)] |= block;
       a = b;
       b = c;
     }
@@ -36,18 +37,18 @@ export class WordBlocks {
 
   /** The words that hold `part`, or only those that start with it. */
   holding(part, atStart) {
-    const bits = bitsOf(part, atStart);
-    const { blocks } = this;
+    const slots = slotsOf(part, atStart);
+    const { words } = this;
     const found = [];
-    for (let index = 0; index < blocks.length; index++) {
-      const { words, runs } = blocks[index];
-      let held = 0;
-      while (held < bits.length && runs[bits[held] >> 3] & (1 << (bits[held] & 7))) held++;
-      if (held < bits.length) continue;
-      for (let at = 0; at < words.length; at++) {
-        if (atStart ? words[at].text.startsWith(part) : words[at].text.includes(part)) found.push(words[at]);
+    this.shelves.forEach((shelf, index) => {
+      let blocks = slots.reduce((held, slot) => held & shelf[slot], ~0);
+      for (let start = index * SHELF_SIZE; blocks !== 0; start += BLOCK_SIZE, blocks >>>= 1) {
+        if ((blocks & 1) === 0) continue;
+        for (let at = start, end = Math.min(start + BLOCK_SIZE, words.length); at < end; at++) {
+          if (atStart ? words[at].text.startsWith(part) : words[at].text.includes(part)) found.push(words[at]);
+        }
       }
-    }
+    });
     return found;
   }
 }

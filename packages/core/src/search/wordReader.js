@@ -1,5 +1,6 @@
 import { fold } from '../text/index.js';
-import { LETTERS, NUMBER } from './words.js';
+import { canonical, LETTERS, NUMBER } from './words.js';
+import { nextHash } from './wordTable.js';
 
 const [OTHER, LETTER, DIGIT, POINT] = [0, 1, 2, 3];
 const KIND_TESTS = [null, new RegExp(`[${LETTERS}]`), /\d/, /[.,]/];
@@ -9,37 +10,29 @@ const KINDS = new Uint8Array(0x700).map((zero, code) =>
     KIND_TESTS.findIndex((test) => test?.test(String.fromCharCode(code))),
   ),
 );
+const ZERO = '0'.charCodeAt(0);
 const NUMBER_HERE = new RegExp(NUMBER, 'y');
-const REMEMBERED = 1 << 14;
 
-/**
- * Returns a function that gives `wordsOf(text).map(wordFor)`. Most of a catalogue's words are repeats (`500`,
- * `mg`), which this knows by their hash without cutting them out of the text.
- */
-export function createWordReader(wordFor) {
-  const recent = new Array(REMEMBERED).fill(null);
-  return function readWords(written) {
-    const text = fold(written);
-    const { length } = text;
-    const words = [];
-    for (let start = 0, end = 0; start < length; start = end) {
-      let code = text.charCodeAt(end++);
-      const kind = code < KINDS.length ? KINDS[code] : OTHER;
-      if (kind !== LETTER && kind !== DIGIT) continue;
-      let hash = code;
-      for (; end < length && KINDS[(code = text.charCodeAt(end))] === kind; end++)
-        hash = (hash * 31 + code) & (REMEMBERED - 1);
-      if (kind === DIGIT && KINDS[code] === POINT) {
-        NUMBER_HERE.lastIndex = start;
-        NUMBER_HERE.test(text);
-        end = NUMBER_HERE.lastIndex;
-      }
-      let word = recent[hash];
-      if (word === null || word.text.length !== end - start || !text.startsWith(word.text, start)) {
-        word = recent[hash] = wordFor(text.slice(start, end));
-      }
-      words.push(word);
-    }
-    return words;
-  };
+/** The lexicon's word for each of `wordsOf(written)`, which is added if it is new. */
+export function readWords(lexicon, written) {
+  const text = fold(written);
+  const { length } = text;
+  const words = [];
+  for (let start = 0, end = 0; start < length; start = end) {
+    const first = text.charCodeAt(end++);
+    const kind = first < KINDS.length ? KINDS[first] : OTHER;
+    if (kind !== LETTER && kind !== DIGIT) continue;
+    let hash = first;
+    let code = first;
+    for (; end < length && KINDS[(code = text.charCodeAt(end))] === kind; end++) hash = nextHash(hash, code);
+    // Only a number with a point or a leading zero has other spellings.
+    if (kind === DIGIT && (KINDS[code] === POINT || first === ZERO)) {
+      NUMBER_HERE.lastIndex = start;
+      NUMBER_HERE.test(text);
+      end = NUMBER_HERE.lastIndex;
+      const number = canonical(text.slice(start, end));
+      words.push(lexicon.table.find(number) ?? lexicon.add(number));
+    } else words.push(lexicon.table.find(text, hash, start, end) ?? lexicon.add(text.slice(start, end), hash));
+  }
+  return words;
 }

@@ -42,13 +42,16 @@ export const latinDigits = (text) =>
 /** Text as written, without direction marks and stray spaces. */
 export const tidy = (text) => text.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
 
+const withoutVariants = (text) =>
+  text.search(ANY_LETTER_VARIANT) < 0 ? text : text.replace(ANY_LETTER_VARIANT, (letter) => LETTER_VARIANTS[letter]);
+
 /** The form in which two spellings of one text are equal. Punctuation stays. */
 export function fold(text) {
   if (!NOT_ASCII.test(text)) return text.toLowerCase();
-  const letters = NEEDS_NORMALIZING.test(text)
-    ? latinDigits(text.normalize('NFKD').replace(MARKS, '').replace(INVISIBLE, ''))
-    : text;
-  return letters.replace(ANY_LETTER_VARIANT, (letter) => LETTER_VARIANTS[letter]).toLowerCase();
+  if (NEEDS_NORMALIZING.test(text)) {
+    return withoutVariants(latinDigits(text.normalize('NFKD').replace(MARKS, '').replace(INVISIBLE, ''))).toLowerCase();
+  }
+  return withoutVariants(/[A-Z]/.test(text) ? text.toLowerCase() : text);
 }
 
 /** Equal for names that differ only in case, punctuation or spacing. */
