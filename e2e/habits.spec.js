@@ -62,6 +62,21 @@ test('a double tap opens a screen once', async ({ page }) => {
   await expect(button(page, 'Disclaimer')).toBeVisible();
 });
 
+test('Back retraces a trail of links between screens of one kind', async ({ page, server }) => {
+  const tablets = { scientificName: 'Paracetamol', strength: '500 mg', form: 'Tablet' };
+  const [{ id }] = await server.addProducts(['Sabamol', 'Adenol'].map((tradeNameEn) => ({ ...tablets, tradeNameEn })));
+  const opened = (name) => expect(page.getByRole('heading', { name })).toBeVisible();
+  await page.goto(`/products/${id}`);
+  for (const name of ['Adenol', 'Sabamol']) {
+    await page.getByRole('link', { name }).click();
+    await opened(name);
+  }
+  for (const name of ['Adenol', 'Sabamol']) {
+    await button(page, 'Back').click();
+    await opened(name);
+  }
+});
+
 test('a form that a field holds up says so at its button, until the field is mended', async ({ page, server }) => {
   await openReport(page, server);
   await field(page, 'Comment').fill('The box holds 30.');

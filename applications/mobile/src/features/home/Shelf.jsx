@@ -11,7 +11,7 @@ function ShelfItem({ product }) {
   return (
     <Pressable
       role="link"
-      onPress={() => router.push(`/products/${product.id}`)}
+      onPress={() => router.navigate(`/products/${product.id}`)}
       className="mx-1 max-w-60 flex-row items-center gap-2 rounded-2xl bg-card py-2 pe-3 ps-2.5 active:opacity-70"
     >
       <DrawnPack product={product} size={28} />
