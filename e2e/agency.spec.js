@@ -1,6 +1,6 @@
 import { dayOf } from '@drug-directory/core/dates';
 import { TEST_PASSWORD } from '@drug-directory/backend/testing/helpers.js';
-import { expect, expectAccessible, shown, test as base } from './support/index.js';
+import { expect, expectAccessible, press, shown, test as base } from './support/index.js';
 
 const written = { scientificName: 'Paracetamol', form: 'Tablet', pack: '20', price: 125_000 };
 const longAgo = '2020-03-05T00:00:00.000Z';
@@ -21,7 +21,6 @@ const test = base.extend({
 });
 
 const row = (page, name) => page.getByRole('link', { name });
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const box = (page, name) => page.getByRole('textbox', { name });
 
 test("acceptance check 7: another agency's product is refused, and one's own saves with today's date", async ({

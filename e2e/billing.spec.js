@@ -1,6 +1,6 @@
 import { setGrantedPeriod } from '@drug-directory/backend/billing/entitlement.js';
 import { daysFromNow } from '@drug-directory/backend/testing/helpers.js';
-import { button, expect, expectAccessible, shown, signInWithForm, test } from './support/index.js';
+import { button, expect, expectAccessible, shown, signInWithForm, storedText, test } from './support/index.js';
 
 test.use({ standIn: { sample: false } });
 
@@ -14,15 +14,6 @@ async function addProducts(server) {
   ]);
   return `/products/${id}`;
 }
-
-/** Everything that the browser has stored, as text. */
-const storedText = (page) =>
-  page.evaluate(async () => {
-    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await result(indexedDB.open('device-store'));
-    const entries = await result(database.transaction('entries').objectStore('entries').getAll());
-    return JSON.stringify([entries, localStorage]);
-  });
 
 const expectPaidDataStored = (page) => expect.poll(() => storedText(page)).toMatch(/\b340000\b/);
 

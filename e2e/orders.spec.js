@@ -1,5 +1,5 @@
-import { lineOf, press, test } from './support/buying.js';
-import { expect, expectAccessible, shown } from './support/index.js';
+import { lineOf, test } from './support/buying.js';
+import { expect, expectAccessible, press, shown } from './support/index.js';
 
 /** Agents and lines from top to bottom. The list reuses its rows, so their order in the page says nothing. */
 const rowsOf = (page) => () =>

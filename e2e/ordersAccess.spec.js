@@ -1,15 +1,7 @@
 import { setGrantedPeriod } from '@drug-directory/backend/billing/entitlement.js';
 import { daysFromNow } from '@drug-directory/backend/testing/helpers.js';
-import { lineOf, press, test } from './support/buying.js';
-import { expect, shown } from './support/index.js';
-
-/** Everything in the device's store, as text. */
-const storedText = (page) => () =>
-  page.evaluate(async () => {
-    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await done(indexedDB.open('device-store'));
-    return (await done(database.transaction('entries').objectStore('entries').getAll())).join();
-  });
+import { lineOf, test } from './support/buying.js';
+import { expect, press, shown, storedText } from './support/index.js';
 
 test('offline, an opened order stays readable, and an edit keeps what was typed', async ({ page, buyer, server }) => {
   await page.goto('/orders');
@@ -18,7 +10,7 @@ test('offline, an opened order stays readable, and an edit keeps what was typed'
   await page.reload();
   await page.getByRole('link', { name: /Weekly/ }).click();
   await expect(lineOf(page, 'Total')).toContainText('400.10 YER');
-  await expect.poll(storedText(page)).toContain('"qty":1');
+  await expect.poll(() => storedText(page)).toContain('"qty":1');
 
   server.fail({ offline: true });
   await page.goto('/orders');
@@ -38,7 +30,7 @@ test('offline, an opened order stays readable, and an edit keeps what was typed'
 test('after the plan ends an order is read-only, and the device holds no price', async ({ page, buyer, server }) => {
   await page.goto(await buyer.startOrder(['Dolex']));
   await expect(lineOf(page, 'Total')).toContainText('400.10 YER');
-  await expect.poll(storedText(page)).toContain('40010');
+  await expect.poll(() => storedText(page)).toContain('40010');
 
   // The plan ends while the edit is on its way, so that no sync can notice it first.
   await page.route(/\/lines\//, (route) =>
@@ -46,7 +38,7 @@ test('after the plan ends an order is read-only, and the device holds no price',
   );
   await lineOf(page, 'Dolex').getByRole('checkbox').click();
   await expect(shown(page, 'Your plan has ended')).toBeVisible();
-  await expect.poll(storedText(page)).not.toMatch(/\b40010\b/);
+  await expect.poll(() => storedText(page)).not.toMatch(/\b40010\b/);
 
   server.fail({ offline: true });
   await page.reload();
@@ -59,13 +51,13 @@ test('the next account on a device sees no order of the one before', async ({ pa
   const path = await buyer.startOrder(['Dolex']);
   await page.goto(path);
   await expect(lineOf(page, 'Dolex')).toBeVisible();
-  await expect.poll(storedText(page)).toContain('Weekly');
+  await expect.poll(() => storedText(page)).toContain('Weekly');
 
   await signInAs(await server.addUser({ paidUntil: daysFromNow(1) }));
   server.fail({ offline: true });
   await page.goto(path);
   await expect(shown(page, 'Cannot reach the server')).toBeVisible();
-  await expect.poll(storedText(page)).not.toContain('Weekly');
+  await expect.poll(() => storedText(page)).not.toContain('Weekly');
 
   server.fail();
   await page.reload();

@@ -1,5 +1,5 @@
 import { daysFromNow } from '@drug-directory/backend/testing/helpers.js';
-import { button, test as base } from './index.js';
+import { test as base } from './index.js';
 
 const TABLETS = { strength: '500 mg', form: 'Tablet', pack: '20', scientificName: 'Paracetamol' };
 const PRODUCTS = [
@@ -28,5 +28,4 @@ export const test = base.extend({
   },
 });
 
-export const press = (scope, name) => button(scope, name).click();
 export const lineOf = (page, name) => page.getByRole('group', { name, exact: true });

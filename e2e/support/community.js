@@ -1,9 +1,9 @@
 import { button } from './index.js';
 
 /** Presses a button, and its namesake in the question that follows. */
-export async function pressAndConfirm(page, name, confirmation = name) {
+export async function pressAndConfirm(page, name) {
   await button(page, name).click();
-  await button(page.getByRole('dialog'), confirmation).click();
+  await button(page.getByRole('dialog'), name).click();
 }
 
 /** Opens a form as a user who has not posted before. */

@@ -42,6 +42,8 @@ export const shown = (scope, text, options) => scope.getByText(text, options).fi
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
+export const press = (scope, name) => button(scope, name).click();
+
 export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 
 /** Fills in the open sign-in screen for a user from `server.addUser`. */
@@ -50,6 +52,15 @@ export async function signInWithForm(page, { login }, password = TEST_PASSWORD) 
   await field(page, 'Password').fill(password);
   await field(page, 'Password').press('Enter');
 }
+
+/** Everything that the browser has stored, as text. */
+export const storedText = (page) =>
+  page.evaluate(async () => {
+    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open('device-store'));
+    const entries = await result(database.transaction('entries').objectStore('entries').getAll());
+    return [...entries, ...Object.values(localStorage)].join();
+  });
 
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
