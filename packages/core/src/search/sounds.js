@@ -36,14 +36,15 @@ for (const [pattern, sounds] of SPELLINGS.flatMap((line) => line.split(' ')).map
 }
 
 /** A letter that stands alone is read by its name: Vitamin C is فيتامين سي. */
-const LETTER_NAMES = 'ey bi si di i ef ji eC ay jey key el em en o bi kyu ar es ti yu vi dabelyu eks way zed'.split(
-  ' ',
+const LETTER_NAMES = new Map(
+  'ey bi si di i ef ji eC ay jey key el em en o bi kyu ar es ti yu vi dabelyu eks way zed'
+    .split(' ')
+    .map((name, at) => ['abcdefghijklmnopqrstuvwxyz'[at], name]),
 );
 
 /** A folded word's sounds, as places in ALPHABET. A repeated sound counts once. */
 export function soundsOf(word) {
-  const name = word.length === 1 && LETTER_NAMES[word.charCodeAt(0) - 'a'.charCodeAt(0)];
-  if (name) return codesOf(name);
+  if (word.length === 1 && LETTER_NAMES.has(word)) return codesOf(LETTER_NAMES.get(word));
   const sounds = [];
   let last = -1;
   for (let at = 0; at < word.length; at++) {

@@ -4,12 +4,14 @@ import { nextHash } from './wordTable.js';
 
 const [OTHER, LETTER, DIGIT, POINT] = [0, 1, 2, 3];
 const KIND_TESTS = [null, new RegExp(`[${LETTERS}]`), /\d/, /[.,]/];
-const KINDS = new Uint8Array(0x700).map((zero, code) =>
-  Math.max(
+/** The kind of every character. No letter that a word may hold lies past the Arabic ones. */
+const KINDS = new Uint8Array(0x10000).fill(OTHER);
+for (let code = 0; code < 0x700; code++) {
+  KINDS[code] = Math.max(
     OTHER,
     KIND_TESTS.findIndex((test) => test?.test(String.fromCharCode(code))),
-  ),
-);
+  );
+}
 const ZERO = '0'.charCodeAt(0);
 const NUMBER_HERE = new RegExp(NUMBER, 'y');
 
@@ -20,7 +22,7 @@ export function readWords(lexicon, written) {
   const words = [];
   for (let start = 0, end = 0; start < length; start = end) {
     const first = text.charCodeAt(end++);
-    const kind = first < KINDS.length ? KINDS[first] : OTHER;
+    const kind = KINDS[first];
     if (kind !== LETTER && kind !== DIGIT) continue;
     let hash = first;
     let code = first;

@@ -6,14 +6,14 @@ const FRAME_HEIGHT = 220;
 
 function countFilling(room, rows) {
   let count = 0;
-  for (let left = room; left > 0 && count < rows.length; count++) left -= rows[count].height ?? USUAL_ROW_HEIGHT;
+  for (let left = room; left > 0 && count < rows.length; count++) left -= rows[count].height;
   return count;
 }
 
 /**
  * Draws the rows that fill the window, and more as it is scrolled; a new `subject` starts it over. FlashList measures
  * and draws rows beyond the window each time that they change, which doubles the time from a key to its results.
- * A row that is shorter than usual gives its `height`, so that the window is filled in one pass.
+ * Each row gives its likely `height`, so that the window is filled in one pass.
  */
 export function GrowingList({ subject, rows, renderRow, header, footer }) {
   const room = Math.max(useWindowDimensions().height - FRAME_HEIGHT, USUAL_ROW_HEIGHT);

@@ -8,14 +8,21 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useT } from './translations';
 
-const HEIGHTS = { name: 57, heading: 57 };
+const HEIGHTS = { name: 59, heading: 57, product: 79, agency: 18, secondLine: 22 };
+const LETTERS_IN_A_LINE = 25;
+
+/** About how tall a row is on a small phone. */
+function heightOf(kind, { agencyId, tradeNameEn }) {
+  const wraps = tradeNameEn?.length > LETTERS_IN_A_LINE;
+  return HEIGHTS[kind] + (agencyId ? HEIGHTS.agency : 0) + (wraps ? HEIGHTS.secondLine : 0);
+}
 
 // Rows are keyed by their place, because filling one in is cheaper than making one.
 const asRows = (kind, results) =>
   results.map((result, at) => ({
     kind,
     key: `${kind} ${at}`,
-    height: HEIGHTS[kind],
+    height: heightOf(kind, result.record),
     record: result.record,
     matched: isMatch(result),
   }));
