@@ -5,7 +5,7 @@ import { DirectoryList, filterRecords } from '@features/directory';
 import { ProductRow } from '@features/product';
 import { api } from '@shared/api';
 import { useCatalogue, useSyncStatus } from '@shared/catalogue';
-import { EmptyState, errorMessage, FilterChips, IncompleteNotice, Notice } from '@shared/components';
+import { EmptyState, errorMessage, FilterChips, idOf, IncompleteNotice, Notice } from '@shared/components';
 import { useNameLanguage } from '@shared/settings';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -47,7 +47,7 @@ export function OwnProducts({ agencyId, filter }) {
       <DirectoryList
         data={shown}
         extraData={prices}
-        keyExtractor={(product) => product.id}
+        keyExtractor={idOf}
         renderItem={({ item }) => (
           <ProductRow
             product={item}

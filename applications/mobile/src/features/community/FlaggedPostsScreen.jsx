@@ -4,7 +4,7 @@ import { Button, FilterChips, ModeratorScreen, PagedList } from '@shared/compone
 import { useState } from 'react';
 import { View } from 'react-native';
 import { hidingAction } from './PostActions';
-import { joinFacts, PostCard } from './PostCard';
+import { PostCard } from './PostCard';
 import { usePostChange } from './posts';
 import { useT } from './translations';
 
@@ -19,7 +19,7 @@ function FlaggedPost({ post }) {
     return <Button title={title} variant={variant} disabled={busy} className="flex-1" onPress={() => change(action)} />;
   };
   return (
-    <PostCard post={post} detail={joinFacts(facts)}>
+    <PostCard post={post} facts={facts}>
       <View className="flex-row gap-2">
         {decision(false, 'secondary')}
         {!post.hidden && decision(true, 'danger')}

@@ -1,7 +1,8 @@
 import { Badge, Card, goBack, Text } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useSession } from '@shared/session';
-import { isolate } from '@shared/translations';
+import { useUiLanguage } from '@shared/settings';
+import { joined } from '@shared/translations';
 import { View } from 'react-native';
 import { Photo } from './photos/Photo';
 import { OwnerButtons, ReaderMenu } from './PostActions';
@@ -9,8 +10,6 @@ import { useT } from './translations';
 
 const PREVIEW_LINES = 3;
 const STATUS_TONES = { open: 'primary', answered: 'success', closed: 'violet', pending: 'warning', rejected: 'danger' };
-
-export const joinFacts = (facts) => facts.filter(Boolean).map(isolate).join(' · ');
 
 function Byline({ post }) {
   const format = useFormat();
@@ -37,10 +36,11 @@ function Status({ post }) {
  * A post of any section. With `onPress` it is a row of a list, and shows only the start of its text. With `editPath`,
  * the address of its form, it offers what the reader may do to it; `fillsScreen` leaves the screen when the post goes.
  */
-export function PostCard({ post, detail, onPress, editPath, fillsScreen = false, children }) {
+export function PostCard({ post, facts = [], onPress, editPath, fillsScreen = false, children }) {
   const own = useSession((session) => session.user?.id === post.userId);
   const title = post.title ?? post.name;
   const text = post.text ?? post.body ?? post.message;
+  const detail = joined(facts, useUiLanguage());
   const leave = fillsScreen ? goBack : undefined;
   return (
     <Card onPress={onPress}>

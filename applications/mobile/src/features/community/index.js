@@ -3,7 +3,7 @@ export { CityField, useCityLabel, useCityOptions } from './cities';
 export { FlaggedPostsScreen } from './FlaggedPostsScreen';
 export { Photo } from './photos/Photo';
 export { PhotoField } from './photos/PhotoField';
-export { joinFacts, PostCard } from './PostCard';
+export { PostCard } from './PostCard';
 export { PostQueryState, takesReplies, usePost, usePostChange } from './posts';
 export { PermissionNotice } from './PermissionNotice';
 export { forgetDrafts } from './writing/drafts';

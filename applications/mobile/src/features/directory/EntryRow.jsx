@@ -18,7 +18,7 @@ export function EntryRow({ list, record, note }) {
     <Pressable
       role="link"
       aria-label={[name, t(`counts.${list.linksTo}`, { count }), note].filter(Boolean).join(', ')}
-      onPress={() => router.push(`/${list.path}/${record.id}`)}
+      onPress={() => router.navigate(`/${list.path}/${record.id}`)}
       className="min-h-[54px] flex-row items-center gap-2 border-b border-line bg-card py-1 pe-2 ps-4 active:bg-tint"
     >
       <View className="flex-1">

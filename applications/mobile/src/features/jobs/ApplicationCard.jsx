@@ -5,7 +5,7 @@ export function ApplicationCard({ application, namesJob = false }) {
   const t = useT();
   const { cvPhotoUrl, jobTitle } = application;
   return (
-    <PostCard post={application} editPath="/jobs/apply" detail={namesJob && t('appliedTo', { title: jobTitle })}>
+    <PostCard post={application} editPath="/jobs/apply" facts={[namesJob && t('appliedTo', { title: jobTitle })]}>
       {cvPhotoUrl && <Photo key={cvPhotoUrl} url={cvPhotoUrl} />}
     </PostCard>
   );

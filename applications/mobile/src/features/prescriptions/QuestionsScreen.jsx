@@ -1,4 +1,4 @@
-import { joinFacts, PostCard } from '@features/community';
+import { PostCard } from '@features/community';
 import { mdiPlus, mdiPrescription } from '@mdi/js';
 import { usePagedQuery } from '@shared/api';
 import { Button, PagedList, Screen } from '@shared/components';
@@ -12,9 +12,7 @@ function QuestionRow({ question }) {
     answerCount > 0 && t('answerCount', { count: answerCount }),
     photoUrls.length > 0 && t('photoCount', { count: photoUrls.length }),
   ];
-  return (
-    <PostCard post={question} detail={joinFacts(counts)} onPress={() => router.navigate(`/prescriptions/${id}`)} />
-  );
+  return <PostCard post={question} facts={counts} onPress={() => router.navigate(`/prescriptions/${id}`)} />;
 }
 
 export function QuestionsScreen() {

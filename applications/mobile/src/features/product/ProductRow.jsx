@@ -7,13 +7,14 @@ import { useCatalogue, usePriceOf } from '@shared/catalogue';
 import { Icon, Text } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useNameLanguage, useUiLanguage } from '@shared/settings';
+import { joined } from '@shared/translations';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { DrawnPack } from './DrawnPack';
 import { DiscontinuedBadge, StaleBadge, useUnitPriceText } from './marks';
 import { useT } from './translations';
-import { factsOf, joined, substancesOf, unbroken } from './wording';
+import { factsOf, substancesOf, unbroken } from './wording';
 
 function Price({ product, given }) {
   const t = useT();
@@ -81,7 +82,7 @@ export const ProductRow = memo(function ProductRow({
   return (
     <Pressable
       role="link"
-      onPress={onPress ?? (() => router.push(`/products/${product.id}`))}
+      onPress={onPress ?? (() => router.navigate(`/products/${product.id}`))}
       className="flex-row gap-3 border-b border-line bg-card px-3 py-2.5 active:bg-tint"
     >
       <DrawnPack product={product} size={36} />

@@ -4,4 +4,4 @@ export { DrawnPack } from './DrawnPack';
 export { DiscontinuedBadge, StaleBadge } from './marks';
 export { ProductRow } from './ProductRow';
 export { useSavedProducts } from './savedProducts';
-export { factsOf, joined, substancesOf } from './wording';
+export { factsOf, substancesOf } from './wording';

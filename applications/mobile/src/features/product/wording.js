@@ -7,14 +7,7 @@ import {
   strengthLabel,
   unitPriceOf,
 } from '@drug-directory/core/composition';
-import { isolate } from '@shared/translations';
-
-/** Joins the parts that are known. In Arabic each Latin part keeps its own order. */
-export const joined = (parts, language, separator = ' · ') =>
-  parts
-    .filter(Boolean)
-    .map((part) => (language === 'ar' ? isolate(part) : part))
-    .join(separator);
+import { joined } from '@shared/translations';
 
 // "24 tablets" says the form too.
 const formBesidePack = (product, language) =>

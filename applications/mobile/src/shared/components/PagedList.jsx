@@ -1,11 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { View } from 'react-native';
+import { idOf, List } from './List';
 import { Skeleton } from './Skeleton';
 import { ErrorState, QueryState } from './States';
 
 const Gap = () => <View className="h-2" />;
-const idOf = (item) => item.id;
 
 /** What follows the rows: the next page loading, or why it or a refresh failed. */
 function ListEnd({ query }) {
@@ -16,17 +14,9 @@ function ListEnd({ query }) {
 }
 
 /** The list of a `usePagedQuery`, in all of its states. `renderItem(item)` draws a card; `header` scrolls with them. */
-export function PagedList({ query, renderItem, empty, header, ...props }) {
-  const [refreshing, setRefreshing] = useState(false);
-
-  async function refresh() {
-    setRefreshing(true);
-    await query.refetch();
-    setRefreshing(false);
-  }
-
+export function PagedList({ query, renderItem, empty, header }) {
   return (
-    <FlashList
+    <List
       data={query.data ?? []}
       keyExtractor={idOf}
       renderItem={({ item }) => renderItem(item)}
@@ -39,13 +29,8 @@ export function PagedList({ query, renderItem, empty, header, ...props }) {
       }
       ListFooterComponent={<ListEnd query={query} />}
       onEndReached={() => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage()}
-      onRefresh={refresh}
-      refreshing={refreshing}
-      // Otherwise a new first row would arrive above the edge of the screen.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+      onRefresh={query.refetch}
       contentContainerStyle={{ padding: 12 }}
-      {...props}
     />
   );
 }

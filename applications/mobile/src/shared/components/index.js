@@ -11,6 +11,7 @@ export { submitForm, useLeaveWhenSent, useSchemaForm } from './form/useSchemaFor
 export { Drawing } from './Drawing';
 export { Icon, IconTile } from './Icon';
 export { SearchBox } from './Input';
+export { idOf, List } from './List';
 export { MarkedQuery } from './Marks';
 export { ModeratorScreen } from './ModeratorScreen';
 export { goBack, goHome, useLeaveWhen } from './navigation';

@@ -22,6 +22,8 @@ export default {
   nothingHere: 'لا يوجد شيء هنا بعد',
   signIn: 'تسجيل الدخول',
   signInRequired: 'سجّل الدخول للمتابعة',
+  discontinued: 'متوقف',
+  share: 'مشاركة',
   call: 'اتصال',
   whatsApp: 'واتساب',
   copied: 'تم النسخ',

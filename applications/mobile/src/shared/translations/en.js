@@ -20,6 +20,8 @@ export default {
   nothingHere: 'Nothing here yet',
   signIn: 'Sign in',
   signInRequired: 'Sign in to continue',
+  discontinued: 'Discontinued',
+  share: 'Share',
   call: 'Call',
   whatsApp: 'WhatsApp',
   copied: 'Copied',

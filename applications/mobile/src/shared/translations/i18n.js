@@ -8,6 +8,13 @@ const KEEPS_ITS_ORDER = /^[\d,.]*$/;
 /** Keeps a Latin name, a strength or a phone number in its own order inside Arabic text. For display only. */
 export const isolate = (text) => (hasArabic(text) || KEEPS_ITS_ORDER.test(text) ? text : `\u2066${text}\u2069`);
 
+/** Joins the parts that are known. In Arabic each Latin part keeps its own order. */
+export const joined = (parts, language, separator = ' · ') =>
+  parts
+    .filter(Boolean)
+    .map((part) => (language === 'ar' ? isolate(part) : part))
+    .join(separator);
+
 const i18n = createInstance();
 i18n.init({ resources: {}, initAsync: false, fallbackLng: 'en', fallbackNS: 'common', showSupportNotice: false });
 

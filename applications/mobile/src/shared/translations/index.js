@@ -1,7 +1,7 @@
 import ar from './ar';
 import en from './en';
-import { isolate, registerStrings } from './i18n';
+import { isolate, joined, registerStrings } from './i18n';
 
-export { isolate, registerStrings };
+export { isolate, joined, registerStrings };
 
 export const { useT: useCommonT, t: commonT } = registerStrings('common', { en, ar });

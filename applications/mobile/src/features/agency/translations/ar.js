@@ -11,7 +11,6 @@ export default {
   invalidPrice: 'أدخل سعرًا أكبر من صفر، مثل 1250 أو 1250.50.',
   stillCorrect: 'السعر ما زال صحيحًا',
   onSale: 'متداول',
-  discontinued: 'متوقف',
   unchanged: 'لم تغيّر شيئًا بعد.',
   newerValues: 'تغيّر أثناء تعديلك',
   was: 'كان: {{value}}',

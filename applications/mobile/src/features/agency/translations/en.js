@@ -11,7 +11,6 @@ export default {
   invalidPrice: 'Enter a price above 0, such as 1250 or 1250.50.',
   stillCorrect: 'Price is still correct',
   onSale: 'On sale',
-  discontinued: 'Discontinued',
   unchanged: 'Nothing has changed yet.',
   newerValues: 'Changed while you were editing',
   was: 'Was: {{value}}',

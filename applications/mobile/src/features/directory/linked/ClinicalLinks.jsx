@@ -32,7 +32,7 @@ function Terms({ list, terms }) {
             key={term.id}
             role="link"
             label={nameOf(term, language)}
-            onPress={() => router.push(`/${list.path}/${term.id}`)}
+            onPress={() => router.navigate(`/${list.path}/${term.id}`)}
           />
         ))}
         {own.length === 0 && <Text variant="caption">{t('noneRecorded')}</Text>}
@@ -71,7 +71,7 @@ export function ClinicalLinks({ record }) {
             variant="secondary"
             icon={mdiAlertOutline}
             title={t('checkInteractions')}
-            onPress={() => router.push(`/interactions?a=${record.id}`)}
+            onPress={() => router.navigate(`/interactions?a=${record.id}`)}
           />
         </View>
       )}

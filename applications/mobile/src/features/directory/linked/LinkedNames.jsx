@@ -1,10 +1,10 @@
 import { FREE_SORTS, newestDateOf, sortScientificNames } from '@drug-directory/core/listing';
 import { useCatalogue } from '@shared/catalogue';
-import { EmptyState } from '@shared/components';
+import { EmptyState, idOf } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useNameLanguage } from '@shared/settings';
 import { useMemo } from 'react';
-import { DirectoryList, idOf } from '../DirectoryList';
+import { DirectoryList } from '../DirectoryList';
 import { EntryRow } from '../EntryRow';
 import { LISTS } from '../lists';
 import { useT } from '../translations';

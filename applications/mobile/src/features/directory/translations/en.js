@@ -24,7 +24,6 @@ export default {
   notDownloaded: 'This entry has not been downloaded yet',
   noProducts: 'No trade names are listed',
   noScientificNames: 'No scientific names are listed',
-  share: 'Share',
   sortBy: 'Sort by',
   sorts: { name: 'Name', date: 'Updated', price: 'Price', unitPrice: 'Per unit' },
   ascending: '{{label}}, ascending',

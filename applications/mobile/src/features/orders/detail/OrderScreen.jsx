@@ -1,8 +1,7 @@
 import { mdiCartOutline, mdiCloudDownloadOutline } from '@mdi/js';
-import { EmptyState, Notice, QueryState, Screen, SignInRequired } from '@shared/components';
+import { EmptyState, List, Notice, QueryState, Screen, SignInRequired } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useSession } from '@shared/session';
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { changeLine } from '../edits';
@@ -59,12 +58,12 @@ function OpenOrder({ order, query }) {
       {query.isError && !query.error.unreachable && (
         <Notice role="alert" tone="danger" className="py-1" message={query.error.message} />
       )}
-      <FlashList
+      <List
         data={rows}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
-        maintainVisibleContentPosition={{ disabled: true }}
+        onRefresh={query.refetch}
         ListEmptyComponent={
           <EmptyState icon={mdiCartOutline} title={t('noLines')} message={editable && t('noLinesHint')} />
         }

@@ -1,5 +1,6 @@
 import { nameOf, tradeNameOf } from '@drug-directory/core/catalogue';
-import { factsOf, joined } from '@features/product';
+import { factsOf } from '@features/product';
+import { joined } from '@shared/translations';
 
 /** One agent's lines as plain text. It holds no price, since the agent is not the subscriber. */
 export function orderText(order, { agency, lines }, { t, language, nameLanguage }) {

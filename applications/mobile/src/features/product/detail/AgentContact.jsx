@@ -1,7 +1,7 @@
 import { PhoneButtons, Text } from '@shared/components';
 import { useUiLanguage } from '@shared/settings';
+import { joined } from '@shared/translations';
 import { View } from 'react-native';
-import { joined } from '../wording';
 
 /** A city may be written in both languages, as `Aden | عدن`. */
 const cityIn = (city, language) =>

@@ -41,7 +41,7 @@ function NoEquivalents({ product, catalogue }) {
         <Button
           variant="secondary"
           title={t('sameScientificName')}
-          onPress={() => router.push(`/scientific-names/${firstName}`)}
+          onPress={() => router.navigate(`/scientific-names/${firstName}`)}
         />
       )}
     </Card>

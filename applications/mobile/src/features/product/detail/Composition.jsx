@@ -15,7 +15,7 @@ export function Composition({ product, catalogue }) {
   const [all, setAll] = useState(false);
   const ingredients = ingredientsOf(catalogue, product, useNameLanguage());
   const shown = all ? ingredients : ingredients.slice(0, SHOWN_AT_FIRST);
-  const heading = { icon: mdiFlaskOutline, tone: 'violet', label: t('scientificName') };
+  const heading = { icon: mdiFlaskOutline, tone: 'violet', label: t('field.scientificName') };
   return (
     <Card flush className="py-1">
       {ingredients.length === 0 && <LinkedFact {...heading} />}

@@ -29,12 +29,12 @@ export function Leaflet(details) {
   const paid = useSession((session) => session.paid);
   return (
     <>
-      <SectionTitle title={t('leaflet')} />
+      <SectionTitle title={t('field.leafletText')} />
       <Card flush={!paid}>
         {paid ? (
           <LeafletText {...details} />
         ) : (
-          <ListRow icon={mdiLockOutline} title={t('leafletLocked')} onPress={() => router.push('/paywall')} />
+          <ListRow icon={mdiLockOutline} title={t('leafletLocked')} onPress={() => router.navigate('/paywall')} />
         )}
       </Card>
     </>

@@ -31,7 +31,7 @@ export function LinkedFact({ icon, tone, label, value, amount, href }) {
   );
   if (!value) return <View className={ROW}>{content}</View>;
   return (
-    <Pressable role="link" onPress={() => router.push(href)} className={`${ROW} active:bg-tint`}>
+    <Pressable role="link" onPress={() => router.navigate(href)} className={`${ROW} active:bg-tint`}>
       {content}
       <Icon path={mdiChevronRight} size={20} tone="outline" mirror />
     </Pressable>

@@ -18,15 +18,15 @@ export function Particulars({ product }) {
   const format = useFormat();
   const language = useUiLanguage();
   const { composition, strength, priceUpdatedAt, modifiedAt } = product;
-  const strengthKey = strength && !composition?.amounts ? 'strengthAsWritten' : 'strength';
+  const strengthKey = strength && !composition?.amounts ? 'strengthAsWritten' : 'field.strength';
   const values = {
-    form: factsOf(product, language, [formLabel, releaseLabel]),
-    unit: unitLabel(product, language),
-    pack: packLabel(product, language),
-    route: routeLabel(product, language),
+    'field.form': factsOf(product, language, [formLabel, releaseLabel]),
+    'field.unit': unitLabel(product, language),
+    'field.pack': packLabel(product, language),
+    'field.route': routeLabel(product, language),
     [strengthKey]: strengthLabel(product, language),
-    code: product.code,
-    priceDate: priceUpdatedAt && format.date(priceUpdatedAt),
+    'field.code': product.code,
+    'field.priceUpdatedAt': priceUpdatedAt && format.date(priceUpdatedAt),
     modified: modifiedAt && format.date(modifiedAt),
   };
   return (

@@ -56,13 +56,13 @@ function Footer({ id }) {
         icon={mdiFlagOutline}
         title={t('report')}
         className="grow !px-2"
-        onPress={() => router.push(`/report?productId=${id}`)}
+        onPress={() => router.navigate(`/report?productId=${id}`)}
       />
       <Button
         icon={mdiCartPlus}
         title={t('addToOrder')}
         className="grow !px-2"
-        onPress={() => router.push(`/orders/add?productId=${id}`)}
+        onPress={() => router.navigate(`/orders/add?productId=${id}`)}
       />
     </View>
   );

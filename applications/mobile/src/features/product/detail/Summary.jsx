@@ -22,7 +22,7 @@ function Lock() {
       <Text variant="label" className="flex-1">
         {t('locked')}
       </Text>
-      <Button title={t('upgrade')} onPress={() => router.push('/paywall')} />
+      <Button title={t('upgrade')} onPress={() => router.navigate('/paywall')} />
     </View>
   );
 }

@@ -17,7 +17,7 @@ export function Supply({ product, catalogue }) {
       <LinkedFact
         icon={mdiTruckOutline}
         tone="success"
-        label={t('agent')}
+        label={t('field.agencyId')}
         value={agency && nameOf(agency, language)}
         href={`/agencies/${product.agencyId}`}
       />
@@ -26,7 +26,7 @@ export function Supply({ product, catalogue }) {
       <LinkedFact
         icon={mdiFactory}
         tone="teal"
-        label={t('maker')}
+        label={t('field.manufacturerId')}
         value={maker && nameOf(maker, language)}
         href={`/manufacturers/${product.manufacturerId}`}
       />

@@ -1,6 +1,7 @@
 import { nameOf, tradeNameOf } from '@drug-directory/core/catalogue';
 import { countryLabel } from '@drug-directory/core/composition';
-import { factsOf, joined, substancesOf } from '../wording';
+import { joined } from '@shared/translations';
+import { factsOf, substancesOf } from '../wording';
 
 /** Holds nothing that is paid for. */
 export function sharedTextOf(catalogue, product, { t, language, nameLanguage }) {
@@ -12,8 +13,8 @@ export function sharedTextOf(catalogue, product, { t, language, nameLanguage }) 
     !product.active && t('discontinued'),
     substancesOf(catalogue, product, nameLanguage),
     factsOf(product, language),
-    labelled('agent', agency && joined([nameOf(agency, language), agency.phone], language)),
-    labelled('maker', maker && nameOf(maker, language)),
+    labelled('field.agencyId', agency && joined([nameOf(agency, language), agency.phone], language)),
+    labelled('field.manufacturerId', maker && nameOf(maker, language)),
     labelled('country', countryLabel(product.country, language)),
   ]
     .filter(Boolean)
