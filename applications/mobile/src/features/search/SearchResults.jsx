@@ -14,7 +14,7 @@ const PATHS = { name: '/scientific-names', product: '/products' };
 
 function open(record, kind) {
   rememberSearch();
-  router.push(`${PATHS[kind]}/${record.id}`);
+  router.navigate(`${PATHS[kind]}/${record.id}`);
 }
 
 export const SearchResults = memo(function SearchResults({ text, mode }) {
@@ -26,7 +26,7 @@ export const SearchResults = memo(function SearchResults({ text, mode }) {
   if (!found) return <Waiting {...waiting} />;
 
   const rows = rowsOf(found);
-  const report = () => router.push({ pathname: '/report', params: { missing: text.trim() } });
+  const report = () => router.navigate({ pathname: '/report', params: { missing: text.trim() } });
   const unmatched = !rows[0]?.matched && <NoMatches compact={rows.length > 0} onReport={report} />;
   const more =
     limit === MOST_RESULTS ? (
