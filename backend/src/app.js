@@ -35,6 +35,8 @@ async function registerApi(api) {
     max: api.config.RATE_LIMIT_PER_MINUTE,
     timeWindow: 60_000,
     errorResponseBuilder: tooManyRequests,
+    // Only a refusal carries the counters: on every answer they would cost 2G users bytes for nothing.
+    addHeadersOnExceeding: { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false },
   });
   guardRoutes(api);
   for (const { default: routes } of await importFromDomains('routes.js')) await api.register(routes);
@@ -44,6 +46,8 @@ async function registerApi(api) {
 export async function buildApp({ db, config, prepare }) {
   const app = Fastify({
     logger: loggerOptions(config),
+    // A request logs one line at most, so it needs no logger of its own.
+    childLoggerFactory: (logger) => logger,
     trustProxy: config.TRUST_PROXY ?? false,
     logController: new LogController({ disableRequestLogging: true }),
     requestTimeout: REQUEST_LIMIT_MS,
