@@ -31,13 +31,21 @@ const recordsOf = (table, ids) => [...new Set(ids)].flatMap((id) => table.get(id
 export default async function searchRoutes(app) {
   const search = createSearch();
 
-  app.get('/search', { config: { access: 'anyone' }, schema }, async ({ query: { q, ...options } }) => {
-    // Indexing a large import gives way to other requests, and the catalogue may change again meanwhile.
+  // Indexing a large import gives way to other requests, and the catalogue may change again meanwhile.
+  async function indexedCatalogue() {
     let catalogue = await app.catalogue.current();
     while (!search.prepare(catalogue, INDEXING_MS_PER_TURN)) {
       await nextTurn();
       catalogue = await app.catalogue.current();
     }
+    return catalogue;
+  }
+
+  // So that the first user does not wait for the index. If this fails, their search tries again and reports it.
+  app.addHook('onListen', async () => void indexedCatalogue().catch(() => {}));
+
+  app.get('/search', { config: { access: 'anyone' }, schema }, async ({ query: { q, ...options } }) => {
+    const catalogue = await indexedCatalogue();
     const found = search.find(catalogue, q, options);
     const results = found.products.map(withMatch);
     const linked = (table, field) =>
