@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { priceOf } from '@drug-directory/core/catalogue';
 import fc from 'fast-check';
+import { addPairs } from '../interactions/testing/pairs.js';
 import { createMemoryStore, startDevice } from '../testing/device.js';
 import { daysFromNow } from '../testing/helpers.js';
 import { startTestApp } from '../testing/testApp.js';
@@ -175,4 +176,20 @@ test('any mix of edits, cuts, restarts and two tabs ends equal to the server', a
     }
   });
   await fc.assert(converges, { seed: 1, numRuns: 25 });
+});
+
+test('interactions are not complete while a later import has only half arrived', async (t) => {
+  const server = await startTestApp(t, { recordsPerPage: 1 });
+  const device = await startDevice(server);
+  await device.load('interactions');
+  await device.sync('interactions');
+  assert.equal(device.streams.interactions.complete, true);
+
+  await addPairs(server.db, [
+    ['Warfarin', 'Aspirin'],
+    ['Warfarin', 'Ibuprofen'],
+  ]);
+  device.pagesLeft = 1;
+  await assert.rejects(device.sync('interactions'), /cut/);
+  assert.deepEqual([device.catalogue.interactions.size, device.streams.interactions.complete], [1, false]);
 });
