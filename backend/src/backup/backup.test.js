@@ -6,16 +6,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { readHead } from '../catalogue/tables.js';
 import { openMemoryDatabase } from '../database/index.js';
 import { seedSample } from '../demo/sample.js';
-import { runCommand } from '../testing/command.js';
+import { runCommand, succeed } from '../testing/command.js';
 import { startDevice } from '../testing/device.js';
 import { startTestApp } from '../testing/testApp.js';
 import { writeBackup } from './backup.js';
 import { listTables } from './copyTables.js';
-
-async function succeed(settings, args) {
-  const { status, stderr } = await runCommand(settings, args);
-  assert.equal(status, 0, stderr);
-}
 
 const fileIn = ({ settings }, name) => path.join(settings.DATA_DIR, name);
 

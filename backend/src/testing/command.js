@@ -13,3 +13,9 @@ export function runCommand(settings, args, { input = '' } = {}) {
     child.stdin.end(input);
   });
 }
+
+/** As `runCommand`, but a command that fails throws what it printed. */
+export async function succeed(settings, args, options) {
+  const { status, stderr } = await runCommand(settings, args, options);
+  if (status !== 0) throw new Error(stderr);
+}
