@@ -1,7 +1,9 @@
 import { descriptorOf } from './descriptors.js';
 import { EXACT, PARTIAL, SIMILAR } from './hits.js';
+import { NONE } from './lists.js';
 import { measureOf } from './query.js';
 import { BONUS, FIT, PENALTY } from './weights.js';
+import { isIncidental } from './words.js';
 
 const isSolid = (word) => word.descriptor !== null && word.descriptor.akin === descriptorOf('tab').akin;
 
@@ -9,6 +11,8 @@ const isSolid = (word) => word.descriptor !== null && word.descriptor.akin === d
 const isInitialOf = (term, word) =>
   term.last && term.role === 'name' && term.text === word.text[0] && word.descriptor?.kind !== 'form';
 const INITIAL = { fit: FIT.inside, match: PARTIAL };
+
+const isAlwaysIncidental = () => true;
 
 /** A bare number is taken for a strength. The first one may be a strength even before a form: `16 tablets`. */
 function numberFit({ term, unit }, next) {
@@ -33,8 +37,11 @@ function hintsOf(terms) {
   return hints;
 }
 
-/** Judges candidates word by word. It is made once for a search, and remembers which terms each word fits. */
-export function createAssessor({ terms }, hitsOfTerms) {
+/**
+ * Judges candidates word by word. It is made once for a search, and remembers which terms each word fits.
+ * Without `initials`, a last letter starts no word.
+ */
+export function createAssessor({ terms }, hitsOfTerms, initials = true) {
   const known = new Map();
   const hints = hintsOf(terms);
   const gains = terms.map(() => 0);
@@ -43,19 +50,21 @@ export function createAssessor({ terms }, hitsOfTerms) {
   function hitsOf(word) {
     const hits = [];
     for (let at = 0; at < terms.length; at++) {
-      const hit = hitsOfTerms[at].get(word) ?? (isInitialOf(terms[at], word) ? INITIAL : undefined);
+      const hit = hitsOfTerms[at].get(word) ?? (initials && isInitialOf(terms[at], word) ? INITIAL : undefined);
       if (hit !== undefined) hits.push({ at, term: terms[at], fit: hit.fit, match: hit.match, unit: hit.unit });
     }
     known.set(word, hits);
     return hits;
   }
 
-  function take(word, leading, next) {
+  function take(words, place, leading, incidental = isIncidental) {
+    const word = words[place];
     const hits = known.get(word) ?? hitsOf(word);
     let total = 0;
     for (let i = 0; i < hits.length; i++) {
       const { at, term, fit, match } = hits[i];
-      const placed = word.number ? numberFit(hits[i], next) : 1;
+      if (term.loneLetter && incidental(words, place)) continue;
+      const placed = word.number ? numberFit(hits[i], words[place + 1]) : 1;
       const gain = term.worth * fit * placed * (leading ? term.leadFactor : 1);
       if (gain > gains[at]) gains[at] = gain;
       if (placed > FIT.misplacedNumber && match < matches[at]) matches[at] = match;
@@ -66,14 +75,14 @@ export function createAssessor({ terms }, hitsOfTerms) {
 
   /** Only the brand's words count as untyped, so that its strengths and packs stay level with each other. */
   function readName({ words, lead, pair }) {
-    const paired = pair === null ? 0 : take(pair, true);
+    const paired = pair === null ? 0 : take([pair], 0, true);
     let gain = 0;
     let untyped = 0;
     let led = false;
     let inBrand = true;
     for (let at = 0; at < words.length; at++) {
       const word = words[at];
-      const taken = take(word, at <= lead, words[at + 1]);
+      const taken = take(words, at, at <= lead);
       const inPair = (at === lead || at === lead + 1) && paired > (at === lead ? taken : gain);
       if (at === lead) led = taken > 0 || inPair;
       if (at > lead && !word.naming) inBrand = false;
@@ -83,8 +92,11 @@ export function createAssessor({ terms }, hitsOfTerms) {
     return { gain: Math.max(gain, paired), untyped, led };
   }
 
-  /** `found` and `spelt` hold the bits of the terms that fit at all, and that fit by their letters. */
-  return function assess(record, { names, details }) {
+  /**
+   * `found` and `spelt` hold the bits of the terms that fit at all, and that fit by their letters. A record that is
+   * judged by linked `names` is narrowed by its `ownNames`.
+   */
+  return function assess(record, { names, details }, ownNames = NONE) {
     gains.fill(0);
     matches.fill(SIMILAR);
     let best = null;
@@ -93,7 +105,8 @@ export function createAssessor({ terms }, hitsOfTerms) {
       const better = best === null || name.gain > best.gain || (name.gain === best.gain && name.untyped < best.untyped);
       if (better) best = name;
     }
-    for (let at = 0; at < details.length; at++) take(details[at], false, details[at + 1]);
+    for (let at = 0; at < details.length; at++) take(details, at, false, isAlwaysIncidental);
+    for (const { words } of ownNames) for (let at = 0; at < words.length; at++) take(words, at, false);
 
     let score = best.untyped === 0 ? 0 : -PENALTY.untypedWord - PENALTY.furtherUntypedWord * (best.untyped - 1);
     let found = 0;
@@ -109,7 +122,8 @@ export function createAssessor({ terms }, hitsOfTerms) {
     }
     for (let at = 0; at < hints.length; at++) {
       const { test, bonus } = hints[at];
-      if (details.some(test) || names.some((name) => name.words.some(test))) score += bonus;
+      const fits = (name) => name.words.some(test);
+      if (details.some(test) || names.some(fits) || ownNames.some(fits)) score += bonus;
     }
     return { record, score, found, spelt, match };
   };

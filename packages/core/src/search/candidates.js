@@ -25,7 +25,7 @@ function creditHits(credit, term, hits, mayAdmit = true) {
     const spelt = match === SIMILAR ? 0 : term.bit;
     if (leads.length > 0) credit(leads, roughly(gain * term.leadFactor), spelt, mayAdmit && term.leadFactor > 1);
     if (others.length > 0) credit(others, roughly(gain), spelt, mayAdmit && term.naming);
-    if (narrows.length > 0) credit(narrows, roughly(gain), spelt, false);
+    if (narrows.length > 0 && !term.loneLetter) credit(narrows, roughly(gain), spelt, false);
   });
 }
 
@@ -35,6 +35,15 @@ export function namedCandidates(index, query, reach, limit) {
   const entries = tallyHits(query, (credit, term, at) => creditHits(credit, term, hits[at]));
   const assess = createAssessor(query, hits);
   return bestEntries(entries, query, limit + SPARE).map((entry) => assess(entry.record, index.wording(entry)));
+}
+
+/** `vitamin c` is a name in full, where `amoxicillin c` is on its way to clavulanic acid. */
+function endsAName(lexicon, { terms }) {
+  const text = terms
+    .slice(-2)
+    .map((term) => term.text)
+    .join('');
+  return terms[terms.length - 1].loneLetter && lexicon.pairsStarting(text).some((pair) => pair.text === text);
 }
 
 /**
@@ -56,14 +65,12 @@ export function linkedCandidates(products, link, query, reach, limit) {
   for (const entry of entries) entry.rough -= roughly(PENALTY.otherSubstance * link.othersOf(entry.record));
 
   const allHits = hits.map((linked, at) => (ownHits[at].size === 0 ? linked : new Map([...linked, ...ownHits[at]])));
-  const assess = createAssessor(query, allHits);
+  const assess = createAssessor(query, allHits, !endsAName(link.index.lexicon, query));
   return bestEntries(entries, query, limit + SPARE).map((entry) => {
     const linked = link.idsOf(entry.record).flatMap((id) => link.index.entries.get(id) ?? []);
     const own = products.wording(entry);
-    const verdict = assess(entry.record, {
-      names: linked.flatMap((each) => link.index.wording(each).names),
-      details: own.details.concat(...own.names.map((name) => name.words)),
-    });
+    const names = linked.flatMap((each) => link.index.wording(each).names);
+    const verdict = assess(entry.record, { names, details: own.details }, own.names);
     verdict.score -= PENALTY.linked + PENALTY.otherSubstance * link.othersOf(entry.record);
     return verdict;
   });

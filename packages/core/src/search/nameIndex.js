@@ -2,6 +2,7 @@ import { oncePer } from '../catalogue/index.js';
 import { Lexicon } from './lexicon.js';
 import { appended, NONE } from './lists.js';
 import { readWords } from './wordReader.js';
+import { isIncidental, isLetter } from './words.js';
 
 const RECORDS_PER_STEP = 50;
 
@@ -65,6 +66,7 @@ export class NameIndex {
       for (let at = 0; at < words.length; at++) {
         const word = words[at];
         if (at <= lead) word.leads = appended(word.leads, entry);
+        else if (isLetter(word.text) && isIncidental(words, at)) word.narrows = appended(word.narrows, entry);
         else word.others = appended(word.others, entry);
       }
       if (pair !== null) pair.leads = appended(pair.leads, entry);

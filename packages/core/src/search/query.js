@@ -2,7 +2,7 @@ import { fold } from '../text/index.js';
 import { descriptorOf, isChatter } from './descriptors.js';
 import { isPattern } from './pattern.js';
 import { LEAD_FACTOR, WORTH } from './weights.js';
-import { canonical, isNumber, LETTERS, NUMBER } from './words.js';
+import { canonical, isLetter, isNumber, LETTERS, NUMBER } from './words.js';
 
 export const QUERY_LENGTH = { min: 2, max: 200 };
 /** Fewer letters than this are looked for only at the start of a word. */
@@ -55,6 +55,10 @@ function roleOf(words, at) {
   return next === 'pack' ? 'count' : 'number';
 }
 
+/** The D of `vitamin d`, but not the letters of `f.c.` or one that follows the strength. */
+const isLoneLetter = (words, at) =>
+  isLetter(words[at]) && !isLetter(words[at - 1]) && !isLetter(words[at + 1]) && !words.slice(0, at).some(isNumber);
+
 const createTerm = (text, at, words) => ({
   text,
   bit: 1 << at,
@@ -63,6 +67,7 @@ const createTerm = (text, at, words) => ({
   pattern: isPattern(text),
   descriptor: descriptorAt(words, at),
   next: descriptorAt(words, at + 1),
+  loneLetter: isLoneLetter(words, at),
   last: at === words.length - 1,
 });
 

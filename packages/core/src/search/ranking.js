@@ -7,10 +7,14 @@ import { SIMILAR_SHARE } from './weights.js';
 
 const orderKeyOf = oncePer((record) => sortKey(`${titleOf(record)} ${record.strength ?? ''}`));
 
+/** Of substances that fit equally, the shortest has the least that was not asked for. Products keep the alphabet. */
+const lengthOf = (record) => ('tradeNameEn' in record ? 0 : titleOf(record).length);
+
 const byRank = (a, b) =>
   a.match - b.match ||
   b.score - a.score ||
   (a.record.active === false) - (b.record.active === false) ||
+  lengthOf(a.record) - lengthOf(b.record) ||
   compareKeys(orderKeyOf(a.record), orderKeyOf(b.record)) ||
   compareKeys(a.record.id, b.record.id);
 

@@ -56,6 +56,31 @@ test('a similar spelling is never a match', () => {
   assert.deepEqual(first('hydroxizine'), ['Hydroxyzine', 'similar']);
 });
 
+test("a letter that names a substance is not found in another's abbreviations or initials", () => {
+  const vitamins = catalogueOf(
+    [
+      ['Sabak 10 mg 30 chewable F.C. tabs', { scientificNameIds: ['k'] }],
+      ['Adendee 20 tabs', { scientificNameIds: ['d'], form: 'F.C. tablet' }],
+      ['Vitamin B12 1 mg 30 F.C. tabs', { scientificNameIds: ['b'] }],
+      ['Taizcee 500 mg', { scientificNameIds: ['c'] }],
+    ],
+    {
+      scientificNames: [
+        named('k', 'Phytomenadione', null, { synonyms: ['Vitamin K'] }),
+        named('d', 'Colecalciferol', null, { synonyms: ['Vitamin D'] }),
+        named('c', 'Ascorbic acid', null, { synonyms: ['Vitamin C'] }),
+        named('x', 'Vitamin B1 B12'),
+        named('b', 'Vitamin B12'),
+      ],
+    },
+  );
+  const find = (query) => createSearch().find(vitamins, query);
+  const titles = (found) => found.filter(isMatch).map(({ record }) => titleOf(record));
+  assert.deepEqual(titles(find('vitamin c').products), ['Taizcee 500 mg']);
+  assert.deepEqual(titles(find('sabak 10 mg f.c. tabs').products), ['Sabak 10 mg 30 chewable F.C. tabs']);
+  assert.equal(titles(find('vitamin b12').scientificNames)[0], 'Vitamin B12');
+});
+
 test('spellings that fold alike are exact', () => {
   assert.deepEqual(first('بـــروفـــين'), ['Brufen', 'exact']);
   assert.deepEqual(first('اموكسيل'), ['أَمُوكْسِيل', 'exact']);

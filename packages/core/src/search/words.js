@@ -16,6 +16,18 @@ export const placedWords = (folded) =>
 
 export const isNumber = (word) => word.charCodeAt(0) >= 48 && word.charCodeAt(0) <= 57;
 
+export const isLetter = (word) => word?.length === 1 && !isNumber(word);
+
+/**
+ * Past a name's first number, the C of `F.C.` or of `Chewable` says nothing of what the product is, and must not make
+ * vitamin K a match for `vitamin c`. `words` are a lexicon's.
+ */
+export function isIncidental(words, at) {
+  const letterAt = (place) => isLetter(words[place]?.text);
+  if (letterAt(at) && !letterAt(at - 1) && !letterAt(at + 1)) return false;
+  return words.some((word, place) => word.number && place > 0 && place < at);
+}
+
 /** `2.50` is 2.5, and both `50,000` and `50.000` are 50000. */
 export function canonical(word) {
   if (!isNumber(word)) return word;
