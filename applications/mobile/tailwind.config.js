@@ -7,6 +7,8 @@ const variablesOf = (palette) => ({
 module.exports = {
   content: ['./app/**/*.jsx', './src/**/*.{js,jsx}'],
   presets: [require('nativewind/preset')],
+  // Otherwise every element of the page is given some fifty variables, which the browser works out one by one.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -1,4 +1,4 @@
-import { expect, shown } from '../support/index.js';
+import { expect, scrollTo, shown } from '../support/index.js';
 import { expectRows, openParacetamol, rowsOf, test } from './fixture.js';
 
 const press = (page, name) => page.getByRole('button', { name }).click();
@@ -52,4 +52,24 @@ test('filters show their counts, combine, and can be taken off', async ({ page }
   await press(page, 'Country: United Kingdom');
   await press(page, 'All 4');
   await expectRows(page, ['Adamol', 'Calmex', 'Feverol', 'Zedol']);
+});
+
+test('a long list keeps its place through Back and a sync, and a sort starts it over', async ({ page, server }) => {
+  const named = (tradeNameEn) => ({ tradeNameEn, scientificName: 'Paracetamol' });
+  await server.addProducts(Array.from({ length: 80 }, (_, at) => named(`Morin ${at + 1}`)));
+  await openParacetamol(page);
+  const row = page.getByRole('link', { name: /^Morin 50 / });
+  await scrollTo(page, row);
+  await row.click();
+  await expect(page.getByRole('heading', { name: 'Morin 50' })).toBeVisible();
+  await press(page, 'Back');
+  await expect(row).toBeInViewport({ ratio: 1 });
+
+  await server.addProducts([named('Zorin')]);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(page.getByRole('heading', { name: 'Alone 86 trade names' })).toBeAttached();
+  await expect(row).toBeInViewport({ ratio: 1 });
+
+  await press(page, 'Name, ascending');
+  await expect(page.getByRole('link', { name: /^Zorin / })).toBeInViewport();
 });

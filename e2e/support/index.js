@@ -67,3 +67,11 @@ export async function expectAccessible(page) {
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.map(({ id, nodes }) => ({ id, nodes: nodes.map(({ html }) => html.slice(0, 300)) }))).toEqual([]);
 }
+
+/** Turns the mouse's wheel over the list until `locator` is in view, since a list draws rows only near the window. */
+export const scrollTo = (page, locator) =>
+  expect(async () => {
+    await page.mouse.move(180, 400);
+    await page.mouse.wheel(0, 300);
+    await expect(locator).toBeInViewport({ ratio: 1, timeout: 200 });
+  }).toPass({ intervals: [50] });

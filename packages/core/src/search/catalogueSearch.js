@@ -68,7 +68,7 @@ export function createSearch() {
   function tradeAndScientific(catalogue, query, ...request) {
     const brands = productCandidates(catalogue, 'trade', query, ...request);
     const [{ text, bit }, ...others] = query.terms;
-    const opening = others.length === 0 && text.length <= OPENING.letters && !indexes.scientificNames.lexicon.get(text);
+    const opening = others.length === 0 && text.length <= OPENING.letters && !indexes.scientificNames.hasName(text);
     if (opening && brands.filter(({ spelt }) => spelt === bit).length >= OPENING.brands) return brands;
     return brands.concat(productCandidates(catalogue, 'scientific', query, ...request));
   }

@@ -52,3 +52,9 @@ export const isChatter = (word) => CHATTER.has(word);
 
 /** `{ kind, spellings, akin }`, or null for a word that may be part of a name. */
 export const descriptorOf = (word) => DESCRIPTORS.get(word) ?? null;
+
+const FORMS = LINES.form.map((line) => descriptorOf(wordsOf(line)[0]).spellings);
+
+/** Every spelling of the forms that `text` may be on its way to: `sy` gives susp too, which is a syrup's. */
+export const formsStarting = (text) =>
+  FORMS.filter((spellings) => spellings.some((word) => word.startsWith(text))).flat();

@@ -1,4 +1,4 @@
-import { descriptorOf } from './descriptors.js';
+import { descriptorOf, formsStarting } from './descriptors.js';
 import { wordsLike } from './pattern.js';
 import { SHORTEST_INSIDE } from './query.js';
 import { wordsApproximating, wordsSounding } from './similarWords.js';
@@ -75,6 +75,8 @@ export function termHits(lexicon, term, reach, early) {
     return hits;
   }
   if (text.length > 1) noteSpelling(hits, lexicon, text, text.length < SHORTEST_INSIDE);
+  if (term.last && term.role === 'name' && text.length > 1)
+    noteWhole(hits, lexicon, formsStarting(text), FIT.inside, PARTIAL);
   const thorough = early && reach >= REACH.sounds && !startsAWord(hits, text);
   noteWhole(hits, lexicon, [withoutArticle(text)], FIT.start, PARTIAL);
   if (reach === REACH.letters || term.role === 'chatter') return hits;

@@ -53,6 +53,13 @@ export class NameIndex {
     return (entry.wording ??= this.read(entry.record));
   }
 
+  /** Whether this one word is the whole of a name. */
+  hasName(text) {
+    const word = this.lexicon.get(text);
+    const isWhole = ({ words }) => words.length === 1 && words[0] === word;
+    return word !== null && word.leads.some((entry) => this.wording(entry).names.some(isWhole));
+  }
+
   readsAlike(a, b) {
     return a === b || (sameTexts(this.namesOf(a), this.namesOf(b)) && sameTexts(this.detailsOf(a), this.detailsOf(b)));
   }

@@ -81,6 +81,10 @@ test("a letter that names a substance is not found in another's abbreviations or
   assert.equal(titles(find('vitamin b12').scientificNames)[0], 'Vitamin B12');
 });
 
+test('a form that is half typed already narrows, in any of its spellings', () => {
+  assert.deepEqual(matches('augmentin sus'), ['Augmentin 156 mg syrup']);
+});
+
 test('spellings that fold alike are exact', () => {
   assert.deepEqual(first('بـــروفـــين'), ['Brufen', 'exact']);
   assert.deepEqual(first('اموكسيل'), ['أَمُوكْسِيل', 'exact']);

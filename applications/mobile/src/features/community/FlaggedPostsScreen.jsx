@@ -1,8 +1,7 @@
 import { mdiFlagOutline } from '@mdi/js';
 import { usePagedQuery } from '@shared/api';
-import { Button, FilterChips, ModeratorScreen, PagedList } from '@shared/components';
+import { Button, FilterChips, ModeratorScreen, PagedList, View } from '@shared/components';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { hidingAction } from './PostActions';
 import { PostCard } from './PostCard';
 import { usePostChange } from './posts';

@@ -1,8 +1,7 @@
 import { mdiAccountCancelOutline, mdiEyeOffOutline, mdiEyeOutline, mdiFlagOutline } from '@mdi/js';
-import { ActionMenu, Chip } from '@shared/components';
+import { ActionMenu, Chip, View } from '@shared/components';
 import { useSession } from '@shared/session';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { usePostChange } from './posts';
 import { useT } from './translations';
 

@@ -1,9 +1,8 @@
-import { Badge, Card, goBack, Text } from '@shared/components';
+import { Badge, Card, goBack, Text, View } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useSession } from '@shared/session';
 import { useUiLanguage } from '@shared/settings';
 import { joined } from '@shared/translations';
-import { View } from 'react-native';
 import { Photo } from './photos/Photo';
 import { OwnerButtons, ReaderMenu } from './PostActions';
 import { useT } from './translations';

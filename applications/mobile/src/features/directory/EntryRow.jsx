@@ -1,24 +1,23 @@
 import { mdiChevronRight } from '@mdi/js';
 import { useCatalogue } from '@shared/catalogue';
-import { Icon, Text } from '@shared/components';
+import { Icon, Pressable, Text, useOpen, View } from '@shared/components';
 import { useFormat } from '@shared/format';
-import { useSettings } from '@shared/settings';
-import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { useLanguages } from '@shared/settings';
 import { bothNamesOf, languageOf } from './lists';
 import { useT } from './translations';
 
 /** A scientific name, company or term, with the number of things that it opens. */
 export function EntryRow({ list, record, note }) {
   const t = useT();
+  const open = useOpen();
   const format = useFormat();
-  const [name, otherName] = bothNamesOf(record, languageOf(list, useSettings()));
+  const [name, otherName] = bothNamesOf(record, languageOf(list, useLanguages()));
   const count = list.linked(useCatalogue(), record.id).length;
   return (
     <Pressable
       role="link"
       aria-label={[name, t(`counts.${list.linksTo}`, { count }), note].filter(Boolean).join(', ')}
-      onPress={() => router.navigate(`/${list.path}/${record.id}`)}
+      onPress={() => open(list.path, record.id)}
       className="min-h-[54px] flex-row items-center gap-2 border-b border-line bg-card py-1 pe-2 ps-4 active:bg-tint"
     >
       <View className="flex-1">

@@ -1,9 +1,8 @@
 import { PermissionNotice } from '@features/community';
 import { mdiCrosshairsGps, mdiDeleteOutline } from '@mdi/js';
-import { Button, IconButton, Labelled, Text } from '@shared/components';
+import { Button, IconButton, Labelled, Text, View } from '@shared/components';
 import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { coordinatesOf } from './FacilityPlace';
 import { findLocation } from './findLocation';
 import { useT } from './translations';

@@ -1,8 +1,7 @@
 import { usePostChange } from '@features/community';
 import { mdiHospitalBuilding } from '@mdi/js';
 import { usePagedQuery } from '@shared/api';
-import { Button, ModeratorScreen, PagedList } from '@shared/components';
-import { View } from 'react-native';
+import { Button, ModeratorScreen, PagedList, View } from '@shared/components';
 import { FacilityCard } from './FacilityCard';
 import { FacilityPlace } from './FacilityPlace';
 import { useT } from './translations';

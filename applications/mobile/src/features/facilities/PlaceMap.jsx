@@ -1,5 +1,6 @@
+import { View } from '@shared/components';
 import Constants from 'expo-constants';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 
 const SPAN = { latitudeDelta: 0.01, longitudeDelta: 0.01 };

@@ -1,8 +1,7 @@
 import { mdiMagnify } from '@mdi/js';
 import { syncNow } from '@shared/catalogue';
-import { AdBanner, Icon, SampleNotice, Screen, Text } from '@shared/components';
+import { AdBanner, Icon, Pressable, SampleNotice, Screen, Text } from '@shared/components';
 import { router } from 'expo-router';
-import { Pressable } from 'react-native';
 import { Logo } from './Logo';
 import { Shelf } from './Shelf';
 import { Tiles } from './Tiles';

@@ -1,13 +1,13 @@
 import { tradeNameOf } from '@drug-directory/core/catalogue';
 import { DrawnPack, factsOf, useSavedProducts } from '@features/product';
-import { Text } from '@shared/components';
-import { useSettings } from '@shared/settings';
+import { Pressable, Text, View } from '@shared/components';
+import { useLanguages } from '@shared/settings';
 import { router } from 'expo-router';
-import { FlatList, Pressable, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { useT } from './translations';
 
 function ShelfItem({ product }) {
-  const { uiLanguage, nameLanguage } = useSettings();
+  const { uiLanguage, nameLanguage } = useLanguages();
   return (
     <Pressable
       role="link"

@@ -1,8 +1,7 @@
 import { useCatalogue } from '@shared/catalogue';
-import { Card, IconTile, Text } from '@shared/components';
+import { Card, IconTile, Pressable, Text, View } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
 import { MAIN_TILES, OTHER_TILES } from './destinations';
 import { useT } from './translations';
 

@@ -8,10 +8,9 @@ import {
   mdiInformationOutline,
 } from '@mdi/js';
 import { useCatalogue } from '@shared/catalogue';
-import { Button, Card, errorMessage, IconTile, Notice, Skeleton, Text } from '@shared/components';
+import { Button, Card, errorMessage, IconTile, Notice, Skeleton, Text, View } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useNameLanguage, useUiLanguage } from '@shared/settings';
-import { View } from 'react-native';
 import { useT } from './translations';
 import { usePairCheck } from './usePairCheck';
 

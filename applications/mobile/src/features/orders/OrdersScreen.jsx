@@ -1,10 +1,9 @@
 import { mdiClipboardListOutline, mdiLockOutline, mdiPlus } from '@mdi/js';
-import { Button, Card, EmptyState, PagedList, Screen, Text } from '@shared/components';
+import { Button, Card, EmptyState, PagedList, Screen, Text, View } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useSession } from '@shared/session';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { createOrder } from './edits';
 import { TitleDialog, useOfferedTitle } from './forms';
 import { openPaywall, PlanEnded, StatusBadge } from './marks';

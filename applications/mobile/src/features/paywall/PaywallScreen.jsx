@@ -1,12 +1,11 @@
 import { ContactCard, PlanCard } from '@features/settings';
 import { mdiAlertCircleOutline, mdiCheck, mdiInformationOutline, mdiTestTube } from '@mdi/js';
 import { useServerInfo } from '@shared/api';
-import { Button, Card, errorMessage, Icon, Notice, Screen, Text, toast, useLeaveWhen } from '@shared/components';
+import { Button, Card, errorMessage, Icon, Notice, Screen, Text, toast, useLeaveWhen, View } from '@shared/components';
 import { useSession } from '@shared/session';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { buyPlan, restorePurchases, useBilling } from './billing';
 import { Plans } from './Plans';
 import { useT } from './translations';

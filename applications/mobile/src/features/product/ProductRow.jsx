@@ -4,13 +4,11 @@ import { isStale } from '@drug-directory/core/dates';
 import { updateDateOf } from '@drug-directory/core/listing';
 import { mdiFactory, mdiTruckOutline } from '@mdi/js';
 import { useCatalogue, usePriceOf } from '@shared/catalogue';
-import { Icon, Text } from '@shared/components';
+import { Icon, Pressable, Text, useOpen, View } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useNameLanguage, useUiLanguage } from '@shared/settings';
 import { joined } from '@shared/translations';
-import { router } from 'expo-router';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
 import { DrawnPack } from './DrawnPack';
 import { DiscontinuedBadge, StaleBadge, useUnitPriceText } from './marks';
 import { useT } from './translations';
@@ -70,6 +68,7 @@ export const ProductRow = memo(function ProductRow({
 }) {
   const t = useT();
   const format = useFormat();
+  const open = useOpen();
   const onDevice = useCatalogue();
   const catalogue = given ?? onDevice;
   const [language, nameLanguage] = [useUiLanguage(), useNameLanguage()];
@@ -82,7 +81,7 @@ export const ProductRow = memo(function ProductRow({
   return (
     <Pressable
       role="link"
-      onPress={onPress ?? (() => router.navigate(`/products/${product.id}`))}
+      onPress={onPress ?? (() => open('products', product.id))}
       className="flex-row gap-3 border-b border-line bg-card px-3 py-2.5 active:bg-tint"
     >
       <DrawnPack product={product} size={36} />

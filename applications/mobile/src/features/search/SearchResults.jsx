@@ -1,21 +1,15 @@
 import { MOST_RESULTS } from '@drug-directory/core/search';
-import { Button, IncompleteNotice, MarkedQuery } from '@shared/components';
+import { AnswerList, Button, IncompleteNotice, MarkedQuery, useOpen } from '@shared/components';
 import { router } from 'expo-router';
-import { memo, useState } from 'react';
-import { GrowingList } from './GrowingList';
+import { memo, useCallback, useState } from 'react';
 import { rememberSearch } from './recentSearches';
-import { drawRow, rowsOf } from './rows';
+import { heightOf, ResultRow, rowsOf } from './rows';
 import { Hint, NoMatches, Waiting } from './states';
 import { useT } from './translations';
 import { streamOf, useSearch } from './useSearch';
 
 const FIRST_RESULTS = 30;
-const PATHS = { name: '/scientific-names', product: '/products' };
-
-function open(record, kind) {
-  rememberSearch();
-  router.navigate(`${PATHS[kind]}/${record.id}`);
-}
+const LISTS = { name: 'scientific-names', product: 'products' };
 
 export const SearchResults = memo(function SearchResults({ text, mode }) {
   const t = useT();
@@ -23,6 +17,14 @@ export const SearchResults = memo(function SearchResults({ text, mode }) {
   const [extended, setExtended] = useState(null);
   const limit = extended === subject ? MOST_RESULTS : FIRST_RESULTS;
   const { found, partial, ...waiting } = useSearch(text, mode, limit);
+  const open = useOpen();
+  const onOpen = useCallback(
+    (record, kind) => {
+      rememberSearch();
+      open(LISTS[kind], record.id);
+    },
+    [open],
+  );
   if (!found) return <Waiting {...waiting} />;
 
   const rows = rowsOf(found);
@@ -36,10 +38,12 @@ export const SearchResults = memo(function SearchResults({ text, mode }) {
     );
   return (
     <MarkedQuery value={text}>
-      <GrowingList
-        subject={subject}
+      <AnswerList
+        question={subject}
         rows={rows}
-        renderRow={(row) => drawRow(row, found.catalogue, open)}
+        kindOf={({ kind }) => kind}
+        heightOf={heightOf}
+        renderRow={(row) => <ResultRow {...row} catalogue={found.catalogue} onOpen={onOpen} />}
         header={partial ? <IncompleteNotice stream={streamOf(mode)} className="py-2" /> : unmatched}
         footer={found.products.length === limit && more}
       />

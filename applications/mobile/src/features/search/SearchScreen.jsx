@@ -1,8 +1,7 @@
 import { QUERY_LENGTH, SEARCH_MODES } from '@drug-directory/core/search';
-import { Chip, ChipRow, Screen, SearchBox } from '@shared/components';
+import { Chip, ChipRow, Screen, SearchBox, View } from '@shared/components';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
 import { ask, useQuestion } from './question';
 import { rememberSearch } from './recentSearches';
 import { SearchResults } from './SearchResults';

@@ -1,7 +1,7 @@
 import { mdiHistory } from '@mdi/js';
-import { Button, Card, ListRow, SectionTitle, Text } from '@shared/components';
+import { Button, Card, ListRow, SectionTitle, Text, View } from '@shared/components';
 import { memo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { ask } from './question';
 import { forgetSearches, useRecentSearches } from './recentSearches';
 import { useT } from './translations';

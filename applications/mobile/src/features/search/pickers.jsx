@@ -1,6 +1,6 @@
 import { IncompleteNotice, MarkedQuery, SearchSheet } from '@shared/components';
 import { useCallback } from 'react';
-import { drawRow, rowsOf } from './rows';
+import { ResultRow, rowsOf } from './rows';
 import { useIndexAnswer } from './searchIndex';
 import { Hint, NoMatches, Waiting } from './states';
 import { useT } from './translations';
@@ -14,7 +14,11 @@ function Choices({ text, results, catalogue, onSelect }) {
   return (
     <>
       {!rows[0]?.matched && <NoMatches compact={rows.length > 0} />}
-      <MarkedQuery value={text}>{rows.map((row) => drawRow(row, catalogue, onSelect))}</MarkedQuery>
+      <MarkedQuery value={text}>
+        {rows.map((row, place) => (
+          <ResultRow key={place} {...row} catalogue={catalogue} onOpen={onSelect} />
+        ))}
+      </MarkedQuery>
       {rows.length >= MOST_SHOWN && <Hint>{t('typeForMore')}</Hint>}
     </>
   );

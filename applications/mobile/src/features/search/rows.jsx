@@ -2,40 +2,27 @@ import { nameOf } from '@drug-directory/core/catalogue';
 import { isMatch } from '@drug-directory/core/search';
 import { ProductRow } from '@features/product';
 import { mdiFlaskOutline } from '@mdi/js';
-import { ListRow, Text } from '@shared/components';
+import { ListRow, Text, View } from '@shared/components';
 import { otherLanguage, useNameLanguage } from '@shared/settings';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useT } from './translations';
 
-const HEIGHTS = { name: 59, heading: 57, product: 79, agency: 18, secondLine: 22 };
-const LETTERS_IN_A_LINE = 25;
+const HEIGHTS = { name: 56, heading: 57, product: 79, agency: 18, secondLine: 22 };
+const LETTERS_IN_A_LINE = 28;
 
-/** About how tall a row is on a small phone. */
-function heightOf(kind, { agencyId, tradeNameEn }) {
-  const wraps = tradeNameEn?.length > LETTERS_IN_A_LINE;
-  return HEIGHTS[kind] + (agencyId ? HEIGHTS.agency : 0) + (wraps ? HEIGHTS.secondLine : 0);
+/** About how tall a row is on a small phone. It errs low, since a row too many costs less than a second pass. */
+export function heightOf({ kind, record }) {
+  const wraps = record?.tradeNameEn?.length > LETTERS_IN_A_LINE;
+  return HEIGHTS[kind] + (record?.agencyId ? HEIGHTS.agency : 0) + (wraps ? HEIGHTS.secondLine : 0);
 }
 
-// Rows are keyed by their place, because filling one in is cheaper than making one.
-const asRows = (kind, results) =>
-  results.map((result, at) => ({
-    kind,
-    key: `${kind} ${at}`,
-    height: heightOf(kind, result.record),
-    record: result.record,
-    matched: isMatch(result),
-  }));
+const asRows = (kind, results) => results.map((result) => ({ kind, record: result.record, matched: isMatch(result) }));
 
 /** The matches, and then the guesses under a heading of their own. */
 export function rowsOf({ products = [], scientificNames = [] }) {
   const rows = [...asRows('name', scientificNames), ...asRows('product', products)];
   const guesses = rows.filter((row) => !row.matched);
-  return [
-    ...rows.filter((row) => row.matched),
-    ...(guesses.length > 0 ? [{ kind: 'heading', key: 'similar', height: HEIGHTS.heading }] : []),
-    ...guesses,
-  ];
+  return [...rows.filter((row) => row.matched), ...(guesses.length > 0 ? [{ kind: 'heading' }] : []), ...guesses];
 }
 
 function SimilarHeading() {
@@ -69,14 +56,10 @@ function NameRow({ record, marked, onPress }) {
   );
 }
 
-const ResultRow = memo(function ResultRow({ kind, record, matched, catalogue, onOpen }) {
+/** `onOpen(record, kind)` is called for a row that is pressed. */
+export const ResultRow = memo(function ResultRow({ kind, record, matched, catalogue, onOpen }) {
   if (kind === 'heading') return <SimilarHeading />;
   const shared = { marked: matched, onPress: () => onOpen(record, kind) };
   if (kind === 'name') return <NameRow record={record} {...shared} />;
   return <ProductRow brief product={record} catalogue={catalogue} {...shared} />;
 });
-
-/** `onOpen(record, kind)` is called for a row that is pressed. */
-export const drawRow = ({ key, ...row }, catalogue, onOpen) => (
-  <ResultRow key={key} {...row} catalogue={catalogue} onOpen={onOpen} />
-);

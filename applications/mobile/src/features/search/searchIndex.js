@@ -1,25 +1,43 @@
 import { createSearch } from '@drug-directory/core/search';
 import { useCatalogue } from '@shared/catalogue';
 import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 /** Short enough that a key pressed meanwhile shows in the next frame. */
 const SLICE_MS = 10;
+// A browser speeds code up as it runs it. A phone's engine does not, and gains only the links.
+const REHEARSED = { names: Platform.OS === 'web' ? 16 : 1, lengths: [2, 4, 12] };
 
 const search = createSearch();
 
 /** The catalogue that the index stands at, or null while it is catching up. */
 const useIndexed = create(() => ({ catalogue: null }));
 
+/**
+ * The first searches take several times as long as later ones, since they build the links between the tables and run
+ * cold code. So the starts of a few names are searched for ahead.
+ */
+function* rehearsal(catalogue) {
+  const names = [...catalogue.scientificNames.values()].filter(({ nameEn }) => nameEn).slice(0, REHEARSED.names);
+  for (const { nameEn } of names) {
+    for (const length of REHEARSED.lengths) yield search.find(catalogue, nameEn.slice(0, length));
+  }
+}
+
 /** Keeps the index level with the catalogue, in the background. */
 export function SearchIndexer() {
   const catalogue = useCatalogue();
   useEffect(() => {
+    const steps = rehearsal(catalogue);
     let timer;
     function work(milliseconds) {
       const ready = search.prepare(catalogue, milliseconds);
       useIndexed.setState({ catalogue: ready ? catalogue : null });
-      if (!ready) timer = setTimeout(() => work(SLICE_MS));
+      timer = setTimeout(ready ? rehearse : () => work(SLICE_MS));
+    }
+    function rehearse() {
+      if (!steps.next().done) timer = setTimeout(rehearse, SLICE_MS);
     }
     work(0);
     return () => clearTimeout(timer);

@@ -1,6 +1,5 @@
 import { mdiMagnifyRemoveOutline } from '@mdi/js';
-import { Button, CatalogueRequired, EmptyState, ErrorState, Skeleton, Text } from '@shared/components';
-import { View } from 'react-native';
+import { Button, CatalogueRequired, EmptyState, ErrorState, Skeleton, Text, View } from '@shared/components';
 import { useT } from './translations';
 
 export function Waiting({ error, retry }) {

@@ -1,5 +1,5 @@
 import { Card, Choice } from '@shared/components';
-import { setNameLanguage, setUiLanguage, useSettings } from '@shared/settings';
+import { setNameLanguage, setUiLanguage, useLanguages } from '@shared/settings';
 import { useT } from './translations';
 
 // Each language goes by its own name, so that its readers find it in either interface.
@@ -10,7 +10,7 @@ const LANGUAGES = [
 
 export function LanguageCard() {
   const t = useT();
-  const { uiLanguage, nameLanguage } = useSettings();
+  const { uiLanguage, nameLanguage } = useLanguages();
   return (
     <Card>
       <Choice label={t('uiLanguage')} options={LANGUAGES} value={uiLanguage} onChange={setUiLanguage} />

@@ -1,6 +1,5 @@
-import { Badge, Text } from '@shared/components';
+import { Badge, Text, View } from '@shared/components';
 import { useFormat } from '@shared/format';
-import { View } from 'react-native';
 
 /** A card's first line: what it is, who made it, and when. */
 export function Byline({ badge, name, date }) {

@@ -3,11 +3,10 @@ import { REPORT_TABLES } from '@drug-directory/core/reports';
 import { mdiCheck, mdiClose, mdiOpenInNew, mdiPencilOutline, mdiUndo } from '@mdi/js';
 import { api, queryClient } from '@shared/api';
 import { useCatalogue } from '@shared/catalogue';
-import { Button, Card, IconButton, Text, toast, toastError } from '@shared/components';
+import { Button, Card, IconButton, Text, toast, toastError, View } from '@shared/components';
 import { useNameLanguage } from '@shared/settings';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { Byline } from './Byline';
 import { useT } from './translations';
 

@@ -14,10 +14,10 @@ import {
   toast,
   toastError,
   useSchemaForm,
+  View,
 } from '@shared/components';
 import { useFormat } from '@shared/format';
 import moment from 'moment';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { useT } from './translations';
 

@@ -1,10 +1,9 @@
 import { isPaid } from '@drug-directory/core/accounts';
 import { nameOf } from '@drug-directory/core/catalogue';
 import { useCatalogue } from '@shared/catalogue';
-import { Badge, Card, Text } from '@shared/components';
+import { Badge, Card, Text, View } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useUiLanguage } from '@shared/settings';
-import { View } from 'react-native';
 import { useT } from './translations';
 
 export function UserCard({ user, onPress }) {

@@ -26,9 +26,9 @@ function withAnswer(catalogue, { scientificNames, agency, manufacturer, ...produ
  * A product, at once from the device. The server is asked only for what the device may lack: paid details, or the
  * product itself. `catalogue` holds the product and its linked records either way.
  * `price` and `leafletText` are null when there is none, and undefined when they are not known here.
- * `leafletCurrent` is false for a stored leaflet that may have changed since.
+ * `leafletCurrent` is false for a stored leaflet that may have changed since. Nothing is fetched until `mayAsk`.
  */
-export function useProductDetails(id) {
+export function useProductDetails(id, { mayAsk = true } = {}) {
   const paid = useSession((session) => session.paid);
   const { loaded, complete } = useSyncStatus();
   const onDevice = useCatalogue();
@@ -38,7 +38,7 @@ export function useProductDetails(id) {
   const query = useQuery({
     queryKey: ['product', id, stored?.version],
     queryFn: () => fetchDetails(id),
-    enabled: loaded && (paid || !stored || !complete),
+    enabled: mayAsk && loaded && (paid || !stored || !complete),
   });
   const answer = query.data;
   const newer = Boolean(answer) && answer.version > (stored?.version ?? 0);
@@ -56,7 +56,7 @@ export function useProductDetails(id) {
   const { data: leaflet } = useQuery({
     queryKey: ['stored leaflet', id, product?.version],
     queryFn: () => replica.readLeaflet(product),
-    enabled: paid && Boolean(product),
+    enabled: mayAsk && paid && Boolean(product),
   });
 
   const fresh = paid && answer?.version === product?.version && answer && 'price' in answer ? answer : null;

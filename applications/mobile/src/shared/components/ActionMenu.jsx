@@ -1,8 +1,8 @@
 import { mdiDotsVertical } from '@mdi/js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { IconButton } from './Button';
 import { ListRow } from './Card';
+import { View } from './elements';
 import { Sheet } from './Sheet';
 
 /** Three dots that open a sheet of `actions`, each a ListRow's props. A falsy one is left out. */

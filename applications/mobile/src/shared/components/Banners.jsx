@@ -4,9 +4,9 @@ import { useSyncStatus } from '@shared/catalogue';
 import { useFormat } from '@shared/format';
 import { useSession } from '@shared/session';
 import { useCommonT } from '@shared/translations';
-import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { Notice } from './Card';
+import { View } from './elements';
 import { Text } from './Text';
 
 const Strip = (props) => <Notice className="py-1" {...props} />;

@@ -1,6 +1,6 @@
 import { useColors } from '@shared/theme';
-import { Pressable } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { Pressable } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

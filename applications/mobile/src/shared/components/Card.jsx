@@ -1,6 +1,6 @@
 import { mdiChevronRight } from '@mdi/js';
 import { tintOf, useColors } from '@shared/theme';
-import { Pressable, View } from 'react-native';
+import { Pressable, View } from './elements';
 import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
 

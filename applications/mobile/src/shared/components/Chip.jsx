@@ -1,5 +1,6 @@
 import { tintOf, useColors } from '@shared/theme';
-import { Platform, Pressable, ScrollView, View } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
+import { Pressable, View } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -1,10 +1,11 @@
 import { useIsRtl } from '@shared/settings';
 import { useColors } from '@shared/theme';
 import { useCommonT } from '@shared/translations';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import Modal from 'react-native-modal';
 import { create } from 'zustand';
 import { Button } from './Button';
+import { View } from './elements';
 import { Text } from './Text';
 
 export function Dialog({ visible, title, onClose, children }) {

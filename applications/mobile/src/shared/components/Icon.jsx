@@ -1,7 +1,7 @@
 import { useIsRtl } from '@shared/settings';
 import { tintOf, useColors } from '@shared/theme';
-import { View } from 'react-native';
 import { Drawing } from './Drawing';
+import { View } from './elements';
 
 const MIRRORED = { transform: 'scaleX(-1)' };
 

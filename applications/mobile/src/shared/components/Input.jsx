@@ -4,8 +4,9 @@ import { mdiCloseCircle, mdiMagnify } from '@mdi/js';
 import { useIsRtl } from '@shared/settings';
 import { fontFamily, useColors } from '@shared/theme';
 import { useCommonT } from '@shared/translations';
-import { Platform, TextInput, View } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { IconButton } from './Button';
+import { View } from './elements';
 import { Icon } from './Icon';
 
 // The box around the input shows the focus.

@@ -1,7 +1,7 @@
 import { markedParts } from '@drug-directory/core/search';
 import { useColors } from '@shared/theme';
 import { createContext, use } from 'react';
-import { TextSpan } from './TextElement';
+import { TextSpan } from './elements';
 
 /** The query to mark in each `<Text marked>` below. As a context, a new letter redraws the marks and not their rows. */
 export const MarkedQuery = createContext('');

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from './elements';
 import { idOf, List } from './List';
 import { Skeleton } from './Skeleton';
 import { ErrorState, QueryState } from './States';

@@ -1,8 +1,9 @@
 import { normalisePhone } from '@drug-directory/core/accounts';
 import { mdiPhoneOutline, mdiWhatsapp } from '@mdi/js';
 import { commonT, useCommonT } from '@shared/translations';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 import { Chip } from './Chip';
+import { View } from './elements';
 import { toastError } from './Toast';
 
 export const openLink = (url) => Linking.openURL(url).catch(() => toastError(commonT('cannotOpen')));

@@ -1,15 +1,23 @@
 import { mdiArrowLeft, mdiHomeOutline } from '@mdi/js';
 import { useColors } from '@shared/theme';
 import { useCommonT } from '@shared/translations';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
+import { Fragment } from 'react';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StatusBanners } from './Banners';
 import { IconButton } from './Button';
+import { View } from './elements';
 import { goBack, goHome } from './navigation';
 import { Text } from './Text';
 import { usePageTitle } from './usePageTitle';
 
 const COLUMN = 'w-full max-w-page self-center';
+
+// A browser makes room for its keyboard by itself.
+const AboveKeyboard =
+  Platform.OS === 'web'
+    ? Fragment
+    : (props) => <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }} {...props} />;
 
 export const HeaderButton = (props) => <IconButton tone="on-header" {...props} />;
 
@@ -64,7 +72,7 @@ export function Screen({ header, footer, scroll = true, onRefresh, refreshing, c
   const { bottom, left, right } = useSafeAreaInsets();
   const clearance = { paddingBottom: heading.tab ? 0 : bottom, paddingLeft: left, paddingRight: right };
   return (
-    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS !== 'web'} style={{ flex: 1 }}>
+    <AboveKeyboard>
       <View className={`flex-1 ${footer ? 'bg-card' : 'bg-page'}`} style={clearance}>
         <Header {...heading}>{header}</Header>
         <StatusBanners />
@@ -83,6 +91,6 @@ export function Screen({ header, footer, scroll = true, onRefresh, refreshing, c
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { View } from './elements';
 import { SearchBox } from './Input';
 import { Sheet } from './Sheet';
 

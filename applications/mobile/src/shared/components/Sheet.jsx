@@ -3,9 +3,10 @@ import { mdiClose } from '@mdi/js';
 import { useColors } from '@shared/theme';
 import { useCommonT } from '@shared/translations';
 import { Fragment, useEffect, useRef } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { View } from './elements';
 import { Text } from './Text';
 
 const TALL = { snapPoints: ['85%'], enableDynamicSizing: false };

@@ -1,5 +1,5 @@
 import { useCommonT } from '@shared/translations';
-import { View } from 'react-native';
+import { View } from './elements';
 
 export function Skeleton({ rows = 5 }) {
   const t = useCommonT();

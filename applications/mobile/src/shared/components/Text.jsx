@@ -3,7 +3,7 @@ import { useIsRtl } from '@shared/settings';
 import { fontFamily, TYPE_SCALE, useColors } from '@shared/theme';
 import { Platform, StyleSheet } from 'react-native';
 import { Marks } from './Marks';
-import { TextElement } from './TextElement';
+import { TextElement } from './elements';
 
 const WEB = Platform.OS === 'web';
 // Arabic letters sit smaller than Poppins' at one size.

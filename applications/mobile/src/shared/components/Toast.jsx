@@ -1,8 +1,9 @@
 import { mdiAlertCircle, mdiCheckCircle } from '@mdi/js';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { View } from './elements';
 import { Icon } from './Icon';
 import { errorMessage } from './States';
 import { Text } from './Text';

@@ -1,1 +1,1 @@
-export { Text as TextElement, Text as TextSpan } from 'react-native';
+export { Pressable, Text as TextElement, Text as TextSpan, View } from 'react-native';

@@ -1,23 +1,44 @@
-import { StyleSheet, Text } from 'react-native';
+// The browser's own elements. react-native-web gives each of its views touch and layout hooks and a paint layer, which
+// take longer than all the rest of a screen. Whatever has a prop that needs them is still drawn by it.
+import { createElement } from 'react';
+import { Pressable as FullPressable, Text as FullText, View as FullView, StyleSheet } from 'react-native';
 
-const styles = StyleSheet.create({
-  text: { whiteSpace: 'pre-wrap', wordWrap: 'break-word' },
-  oneLine: { maxWidth: '100%', overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'nowrap' },
-  someLines: { display: '-webkit-box', maxWidth: '100%', overflow: 'clip', WebkitBoxOrient: 'vertical' },
-});
+const PLAIN_PROPS = new Set(['role', 'className', 'style', 'children', 'disabled']);
 
-const clampTo = (lines) => (lines === 1 ? styles.oneLine : [styles.someLines, { WebkitLineClamp: lines }]);
+function isPlain(props) {
+  for (const name in props) if (!PLAIN_PROPS.has(name) && !name.startsWith('aria-')) return false;
+  return true;
+}
 
-/** Text that is only read needs none of react-native-web's touch and layout hooks, which slow every row of a list. */
-export function TextElement(props) {
-  const { dir, style, className = '', numberOfLines, children, ...others } = props;
-  if (Object.keys(others).length > 0) return <Text {...props} />;
-  const [classes, inline] = StyleSheet([styles.text, numberOfLines > 0 && clampTo(numberOfLines), style]);
-  return (
-    <div dir={dir} className={`${classes} ${className}`} style={inline}>
-      {children}
-    </div>
-  );
+/** `base` is a class of browser.css. */
+function element(tag, base, { className = '', style, ...attributes }, ownStyle) {
+  const [classes, inline] = style ? StyleSheet(style) : [''];
+  attributes.className = `${base} ${classes} ${className}`;
+  attributes.style = ownStyle ? { ...inline, ...ownStyle } : inline;
+  return createElement(attributes.role === 'heading' ? `h${attributes['aria-level']}` : tag, attributes);
+}
+
+export const View = (props) => (isPlain(props) ? element('div', 'view', props) : <FullView {...props} />);
+
+export function Pressable({ onPress, ...props }) {
+  if (!isPlain(props)) return <FullPressable onPress={onPress} {...props} />;
+
+  function onClick(event) {
+    // As on a phone, only the innermost of two targets is pressed.
+    event.stopPropagation();
+    onPress?.(event);
+  }
+
+  return element('button', 'view', { ...props, type: 'button', onClick });
+}
+
+export function TextElement(all) {
+  // A browser's text is always selectable, and follows the page's zoom.
+  const { dir, numberOfLines, selectable, maxFontSizeMultiplier, ...props } = all;
+  if (!isPlain(props)) return <FullText {...all} />;
+  props.dir = dir;
+  if (numberOfLines > 1) return element('div', 'text some-lines', props, { WebkitLineClamp: numberOfLines });
+  return element('div', numberOfLines === 1 ? 'one-line' : 'text', props);
 }
 
 export const TextSpan = ({ testID, ...props }) => <span data-testid={testID} {...props} />;

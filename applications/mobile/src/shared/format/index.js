@@ -10,7 +10,7 @@ const MONTHS = {
 };
 
 function age(instant) {
-  const [today, then] = [Date.now(), instant].map((time) => moment.utc(dayOf(time)));
+  const [today, then] = [Date.now(), instant].map((time) => moment.utc(Date.parse(dayOf(time))));
   const unit = ['years', 'months', 'days'].find((candidate) => today.diff(then, candidate) >= 1);
   return unit ? commonT(`age.${unit}`, { count: today.diff(then, unit) }) : commonT('age.today');
 }

@@ -1,9 +1,8 @@
 import { mdiAlertCircleOutline, mdiMapMarkerQuestionOutline } from '@mdi/js';
-import { EmptyState, goHome, Screen } from '@shared/components';
+import { EmptyState, goHome, Screen, View } from '@shared/components';
 import { useCommonT } from '@shared/translations';
 import { SplashScreen } from 'expo-router';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import { Providers } from './Providers';
 
 export function NotFoundScreen() {
@@ -19,23 +18,27 @@ export function NotFoundScreen() {
   );
 }
 
-/** Stands in for the whole app, providers included, after a screen has thrown. */
-export function CrashScreen({ error, retry }) {
+function Crash({ error, retry }) {
   const t = useCommonT();
   useEffect(() => {
     SplashScreen.hide();
   }, []);
   return (
-    <Providers>
-      <View className="flex-1 justify-center">
-        <EmptyState
-          icon={mdiAlertCircleOutline}
-          tone="danger"
-          title={t('crashed')}
-          message={error.message}
-          action={{ title: t('retry'), onPress: retry }}
-        />
-      </View>
-    </Providers>
+    <View className="flex-1 justify-center">
+      <EmptyState
+        icon={mdiAlertCircleOutline}
+        tone="danger"
+        title={t('crashed')}
+        message={error.message}
+        action={{ title: t('retry'), onPress: retry }}
+      />
+    </View>
   );
 }
+
+/** Stands in for the whole app, providers included, after a screen has thrown. */
+export const CrashScreen = (props) => (
+  <Providers>
+    <Crash {...props} />
+  </Providers>
+);

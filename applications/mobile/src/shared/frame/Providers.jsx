@@ -1,11 +1,11 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { queryClient } from '@shared/api';
-import { DialogHost, ToastHost } from '@shared/components';
-import { useIsRtl } from '@shared/settings';
+import { DialogHost, ToastHost, View } from '@shared/components';
+import { SettingsContext, useSettings } from '@shared/settings';
 import { ColorsContext, palettes } from '@shared/theme';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { LocaleProvider } from 'expo-router';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
 
@@ -20,21 +20,24 @@ const PAPER_THEMES = {
 
 export function Providers({ children }) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const direction = useIsRtl() ? 'rtl' : 'ltr';
+  const settings = useSettings();
+  const direction = settings.uiLanguage === 'ar' ? 'rtl' : 'ltr';
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <QueryClientProvider client={queryClient}>
-        <ColorsContext value={palettes[scheme]}>
-          <ThemeProvider theme={PAPER_THEMES[scheme]}>
-            <LocaleProvider direction={direction}>
-              <View dir={direction} className="flex-1 bg-page">
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-                <DialogHost />
-                <ToastHost />
-              </View>
-            </LocaleProvider>
-          </ThemeProvider>
-        </ColorsContext>
+        <SettingsContext value={settings}>
+          <ColorsContext value={palettes[scheme]}>
+            <ThemeProvider theme={PAPER_THEMES[scheme]}>
+              <LocaleProvider direction={direction}>
+                <View dir={direction} className="flex-1 bg-page">
+                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                  <DialogHost />
+                  <ToastHost />
+                </View>
+              </LocaleProvider>
+            </ThemeProvider>
+          </ColorsContext>
+        </SettingsContext>
       </QueryClientProvider>
     </GestureHandlerRootView>
   );

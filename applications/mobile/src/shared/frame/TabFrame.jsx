@@ -1,8 +1,7 @@
 import { mdiClipboardListOutline, mdiCogOutline, mdiFlaskOutline, mdiHomeOutline, mdiMagnify } from '@mdi/js';
-import { Icon, Text } from '@shared/components';
+import { Icon, Pressable, Text, View } from '@shared/components';
 import { useCommonT } from '@shared/translations';
 import { Tabs } from 'expo-router/js-tabs';
-import { Pressable, View } from 'react-native';
 
 const TABS = [
   { name: 'index', label: 'tabs.home', icon: mdiHomeOutline },

@@ -7,3 +7,37 @@
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* React Native's defaults, for elements.web.jsx. Tailwind's classes come later in the page, and so win. */
+.view {
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+}
+
+button.view {
+  touch-action: manipulation;
+}
+
+.text {
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+.one-line {
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.some-lines {
+  display: -webkit-box;
+  max-width: 100%;
+  overflow: clip;
+  -webkit-box-orient: vertical;
+}

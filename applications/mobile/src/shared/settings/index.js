@@ -1,24 +1,24 @@
 import { createStoredState } from '@shared/storage';
 import { getLocales } from 'expo-localization';
+import { createContext, use } from 'react';
 import { create } from 'zustand';
 
 const deviceLanguage = getLocales()[0]?.languageCode === 'ar' ? 'ar' : 'en';
 
+const DEFAULTS = { uiLanguage: deviceLanguage, nameLanguage: deviceLanguage };
+
 export const useSettingsReady = create(() => false);
 
-export const useSettings = createStoredState(
-  'settings',
-  { uiLanguage: deviceLanguage, nameLanguage: deviceLanguage },
-  () => useSettingsReady.setState(true),
-);
+export const useSettings = createStoredState('settings', DEFAULTS, () => useSettingsReady.setState(true));
 
-// Every text asks for its language, and a selector made anew would cost an effect at each drawing.
-const uiLanguageOf = (settings) => settings.uiLanguage;
-const nameLanguageOf = (settings) => settings.nameLanguage;
+/** The settings for components. Every text asks for its language, and a context costs it no subscription. */
+export const SettingsContext = createContext(DEFAULTS);
 
-export const useUiLanguage = () => useSettings(uiLanguageOf);
+export const useLanguages = () => use(SettingsContext);
 
-export const useNameLanguage = () => useSettings(nameLanguageOf);
+export const useUiLanguage = () => useLanguages().uiLanguage;
+
+export const useNameLanguage = () => useLanguages().nameLanguage;
 
 export const otherLanguage = (language) => (language === 'ar' ? 'en' : 'ar');
 

@@ -18,23 +18,24 @@ export const joined = (parts, language, separator = ' · ') =>
 const i18n = createInstance();
 i18n.init({ resources: {}, initAsync: false, fallbackLng: 'en', fallbackNS: 'common', showSupportNotice: false });
 
-const INTERPOLATION = { en: { escapeValue: false }, ar: { escapeValue: true, escape: isolate } };
+const FILLERS = { en: String, ar: (value) => isolate(String(value)) };
 
+/** i18next is slow enough to show in a list, so it only finds each wording, once, and the values are filled in here. */
 function translatorFor(lng, ns) {
-  const translate = (key, values) => i18n.t(key, { ...values, lng, ns, interpolation: INTERPOLATION[lng] });
-  // Looking a string up is slow enough to show in a list, and one without values never changes.
-  const fixed = new Map();
+  const wordings = new Map();
   return (key, values) => {
-    if (values) return translate(key, values);
-    if (!fixed.has(key)) fixed.set(key, translate(key));
-    return fixed.get(key);
+    const count = values?.count;
+    const id = count === undefined ? key : `${key} ${count}`;
+    if (!wordings.has(id)) wordings.set(id, i18n.t(key, { lng, ns, count, skipInterpolation: true }));
+    const wording = wordings.get(id);
+    return values ? wording.replace(/{{(\w+)}}/g, (_, name) => FILLERS[lng](values[name] ?? '')) : wording;
   };
 }
 
 /** Adds a feature's strings, and returns its `useT` hook and a `t` for code outside components. */
 export function registerStrings(namespace, strings) {
   const translators = {};
-  for (const lng of Object.keys(INTERPOLATION)) {
+  for (const lng of Object.keys(FILLERS)) {
     i18n.addResourceBundle(lng, namespace, strings[lng]);
     translators[lng] = translatorFor(lng, namespace);
   }

@@ -1,9 +1,8 @@
 import { nameOf } from '@drug-directory/core/catalogue';
 import { useCatalogue } from '@shared/catalogue';
-import { Text } from '@shared/components';
+import { Text, View } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useUiLanguage } from '@shared/settings';
-import { View } from 'react-native';
 import { useT } from '../translations';
 import { LINKED_TABLES } from './formValues';
 

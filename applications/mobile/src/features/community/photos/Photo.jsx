@@ -1,10 +1,10 @@
 import { mdiImageOffOutline, mdiLockOutline } from '@mdi/js';
-import { Button } from '@shared/components';
+import { Button, Pressable, View } from '@shared/components';
 import { useSession } from '@shared/session';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Platform, Pressable, ScrollView, View } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useT } from '../translations';
 import { usePhoto } from './usePhoto';

@@ -1,11 +1,10 @@
 import { PHOTO_TOO_LARGE, photoUrlOf } from '@drug-directory/core/community';
 import { mdiCameraOutline, mdiDeleteOutline, mdiImageOutline } from '@mdi/js';
-import { Button, IconButton, Labelled } from '@shared/components';
+import { Button, IconButton, Labelled, View } from '@shared/components';
 import { useUiLanguage } from '@shared/settings';
 import { useStore } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { PermissionNotice } from '../PermissionNotice';
 import { useT } from '../translations';
 import { Picture } from './Photo';

@@ -2,11 +2,10 @@ import { nameOf, termsOfScientificName } from '@drug-directory/core/catalogue';
 import { sortByName } from '@drug-directory/core/listing';
 import { mdiAlertOutline, mdiChevronDown, mdiChevronUp, mdiStethoscope } from '@mdi/js';
 import { useCatalogue } from '@shared/catalogue';
-import { Button, Chip, Icon, IncompleteNotice, Text } from '@shared/components';
+import { Button, Chip, Icon, IncompleteNotice, Pressable, Text, View } from '@shared/components';
 import { useUiLanguage } from '@shared/settings';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
 import { LISTS } from '../lists';
 import { useT } from '../translations';
 

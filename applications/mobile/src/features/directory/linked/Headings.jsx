@@ -1,9 +1,8 @@
 import { formLabel, releaseLabel, strengthLabel } from '@drug-directory/core/composition';
 import { factsOf, substancesOf } from '@features/product';
 import { useCatalogue } from '@shared/catalogue';
-import { Text } from '@shared/components';
-import { useSettings } from '@shared/settings';
-import { View } from 'react-native';
+import { Text, View } from '@shared/components';
+import { useLanguages } from '@shared/settings';
 import { useT } from '../translations';
 
 export function SectionHeading({ section: { kind, count } }) {
@@ -22,7 +21,7 @@ export function SectionHeading({ section: { kind, count } }) {
 export function GroupHeading({ group: { kind, products }, named }) {
   const t = useT();
   const catalogue = useCatalogue();
-  const { uiLanguage, nameLanguage } = useSettings();
+  const { uiLanguage, nameLanguage } = useLanguages();
   const [example] = products;
   const like = kind === 'like';
   return (

@@ -1,17 +1,18 @@
 import { FREE_SORTS, newestDateOf, sortScientificNames } from '@drug-directory/core/listing';
-import { useCatalogue } from '@shared/catalogue';
-import { EmptyState, idOf } from '@shared/components';
+import { syncNow, useCatalogue } from '@shared/catalogue';
+import { AnswerList, EmptyState } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useNameLanguage } from '@shared/settings';
 import { useMemo } from 'react';
-import { DirectoryList } from '../DirectoryList';
 import { EntryRow } from '../EntryRow';
 import { LISTS } from '../lists';
 import { useT } from '../translations';
 import { SortBar } from './SortBar';
 import { useSort } from './useSort';
 
-export function LinkedNames({ items, filtered }) {
+const ROW_HEIGHT = 54;
+
+export function LinkedNames({ items, query }) {
   const t = useT();
   const format = useFormat();
   const catalogue = useCatalogue();
@@ -22,7 +23,7 @@ export function LinkedNames({ items, filtered }) {
     [catalogue, items, sort, language],
   );
 
-  function renderItem({ item }) {
+  function renderRow(item) {
     const date = newestDateOf(catalogue, item);
     return <EntryRow list={LISTS.get('scientific-names')} record={item} note={date && format.date(date)} />;
   }
@@ -30,12 +31,13 @@ export function LinkedNames({ items, filtered }) {
   return (
     <>
       <SortBar offered={FREE_SORTS} sort={sort} onChoose={chooseSort} />
-      <DirectoryList
-        key={`${sort.by} ${sort.descending}`}
-        data={names}
-        keyExtractor={idOf}
-        renderItem={renderItem}
-        ListEmptyComponent={<EmptyState title={t(filtered ? 'noMatches' : 'noScientificNames')} />}
+      <AnswerList
+        question={JSON.stringify([sort, query])}
+        rows={names}
+        heightOf={() => ROW_HEIGHT}
+        onRefresh={syncNow}
+        renderRow={renderRow}
+        footer={names.length === 0 && <EmptyState title={t(query === '' ? 'noScientificNames' : 'noMatches')} />}
       />
     </>
   );

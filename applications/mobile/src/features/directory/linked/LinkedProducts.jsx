@@ -1,11 +1,10 @@
 import { FACETS, FREE_SORTS, narrow, PAID_SORTS, sectionsOf } from '@drug-directory/core/listing';
 import { ProductRow } from '@features/product';
-import { usePriceOf } from '@shared/catalogue';
-import { EmptyState } from '@shared/components';
+import { syncNow, usePriceOf } from '@shared/catalogue';
+import { AnswerList, EmptyState } from '@shared/components';
 import { useSession } from '@shared/session';
 import { useNameLanguage } from '@shared/settings';
-import { useMemo, useRef, useState } from 'react';
-import { DirectoryList } from '../DirectoryList';
+import { useMemo, useState } from 'react';
 import { useT } from '../translations';
 import { FacetBar } from './FacetBar';
 import { GroupHeading, SectionHeading } from './Headings';
@@ -14,6 +13,7 @@ import { useSort } from './useSort';
 
 const OWN_FACET = { agencies: 'agent', manufacturers: 'maker', countries: 'country' };
 const NONE_CHOSEN = {};
+const HEIGHTS = { section: 37, group: 33, product: 79 };
 
 /** The sections as the rows of one list: each is a section's heading, a group's heading or a product. */
 const rowsOf = (sections) =>
@@ -24,16 +24,16 @@ const rowsOf = (sections) =>
     ),
   ]);
 
-const typeOf = (row) => (row.section ? 'section' : row.group ? 'group' : 'product');
+const kindOf = (row) => (row.section ? 'section' : row.group ? 'group' : 'product');
+const heightOf = (row) => HEIGHTS[kindOf(row)];
 
 function Row({ row, underName }) {
   if (row.section) return <SectionHeading {...row} />;
   return row.group ? <GroupHeading {...row} /> : <ProductRow product={row} underName={underName} />;
 }
 
-export function LinkedProducts({ list, items, filtered, intro }) {
+export function LinkedProducts({ list, items, query, intro }) {
   const t = useT();
-  const rows = useRef(null);
   const offered = useSession((session) => session.paid) ? PAID_SORTS : FREE_SORTS;
   const [sort, chooseSort] = useSort('products', offered);
   const [chosen, setChosen] = useState(NONE_CHOSEN);
@@ -41,16 +41,12 @@ export function LinkedProducts({ list, items, filtered, intro }) {
   const priceOf = usePriceOf();
   const underName = list.path === 'scientific-names';
   const products = useMemo(() => narrow(items, chosen), [items, chosen]);
-  const data = useMemo(
+  const rows = useMemo(
     () => rowsOf(sectionsOf(products, { ...sort, apart: underName, language, priceOf })),
     [products, sort, underName, language, priceOf],
   );
 
-  function sortFromTop(by) {
-    chooseSort(by);
-    rows.current.scrollToOffset({ offset: 0, animated: false });
-  }
-
+  const filtered = query !== '';
   const facets = FACETS.filter((facet) => facet !== OWN_FACET[list.path]);
   const narrowed = chosen !== NONE_CHOSEN;
   const header = (
@@ -63,14 +59,16 @@ export function LinkedProducts({ list, items, filtered, intro }) {
   );
   return (
     <>
-      {(items.length > 0 || filtered) && <SortBar offered={offered} sort={sort} onChoose={sortFromTop} />}
-      <DirectoryList
-        ref={rows}
-        data={data}
-        getItemType={typeOf}
-        renderItem={({ item }) => <Row row={item} underName={underName} />}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<EmptyState title={t(filtered || narrowed ? 'noMatches' : 'noProducts')} />}
+      {(items.length > 0 || filtered) && <SortBar offered={offered} sort={sort} onChoose={chooseSort} />}
+      <AnswerList
+        question={JSON.stringify([sort, chosen, query])}
+        rows={rows}
+        kindOf={kindOf}
+        heightOf={heightOf}
+        onRefresh={syncNow}
+        renderRow={(row) => <Row row={row} underName={underName} />}
+        header={header}
+        footer={rows.length === 0 && <EmptyState title={t(filtered || narrowed ? 'noMatches' : 'noProducts')} />}
       />
     </>
   );

@@ -11,7 +11,7 @@ import {
   SearchBox,
 } from '@shared/components';
 import { NotFoundScreen } from '@shared/frame';
-import { useSettings } from '@shared/settings';
+import { useLanguages } from '@shared/settings';
 import { shareText } from '@shared/sharing';
 import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -34,7 +34,7 @@ const INTROS = {
 function Linked({ list, record }) {
   const t = useT();
   const catalogue = useCatalogue();
-  const [name, otherName] = bothNamesOf(record, languageOf(list, useSettings()));
+  const [name, otherName] = bothNamesOf(record, languageOf(list, useLanguages()));
   // Null while the filter box is closed.
   const [typed, setTyped] = useState(null);
   const query = useDeferredValue(typed ?? '');
@@ -79,7 +79,7 @@ function Linked({ list, record }) {
       scroll={false}
     >
       <IncompleteNotice stream={list.stream} className="py-1" />
-      <Body list={list} items={items} filtered={query !== ''} intro={Intro && <Intro record={record} />} />
+      <Body list={list} items={items} query={query} intro={Intro && <Intro record={record} />} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
-import { Dialog, Text } from '@shared/components';
+import { Dialog, Pressable, Text, View } from '@shared/components';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
 import { useT } from '../translations';
 
 /** A button that opens the list's letters. `letters` maps the index of a row to the letter that starts there. */

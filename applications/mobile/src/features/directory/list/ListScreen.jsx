@@ -1,12 +1,20 @@
 import { leadingFirst } from '@drug-directory/core/listing';
 import { ProductRow } from '@features/product';
 import { mdiFilterOutline, mdiMagnifyClose } from '@mdi/js';
-import { CatalogueRequired, EmptyState, idOf, IncompleteNotice, Screen, SearchBox, Text } from '@shared/components';
+import {
+  CatalogueRequired,
+  EmptyState,
+  idOf,
+  IncompleteNotice,
+  Screen,
+  SearchBox,
+  Text,
+  View,
+} from '@shared/components';
 import { useFormat } from '@shared/format';
 import { NotFoundScreen } from '@shared/frame';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
 import { DirectoryList } from '../DirectoryList';
 import { EntryRow } from '../EntryRow';
 import { filterRecords } from '../filtering';

@@ -1,7 +1,7 @@
 import { oncePer } from '@drug-directory/core/catalogue';
 import { letterStarts, sortByName, sortProducts } from '@drug-directory/core/listing';
 import { useCatalogue } from '@shared/catalogue';
-import { useSettings } from '@shared/settings';
+import { useLanguages } from '@shared/settings';
 import { languageOf } from '../lists';
 
 // Kept for as long as the records are, so that a list of 25,000 names is sorted once and not on every visit.
@@ -16,7 +16,7 @@ function alphabetise(source, order, language) {
 
 export function useAlphabet(list) {
   const source = list.source(useCatalogue());
-  const language = languageOf(list, useSettings());
+  const language = languageOf(list, useLanguages());
   const alphabets = alphabetsOf(source);
   return (alphabets[language] ??= alphabetise(source, list.order, language));
 }

@@ -1,12 +1,11 @@
 import { nameOf } from '@drug-directory/core/catalogue';
 import { totalsOf } from '@drug-directory/core/orders';
 import { mdiShareVariantOutline } from '@mdi/js';
-import { IconButton, Text, toastError } from '@shared/components';
+import { IconButton, Text, toastError, View } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useSession } from '@shared/session';
 import { useNameLanguage, useUiLanguage } from '@shared/settings';
 import { shareText } from '@shared/sharing';
-import { View } from 'react-native';
 import { useT } from '../translations';
 import { orderText } from './orderText';
 import { caveatsOf, sumText } from './Total';

@@ -8,11 +8,10 @@ import {
   mdiPencilOutline,
   mdiTrashCanOutline,
 } from '@mdi/js';
-import { Chip, confirm, IconButton, Text, toastError } from '@shared/components';
+import { Chip, confirm, IconButton, Text, toastError, View } from '@shared/components';
 import { useNameLanguage } from '@shared/settings';
 import { useMutation } from '@tanstack/react-query';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { changeLine, removeLine } from '../edits';
 import { useT } from '../translations';
 import { LineSummary } from './LineSummary';

@@ -1,11 +1,10 @@
 import { amountOf } from '@drug-directory/core/orders';
 import { DiscontinuedBadge, factsOf, StaleBadge } from '@features/product';
-import { Badge, Text } from '@shared/components';
+import { Badge, Pressable, Text, View } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useSession } from '@shared/session';
 import { useUiLanguage } from '@shared/settings';
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
 import { useT } from '../translations';
 
 const PRIORITY_TONES = { urgent: 'danger', normal: 'primary', low: 'teal' };

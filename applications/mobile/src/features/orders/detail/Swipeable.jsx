@@ -1,6 +1,6 @@
-import { Icon, Text } from '@shared/components';
+import { Icon, Pressable, Text, View } from '@shared/components';
 import { useEffect, useRef, useState } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 import { useT } from '../translations';
 
@@ -54,7 +54,7 @@ export function Swipeable({ rowKey, start, end, children }) {
         {swiped && <Action {...start} ground="bg-success-tint" close={close} />}
         {swiped && <Action {...end} ground="bg-danger-tint" close={close} />}
       </View>
-      <View className="select-none">
+      <View className="relative select-none">
         {children}
         {/* The cover also keeps the end of a mouse's drag from pressing what is under it. */}
         {swiped && <Pressable role="button" aria-label={t('close')} className="absolute inset-0" onPress={close} />}

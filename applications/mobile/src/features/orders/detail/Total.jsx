@@ -1,6 +1,5 @@
-import { Text } from '@shared/components';
+import { Text, View } from '@shared/components';
 import { useFormat } from '@shared/format';
-import { View } from 'react-native';
 import { useT } from '../translations';
 
 /** A sum of no known price is unknown, not 0. */

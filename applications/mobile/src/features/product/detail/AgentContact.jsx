@@ -1,7 +1,6 @@
-import { PhoneButtons, Text } from '@shared/components';
+import { PhoneButtons, Text, View } from '@shared/components';
 import { useUiLanguage } from '@shared/settings';
 import { joined } from '@shared/translations';
-import { View } from 'react-native';
 
 /** A city may be written in both languages, as `Aden | عدن`. */
 const cityIn = (city, language) =>

@@ -1,7 +1,6 @@
 import { mdiChevronRight } from '@mdi/js';
-import { Icon, IconTile, Text } from '@shared/components';
+import { Icon, IconTile, Pressable, Text, View } from '@shared/components';
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
 import { useT } from '../translations';
 
 const ROW = 'min-h-[52px] flex-row items-center gap-3 py-1.5 pe-2 ps-4';

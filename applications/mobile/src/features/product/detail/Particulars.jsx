@@ -6,10 +6,9 @@ import {
   strengthLabel,
   unitLabel,
 } from '@drug-directory/core/composition';
-import { Card, Text } from '@shared/components';
+import { Card, Text, View } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useUiLanguage } from '@shared/settings';
-import { View } from 'react-native';
 import { useT } from '../translations';
 import { factsOf } from '../wording';
 

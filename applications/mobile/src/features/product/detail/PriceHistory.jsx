@@ -1,7 +1,6 @@
 import { formatRials } from '@drug-directory/core/money';
-import { Card, SectionTitle, Text } from '@shared/components';
+import { Card, SectionTitle, Text, View } from '@shared/components';
 import { useFormat } from '@shared/format';
-import { View } from 'react-native';
 import { useT } from '../translations';
 
 const MOST_BARS = 6;

@@ -9,12 +9,13 @@ import {
   SampleNotice,
   Screen,
   Skeleton,
+  useSettled,
+  View,
 } from '@shared/components';
 import { useNameLanguage, useUiLanguage } from '@shared/settings';
 import { shareText } from '@shared/sharing';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useEffect } from 'react';
-import { View } from 'react-native';
+import { useEffect } from 'react';
 import { rememberOpened, toggleFavourite, useIsFavourite } from '../savedProducts';
 import { useT } from '../translations';
 import { Alternatives } from './Alternatives';
@@ -94,9 +95,9 @@ function Missing({ query }) {
 export function ProductScreen() {
   const t = useT();
   const { id } = useLocalSearchParams();
-  const details = useProductDetails(id);
   // What the first screenful holds is drawn first, and the rest a moment later.
-  const settled = useDeferredValue(true, false);
+  const [settled] = useSettled(id);
+  const details = useProductDetails(id, { mayAsk: settled });
   if (!details.product) {
     return (
       <Screen title={t('title')}>

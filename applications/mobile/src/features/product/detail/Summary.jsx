@@ -1,12 +1,11 @@
 import { tradeNameOf } from '@drug-directory/core/catalogue';
 import { isStale } from '@drug-directory/core/dates';
 import { mdiLockOutline } from '@mdi/js';
-import { Button, Card, Icon, Text } from '@shared/components';
+import { Button, Card, Icon, Text, View } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useSession } from '@shared/session';
 import { otherLanguage, useNameLanguage, useUiLanguage } from '@shared/settings';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { DrawnPack } from '../DrawnPack';
 import { DiscontinuedBadge, StaleBadge, useUnitPriceText } from '../marks';
 import { useT } from '../translations';

@@ -1,9 +1,9 @@
 import { mdiChevronDown, mdiEyeOffOutline, mdiEyeOutline } from '@mdi/js';
 import { useCommonT } from '@shared/translations';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
 import { IconButton } from '../Button';
 import { Chip } from '../Chip';
+import { Pressable, View } from '../elements';
 import { Icon } from '../Icon';
 import { Input } from '../Input';
 import { PickerSheet } from '../PickerSheet';
