@@ -23,7 +23,7 @@ export function applyChanges(catalogue, pages) {
     }
     for (const table in records) {
       const rows = copyOf(table);
-      for (const record of records[table]) rows.set(record.id, record);
+      records[table].forEach((record) => rows.set(record.id, record));
     }
   }
   return Object.keys(changed).length === 0 ? catalogue : Object.freeze({ ...catalogue, ...changed });

@@ -3,7 +3,7 @@
  * A column is one of:
  *   { steps }          whole numbers, or ids, as differences from the one before
  *   { values }         one value a record
- *   { values, picks }  each distinct value once, and an index for each record
+ *   { values, picks }  each distinct value once, as first met, and an index for each record; last zeros are left out
  *   { fields }         an object's fields, each a column again
  */
 const isPlainObject = (value) => value !== null && typeof value === 'object' && !Array.isArray(value);
@@ -20,7 +20,9 @@ function encodeValues(values) {
     if (!indexes.has(key)) indexes.set(key, distinct.push(value) - 1);
     return indexes.get(key);
   });
-  return distinct.length * 2 > values.length ? { values } : { values: distinct, picks };
+  if (distinct.length * 2 > values.length) return { values };
+  while (picks[picks.length - 1] === 0) picks.pop();
+  return { values: distinct, picks };
 }
 
 function encodeFields(objects) {
@@ -33,25 +35,31 @@ function encodeFields(objects) {
   return fields;
 }
 
-function decodeColumn(name, { steps, values, picks, fields }, count) {
-  if (fields) return decodeFields(fields, count);
-  if (picks) return picks.map((pick) => values[pick]);
-  if (values) return values;
+/** A column as `{ values, picks }`, where a column without `picks` has a value for each record. */
+function decodeColumn(name, column, count) {
+  if (column.fields) return { values: decodeFields(column.fields, count) };
+  if (!column.steps) return column;
   let value = 0;
-  return steps.map((step) => (name === 'id' ? String((value += step)) : (value += step)));
+  return { values: column.steps.map((step) => (name === 'id' ? String((value += step)) : (value += step))) };
+}
+
+/** Every object starts with the column's first value, which is often most records' too. */
+function fillIn(objects, name, { values, picks }) {
+  if (picks) {
+    for (let row = 1; row < picks.length; row++) if (picks[row] > 0) objects[row][name] = values[picks[row]];
+  } else {
+    for (let row = 1; row < values.length; row++) objects[row][name] = values[row];
+  }
 }
 
 function decodeFields(fields, count) {
-  const names = Object.keys(fields);
-  const columns = names.map((name) => decodeColumn(name, fields[name], count));
+  const columns = Object.entries(fields).map(([name, column]) => [name, decodeColumn(name, column, count)]);
   // Copying a parsed template gives every record the same compact shape, which adding fields one by one does not.
-  const template = JSON.parse(JSON.stringify(Object.fromEntries(names.map((name) => [name, null]))));
+  const template = JSON.parse(JSON.stringify(Object.fromEntries(columns.map(([name]) => [name, null]))));
+  for (const [name, { values }] of columns) template[name] = values[0];
   const objects = new Array(count);
-  for (let row = 0; row < count; row++) {
-    const object = { ...template };
-    for (let column = 0; column < names.length; column++) object[names[column]] = columns[column][row];
-    objects[row] = object;
-  }
+  for (let row = 0; row < count; row++) objects[row] = { ...template };
+  for (const [name, column] of columns) fillIn(objects, name, column);
   return objects;
 }
 

@@ -9,10 +9,11 @@ export function linkIndex(table, keysOf) {
   const indexOf = oncePer((rows) => {
     const index = new Map();
     rows.forEach((record) => {
-      for (const key of keysOf(record)) {
-        const linked = index.get(key);
+      const keys = keysOf(record);
+      for (let at = 0; at < keys.length; at++) {
+        const linked = index.get(keys[at]);
         if (linked) linked.push(record);
-        else index.set(key, [record]);
+        else index.set(keys[at], [record]);
       }
     });
     return index;

@@ -1,5 +1,5 @@
 import { nameOf, oncePer, tradeNameOf } from '../catalogue/index.js';
-import { companySortKey, compareKeys, indexLetter, sortKey } from '../text/index.js';
+import { companySortKey, compareKeys, sortKey } from '../text/index.js';
 
 const FIRST_ARABIC_LETTER = 0x621;
 const LAST_DIGIT = 57;
@@ -11,16 +11,30 @@ function scriptRank(key, language) {
   return first >= FIRST_ARABIC_LETTER === (language === 'ar') ? '0' : '1';
 }
 
+const placeOf = (key, language) => scriptRank(key, language) + key;
+
+/** Names that start with a number file together, whatever the number. */
+const initialOf = (place) => (place[0] === '2' ? '2' : place.slice(0, 2));
+
 function orderBy(nameIn, keyOf) {
-  const inLanguage = (language) =>
-    oncePer((record) => {
-      const key = keyOf(nameIn(record, language));
-      return scriptRank(key, language) + key;
-    });
+  function inLanguage(language) {
+    const place = oncePer((record) => placeOf(keyOf(nameIn(record, language)), language));
+    // A name's first character mostly settles its initial, and then no key need be made. A company's may be dropped.
+    const initials = new Map();
+    function initial(record) {
+      const first = nameIn(record, language).charAt(0);
+      if (!initials.has(first)) {
+        const key = keyOf === sortKey && sortKey(first);
+        initials.set(first, key && initialOf(placeOf(key, language)));
+      }
+      return initials.get(first) || initialOf(place(record));
+    }
+    return { place, initial };
+  }
   return { en: inLanguage('en'), ar: inLanguage('ar') };
 }
 
-/** For each kind of name and each language, a function from a record to its place in the alphabet. */
+/** For each kind of name and each language, functions from a record to its `place` in the alphabet and its `initial`. */
 export const ORDERS = {
   name: orderBy(nameOf, sortKey),
   company: orderBy(nameOf, companySortKey),
@@ -36,30 +50,15 @@ export const sortedByKey = (records, keyOf, breakTie) =>
 
 export const byId = (a, b) => a.id - b.id;
 
-export const sortByName = (records, order, language) => sortedByKey(records, ORDERS[order][language], byId);
-
-/** Where each letter first stands in an alphabetical list, as a Map from the index to the letter. */
-export function letterStarts(sorted, order, language) {
-  const keyOf = ORDERS[order][language];
-  const starts = new Map();
-  const seen = new Set();
-  sorted.forEach((record, index) => {
-    const letter = indexLetter(keyOf(record).slice(1, 2));
-    if (seen.has(letter)) return;
-    seen.add(letter);
-    // A bare alif standing alone looks like a stray line.
-    starts.set(index, letter === 'ا' ? 'أ' : letter);
-  });
-  return starts;
-}
+export const sortByName = (records, order, language) => sortedByKey(records, ORDERS[order][language].place, byId);
 
 /** Moves the names that start with the query, in either language or as a synonym, ahead of those that only hold it. */
 export function leadingFirst(records, query, order) {
   const start = (order === 'company' ? companySortKey : sortKey)(query);
   const { en, ar } = ORDERS[order];
   const leads = (record) =>
-    en(record).startsWith(start, 1) ||
-    ar(record).startsWith(start, 1) ||
+    en.place(record).startsWith(start, 1) ||
+    ar.place(record).startsWith(start, 1) ||
     record.synonyms?.some((synonym) => sortKey(synonym).startsWith(start));
   return [...records.filter(leads), ...records.filter((record) => !leads(record))];
 }

@@ -41,7 +41,7 @@ export function sortedByValue(records, valueOf, descending) {
 // Every sort starts from the order of names, so a list that is sorted again does not work that out anew.
 const nameOrdersOf = oncePer(() => ({}));
 const inNameOrder = (products, language) =>
-  (nameOrdersOf(products)[language] ??= sortedByKey(products, ORDERS.tradeName[language], byStrengthAndPack));
+  (nameOrdersOf(products)[language] ??= sortedByKey(products, ORDERS.tradeName[language].place, byStrengthAndPack));
 
 /** `by` is one of PAID_SORTS. Discontinued products go last. */
 export function sortProducts(products, { by, descending = false, language, priceOf }) {

@@ -1,16 +1,7 @@
 import { leadingFirst } from '@drug-directory/core/listing';
 import { ProductRow } from '@features/product';
 import { mdiFilterOutline, mdiMagnifyClose } from '@mdi/js';
-import {
-  CatalogueRequired,
-  EmptyState,
-  idOf,
-  IncompleteNotice,
-  Screen,
-  SearchBox,
-  Text,
-  View,
-} from '@shared/components';
+import { CatalogueRequired, EmptyState, IncompleteNotice, Screen, SearchBox, Text, View } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { NotFoundScreen } from '@shared/frame';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -53,11 +44,12 @@ function AlphabeticalList({ list, tab }) {
   const rows = useRef(null);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
-  const { records, letters } = useAlphabet(list);
-  const shown = useMemo(
-    () => (query === '' ? records : leadingFirst(filterRecords(records, query), query, list.order)),
-    [records, query, list],
+  const { records, letters, at, all } = useAlphabet(list);
+  const matches = useMemo(
+    () => query && leadingFirst(filterRecords(all(), query), query, list.order),
+    [all, query, list],
   );
+  const shown = matches || records;
 
   function type(text) {
     setTyped(text);
@@ -86,10 +78,13 @@ function AlphabeticalList({ list, tab }) {
         <DirectoryList
           ref={rows}
           data={shown}
-          keyExtractor={idOf}
-          renderItem={({ item, index }) => (
-            <Row list={list} record={item} letter={query === '' && letters.get(index)} />
-          )}
+          renderItem={({ item, index }) =>
+            matches ? (
+              <Row list={list} record={item} />
+            ) : (
+              <Row list={list} record={at(index)} letter={letters.get(index)} />
+            )
+          }
           ListEmptyComponent={<NothingListed query={query} />}
         />
       </CatalogueRequired>

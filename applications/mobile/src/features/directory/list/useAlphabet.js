@@ -1,5 +1,5 @@
 import { oncePer } from '@drug-directory/core/catalogue';
-import { letterStarts, sortByName, sortProducts } from '@drug-directory/core/listing';
+import { indexByLetter } from '@drug-directory/core/listing';
 import { useCatalogue } from '@shared/catalogue';
 import { useLanguages } from '@shared/settings';
 import { languageOf } from '../lists';
@@ -8,12 +8,11 @@ import { languageOf } from '../lists';
 const alphabetsOf = oncePer(() => ({}));
 
 function alphabetise(source, order, language) {
-  const all = [...source.values()];
-  const records =
-    order === 'tradeName' ? sortProducts(all, { by: 'name', language }) : sortByName(all, order, language);
-  return { records, letters: letterStarts(records, order, language) };
+  const records = [...source.values()];
+  return { records, ...indexByLetter(records, order, language) };
 }
 
+/** A list's `records` in no order, with `at`, `all` and `letters` to read them alphabetically. */
 export function useAlphabet(list) {
   const source = list.source(useCatalogue());
   const language = languageOf(list, useLanguages());
