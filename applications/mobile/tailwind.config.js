@@ -9,6 +9,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   // Otherwise every element of the page is given some fifty variables, which the browser works out one by one.
   experimental: { optimizeUniversalDefaults: true },
+  // Its reset also styles a ::before and an ::after for each. browser.css has the little of it that is needed.
+  corePlugins: { preflight: false },
   theme: {
     colors: {
       transparent: 'transparent',

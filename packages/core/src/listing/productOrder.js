@@ -48,5 +48,6 @@ export function sortProducts(products, { by, descending = false, language, price
   let sorted = inNameOrder(products, language);
   if (by !== 'name') sorted = sortedByValue(sorted, (product) => VALUES[by](product, priceOf), descending);
   else if (descending) sorted = [...sorted].reverse();
-  return sorted.filter(({ active }) => active).concat(sorted.filter(({ active }) => !active));
+  const onSale = sorted.filter(({ active }) => active);
+  return onSale.length === sorted.length ? onSale : onSale.concat(sorted.filter(({ active }) => !active));
 }

@@ -31,9 +31,10 @@ function likeWithLike(sorted, options) {
  */
 export function sectionsOf(products, { apart = false, ...options }) {
   const sorted = sortProducts(products, options);
-  const kindOf = ({ scientificNameIds }) => (!apart ? 'all' : scientificNameIds.length > 1 ? 'combination' : 'alone');
-  return ['all', 'alone', 'combination']
-    .map((kind) => [kind, sorted.filter((product) => kindOf(product) === kind)])
+  const sections = { all: apart ? [] : sorted, alone: [], combination: [] };
+  if (apart)
+    sorted.forEach((product) => sections[product.scientificNameIds.length > 1 ? 'combination' : 'alone'].push(product));
+  return Object.entries(sections)
     .filter(([, members]) => members.length > 0)
     .map(([kind, members]) => ({
       kind,

@@ -53,6 +53,16 @@ const Source = ({ icon, name, aside }) => (
 const addsToName = ({ scientificNameIds, composition }) =>
   scientificNameIds.length > 1 || Boolean(composition?.salts?.[0]);
 
+const HEIGHTS = { least: 61, line: 18, secondLineOfName: 22 };
+const LETTERS_IN_A_LINE = 28;
+
+/** About how tall a row is on a small phone. It errs low, since a row too many costs less than a second pass. */
+export function likelyRowHeight(product, { brief = false, underName = false }) {
+  const lines = [!underName || addsToName(product), product.agencyId, !brief].filter(Boolean).length;
+  const wraps = product.tradeNameEn?.length > LETTERS_IN_A_LINE;
+  return HEIGHTS.least + lines * HEIGHTS.line + (wraps ? HEIGHTS.secondLineOfName : 0);
+}
+
 /**
  * `brief` leaves out the maker and the date. `price` and `onPress` replace the stored price and opening the product.
  * `marked` marks a search's query in the names; `catalogue` holds linked records that the device may lack.

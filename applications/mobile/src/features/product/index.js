@@ -2,6 +2,6 @@ export { AgentContact } from './detail/AgentContact';
 export { ProductScreen } from './detail/ProductScreen';
 export { DrawnPack } from './DrawnPack';
 export { DiscontinuedBadge, StaleBadge } from './marks';
-export { ProductRow } from './ProductRow';
+export { likelyRowHeight, ProductRow } from './ProductRow';
 export { useSavedProducts } from './savedProducts';
 export { factsOf, substancesOf } from './wording';

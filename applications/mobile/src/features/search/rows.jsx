@@ -1,20 +1,16 @@
 import { nameOf } from '@drug-directory/core/catalogue';
 import { isMatch } from '@drug-directory/core/search';
-import { ProductRow } from '@features/product';
+import { likelyRowHeight, ProductRow } from '@features/product';
 import { mdiFlaskOutline } from '@mdi/js';
 import { ListRow, Text, View } from '@shared/components';
 import { otherLanguage, useNameLanguage } from '@shared/settings';
 import { memo } from 'react';
 import { useT } from './translations';
 
-const HEIGHTS = { name: 56, heading: 57, product: 79, agency: 18, secondLine: 22 };
-const LETTERS_IN_A_LINE = 28;
+const TWO_LINES_HEIGHT = 56;
 
-/** About how tall a row is on a small phone. It errs low, since a row too many costs less than a second pass. */
-export function heightOf({ kind, record }) {
-  const wraps = record?.tradeNameEn?.length > LETTERS_IN_A_LINE;
-  return HEIGHTS[kind] + (record?.agencyId ? HEIGHTS.agency : 0) + (wraps ? HEIGHTS.secondLine : 0);
-}
+export const heightOf = ({ kind, record }) =>
+  kind === 'product' ? likelyRowHeight(record, { brief: true }) : TWO_LINES_HEIGHT;
 
 const asRows = (kind, results) => results.map((result) => ({ kind, record: result.record, matched: isMatch(result) }));
 

@@ -1,6 +1,6 @@
 import { tintOf, useColors } from '@shared/theme';
-import { Platform, ScrollView } from 'react-native';
-import { Pressable, View } from './elements';
+import { Platform } from 'react-native';
+import { Pressable, SidewaysScroll, View } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -37,14 +37,7 @@ export function Chip({ label, icon, endIcon, selected, role = 'button', ...props
 export function ChipRow({ children, ...props }) {
   return (
     <View {...props}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-1.5 px-3"
-      >
-        {children}
-      </ScrollView>
+      <SidewaysScroll className="gap-1.5 px-3">{children}</SidewaysScroll>
     </View>
   );
 }

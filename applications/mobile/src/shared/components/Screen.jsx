@@ -8,8 +8,8 @@ import { StatusBanners } from './Banners';
 import { IconButton } from './Button';
 import { View } from './elements';
 import { goBack, goHome } from './navigation';
+import { PageTitle } from './PageTitle';
 import { Text } from './Text';
-import { usePageTitle } from './usePageTitle';
 
 const COLUMN = 'w-full max-w-page self-center';
 
@@ -30,9 +30,9 @@ export function HomeButton() {
 function Header({ title, subtitle, tab, start, actions, children }) {
   const t = useCommonT();
   const { top } = useSafeAreaInsets();
-  usePageTitle(title);
   return (
     <View className="bg-header" style={{ paddingTop: top }}>
+      <PageTitle title={title} />
       <View className={`${COLUMN} min-h-[52px] flex-row items-center gap-1 pe-1 ${tab ? 'ps-4' : 'ps-1'}`}>
         {tab ? start : <HeaderButton icon={mdiArrowLeft} mirror label={t('back')} onPress={goBack} />}
         <View className="flex-1 py-1">

@@ -3,7 +3,7 @@ import { useIsRtl } from '@shared/settings';
 import { fontFamily, TYPE_SCALE, useColors } from '@shared/theme';
 import { Platform, StyleSheet } from 'react-native';
 import { Marks } from './Marks';
-import { TextElement } from './elements';
+import { textElement } from './elements';
 
 const WEB = Platform.OS === 'web';
 // Arabic letters sit smaller than Poppins' at one size.
@@ -51,9 +51,10 @@ export function Text({ variant = 'body', tone, bold, align = 'start', marked, st
   const arabic = holdsArabic(children);
   const color = colors[tone ?? (scale.bold ? 'heading' : 'ink')];
   const look = lookOf(variant, color, bold ?? scale.bold, align, arabic, rtl);
-  return (
-    <TextElement dir={directionOf(arabic, rtl)} style={style ? [look, style] : look} {...props}>
-      {marked ? <Marks name={children} /> : children}
-    </TextElement>
-  );
+  return textElement({
+    dir: directionOf(arabic, rtl),
+    style: style ? [look, style] : look,
+    ...props,
+    children: marked ? <Marks name={children} /> : children,
+  });
 }

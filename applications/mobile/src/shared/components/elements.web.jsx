@@ -32,7 +32,8 @@ export function Pressable({ onPress, ...props }) {
   return element('button', 'view', { ...props, type: 'button', onClick });
 }
 
-export function TextElement(all) {
+/** Called rather than drawn, which spares every text a component. */
+export function textElement(all) {
   // A browser's text is always selectable, and follows the page's zoom.
   const { dir, numberOfLines, selectable, maxFontSizeMultiplier, ...props } = all;
   if (!isPlain(props)) return <FullText {...all} />;
@@ -40,5 +41,7 @@ export function TextElement(all) {
   if (numberOfLines > 1) return element('div', 'text some-lines', props, { WebkitLineClamp: numberOfLines });
   return element('div', numberOfLines === 1 ? 'one-line' : 'text', props);
 }
+
+export const SidewaysScroll = ({ className, children }) => element('div', 'view sideways', { className, children });
 
 export const TextSpan = ({ testID, ...props }) => <span data-testid={testID} {...props} />;

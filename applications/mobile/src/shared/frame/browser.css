@@ -8,8 +8,16 @@
   content-visibility: hidden;
 }
 
-/* React Native's defaults, for elements.web.jsx. Tailwind's classes come later in the page, and so win. */
-.view {
+/* React Native's defaults, for elements.web.jsx. They weigh nothing, so that any class or style wins. */
+:where(.view, .text, .one-line) {
+  box-sizing: border-box;
+  margin: 0;
+  padding: 0;
+  border: 0 solid;
+  font: inherit;
+}
+
+:where(.view) {
   display: flex;
   flex-direction: column;
   flex-shrink: 0;
@@ -19,23 +27,35 @@
   min-height: 0;
 }
 
-button.view {
+:where(button.view) {
+  appearance: none;
+  background: none;
   touch-action: manipulation;
 }
 
-.text {
+:where(button.view:enabled) {
+  cursor: pointer;
+}
+
+:where(.sideways) {
+  flex-direction: row;
+  overflow: auto hidden;
+  scrollbar-width: none;
+}
+
+:where(.text) {
   white-space: pre-wrap;
   overflow-wrap: break-word;
 }
 
-.one-line {
+:where(.one-line) {
   max-width: 100%;
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
 }
 
-.some-lines {
+:where(.some-lines) {
   display: -webkit-box;
   max-width: 100%;
   overflow: clip;

@@ -1,5 +1,5 @@
 import { FACETS, FREE_SORTS, narrow, PAID_SORTS, sectionsOf } from '@drug-directory/core/listing';
-import { ProductRow } from '@features/product';
+import { likelyRowHeight, ProductRow } from '@features/product';
 import { syncNow, usePriceOf } from '@shared/catalogue';
 import { AnswerList, EmptyState } from '@shared/components';
 import { useSession } from '@shared/session';
@@ -13,19 +13,20 @@ import { useSort } from './useSort';
 
 const OWN_FACET = { agencies: 'agent', manufacturers: 'maker', countries: 'country' };
 const NONE_CHOSEN = {};
-const HEIGHTS = { section: 37, group: 33, product: 79 };
+const HEADING_HEIGHT = 33;
 
 /** The sections as the rows of one list: each is a section's heading, a group's heading or a product. */
-const rowsOf = (sections) =>
-  sections.flatMap((section) => [
+function rowsOf(sections) {
+  const parts = sections.flatMap((section) => [
     { section },
     ...section.groups.flatMap((group) =>
-      group.kind === 'all' ? group.products : [{ group, named: section.kind !== 'alone' }, ...group.products],
+      group.kind === 'all' ? [group.products] : [{ group, named: section.kind !== 'alone' }, group.products],
     ),
   ]);
+  return [].concat(...parts);
+}
 
 const kindOf = (row) => (row.section ? 'section' : row.group ? 'group' : 'product');
-const heightOf = (row) => HEIGHTS[kindOf(row)];
 
 function Row({ row, underName }) {
   if (row.section) return <SectionHeading {...row} />;
@@ -64,7 +65,7 @@ export function LinkedProducts({ list, items, query, intro }) {
         question={JSON.stringify([sort, chosen, query])}
         rows={rows}
         kindOf={kindOf}
-        heightOf={heightOf}
+        heightOf={(row) => (kindOf(row) === 'product' ? likelyRowHeight(row, { underName }) : HEADING_HEIGHT)}
         onRefresh={syncNow}
         renderRow={(row) => <Row row={row} underName={underName} />}
         header={header}

@@ -76,7 +76,6 @@ function BelowTheFold({ details }) {
   }, [id]);
   return (
     <>
-      <Particulars {...details} />
       <Alternatives {...details} />
       <PriceHistory {...details} />
       <Leaflet {...details} />
@@ -110,6 +109,7 @@ export function ProductScreen() {
       <Summary {...details} />
       <Composition {...details} />
       <Supply {...details} />
+      <Particulars {...details} />
       {settled && <BelowTheFold details={details} />}
     </Screen>
   );

@@ -1,0 +1,2 @@
+// A phone has no tab to name.
+export const PageTitle = () => null;

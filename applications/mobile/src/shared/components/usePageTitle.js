@@ -1,2 +1,0 @@
-/** A phone has no tabs or history to name. */
-export function usePageTitle() {}
