@@ -37,7 +37,7 @@ export class ChangeSet {
 
   /** Returns the record as it will be. A new one (`before` is null) gives every column. */
   save(table, before, fields) {
-    if (!before) return this.add(table, { ...fields });
+    if (!before) return this.add(table, { id: null, version: null, ...fields });
     const pending = this.#changes[table].get(before.id);
     if (pending) return Object.assign(pending.after, fields, { version: pending.after.version });
     if (!differs(before, fields)) return before;
@@ -76,15 +76,17 @@ export class ChangeSet {
     const createdAt = new Date().toISOString();
     const auditEntries = [];
     for (const [table, changes] of Object.entries(this.#changes)) {
-      const rows = [];
+      const [added, changed] = [[], []];
       for (const { before, after } of changes.values()) {
-        rows.push(after);
+        (before ? changed : added).push(after);
         if (!TABLES[table].audited) continue;
         const logged = before && JSON.stringify(auditedChanges(before, after));
         if (logged === '{}' && before.modifiedAt === after.modifiedAt) continue;
         auditEntries.push({ version: after.version, recordId: after.id, source, actorId, createdAt, changes: logged });
       }
-      await insertRows(trx, table, rows, { replaceBy: 'id', encoders: encodersOf(table) });
+      const encoders = encodersOf(table);
+      await insertRows(trx, table, added, { encoders });
+      await insertRows(trx, table, changed, { encoders, replaceBy: 'id' });
     }
     await insertRows(trx, 'auditEntries', auditEntries);
   }

@@ -1,7 +1,8 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 
 // Far below both databases' limits, and large enough that a statement's own cost does not show.
 const PARAMETERS_PER_STATEMENT = 800;
+const NULL = sql.lit(null);
 
 /**
  * Inserts many rows with the same columns; with `replaceBy`, a row replaces the one with the same value in that column.
@@ -10,11 +11,13 @@ const PARAMETERS_PER_STATEMENT = 800;
  */
 export async function insertRows(db, table, rows, { replaceBy, encoders = {} } = {}) {
   if (rows.length === 0) return;
-  const columns = Object.keys(rows[0]);
-  const chunkSize = Math.floor(PARAMETERS_PER_STATEMENT / columns.length);
-  const blankRow = Object.fromEntries(columns.map((column) => [column, null]));
+  const all = Object.keys(rows[0]);
+  // A list leaves many columns empty, and a null costs less in the statement than as a parameter.
+  const columns = all.filter((column) => rows.some((row) => row[column] !== null));
+  const chunkSize = Math.floor(PARAMETERS_PER_STATEMENT / all.length);
+  const blankRow = Object.fromEntries(all.map((column) => [column, columns.includes(column) ? null : NULL]));
   // Setting the key too would make PostgreSQL hold up, or deadlock with, whoever adds a row that refers to this one.
-  const replaced = columns.filter((column) => column !== replaceBy);
+  const replaced = all.filter((column) => column !== replaceBy);
   const newValues = ({ ref }) => Object.fromEntries(replaced.map((column) => [column, ref(`excluded.${column}`)]));
   const compile = (count) =>
     db

@@ -12,9 +12,14 @@ export const mentions = (table) => (column) => column.references(`${table}.id`).
 
 export const withText = (names) => (table) => names.reduce((built, name) => built.addColumn(name, 'text'), table);
 
-export const createIndex = (db, table, columns) =>
+const indexOn = (db, table, columns) =>
   db.schema
     .createIndex(`${table}_${columns.join('_')}`)
     .on(table)
-    .columns(columns)
-    .execute();
+    .columns(columns);
+
+export const createIndex = (db, table, columns) => indexOn(db, table, columns).execute();
+
+/** An index of only the rows that have a value in the column. */
+export const createSparseIndex = (db, table, column) =>
+  indexOn(db, table, [column]).where(column, 'is not', null).execute();

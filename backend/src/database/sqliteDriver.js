@@ -3,8 +3,16 @@ import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-// At most 64 MB. With less, a large import writes the same index pages to the log again and again.
-const CACHE = 'cache_size = -65536';
+const PRAGMAS = [
+  // Each page costs a large import four system calls. A new file takes the size only before it has a journal.
+  'page_size = 16384',
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'busy_timeout = 0',
+  // At most 64 MB. With less, a large import writes the same index pages to the log again and again.
+  'cache_size = -65536',
+];
 const BUSY_RETRY_MS = 5;
 const BUSY_LIMIT_MS = 120_000;
 
@@ -16,9 +24,7 @@ class Handle {
 
   constructor(file) {
     this.#database = new Database(file);
-    for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'busy_timeout = 0', CACHE]) {
-      this.#database.pragma(pragma);
-    }
+    for (const pragma of PRAGMAS) this.#database.pragma(pragma);
     this.#statements = new LRUCache({ max: 300, memoMethod: (sql) => this.#database.prepare(sql) });
   }
 
@@ -27,7 +33,7 @@ class Handle {
       try {
         const statement = this.#statements.memo(sql);
         if (statement.reader) return { rows: statement.all(parameters) };
-        return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+        return { rows: [], numAffectedRows: BigInt(statement.run(...parameters).changes) };
       } catch (error) {
         if (!error.code?.startsWith('SQLITE_BUSY') || waited >= BUSY_LIMIT_MS) throw error;
         await sleep(BUSY_RETRY_MS);

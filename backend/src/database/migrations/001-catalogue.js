@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createIndex, primary, required, withText } from '../columns.js';
+import { createIndex, createSparseIndex, primary, required, withText } from '../columns.js';
 
 async function createRecordTable(db, name, addColumns) {
   const table = db.schema.createTable(name).addColumn('id', 'text', primary).addColumn('version', 'bigint', required);
@@ -39,8 +39,8 @@ export async function up(db) {
       .addColumn('leafletVersion', 'bigint')
       .addColumn('leafletText', 'text'),
   );
-  await createIndex(db, 'products', ['leafletVersion']);
-  await createIndex(db, 'products', ['agencyId']);
+  await createSparseIndex(db, 'products', 'leafletVersion');
+  await createSparseIndex(db, 'products', 'agencyId');
   await createRecordTable(db, 'terms', withText(['kind', 'nameEn', 'nameAr']));
   await createRecordTable(db, 'clinicalLinks', withText(['termIds']));
   await createRecordTable(db, 'interactions', (table) =>
