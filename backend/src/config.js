@@ -1,5 +1,6 @@
 import { normalisePhone } from '@drug-directory/core/accounts';
 import { z } from 'zod';
+import { readDatabaseSettings } from './database/settings.js';
 import { InputError } from './inputError.js';
 
 const phone = z.string().transform(normalisePhone).pipe(z.string('Write one phone number, such as +967 771 234 567.'));
@@ -7,8 +8,6 @@ const phone = z.string().transform(normalisePhone).pipe(z.string('Write one phon
 const settings = z.object({
   HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-  DATA_DIR: z.string().default('data'),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, hostname: /.*/ }).optional(),
   JWT_SECRET: z.string().optional(),
   // A whole mobile carrier can stand behind one address.
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
@@ -32,5 +31,5 @@ const settings = z.object({
 export function readConfig(environment = process.env) {
   const result = settings.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
   if (!result.success) throw new InputError(`A setting is wrong.\n${z.prettifyError(result.error)}`);
-  return { ...result.data, demo: false };
+  return { ...result.data, ...readDatabaseSettings(environment), demo: false };
 }

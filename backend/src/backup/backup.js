@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { chmod, copyFile, mkdtemp, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { sql } from 'kysely';
 import { readHead } from '../catalogue/tables.js';
 import { inSnapshot, isPostgres, openSqliteFile } from '../database/index.js';
+import { sql } from '../database/kysely.js';
 import { InputError } from '../inputError.js';
 import { copyTables, listTables } from './copyTables.js';
 

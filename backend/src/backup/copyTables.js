@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import { insertRows } from '../database/bulk.js';
+import { sql } from '../database/kysely.js';
 
 const ROWS_PER_READ = 2000;
 const ROWS_WITH_PHOTOS_PER_READ = 50;

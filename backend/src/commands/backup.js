@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { writeBackup } from '../backup/backup.js';
-import { readConfig } from '../config.js';
 import { sqliteFileOf } from '../database/index.js';
+import { readDatabaseSettings } from '../database/settings.js';
 import { withDatabase } from '../database/withDatabase.js';
 import { InputError } from '../inputError.js';
 
@@ -12,7 +12,7 @@ export default (program) =>
     .description('write all of the data to one file; the server may keep running')
     .argument('<file>')
     .action(async (file) => {
-      const config = readConfig();
+      const config = readDatabaseSettings();
       const database = sqliteFileOf(config);
       if (path.resolve(file) === database) throw new InputError(`${file} is the database itself.`);
       // A scheduled job that lacks the settings would otherwise replace a good backup with an empty one.

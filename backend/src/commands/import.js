@@ -1,6 +1,7 @@
 import { InvalidArgumentError, Option } from 'commander';
 import { withDatabase } from '../database/withDatabase.js';
 import { InputError } from '../inputError.js';
+import { formatReport } from '../sheets/formatReport.js';
 
 function addColumn(text, columns = []) {
   const [, header, field] = /^(.+)=([^=]+)$/.exec(text) ?? [];
@@ -30,7 +31,7 @@ async function openTerminal() {
 }
 
 async function runImport(file, { column: columns, json, yes, ...options }) {
-  const { formatReport, importFile } = await import('../sheets/index.js');
+  const { importFile } = await import('../sheets/importFile.js');
   const { onProgress, confirm, close } = await openTerminal();
   const settings = { ...options, columns, onProgress, confirm: yes ? () => true : confirm };
   const report = await withDatabase((db) => importFile(db, file, settings)).finally(close);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { sql } from 'kysely';
+import { sql } from '../database/kysely.js';
 import { countsOf, emptyDirectory, fixture } from '../sheets/testing/directory.js';
 import { runCommand } from '../testing/command.js';
 import { startTestApp } from '../testing/testApp.js';

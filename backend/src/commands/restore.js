@@ -2,7 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { restoreBackup, writeBackup } from '../backup/backup.js';
 import { readHead } from '../catalogue/tables.js';
-import { readConfig } from '../config.js';
+import { readDatabaseSettings } from '../database/settings.js';
 import { withDatabase } from '../database/withDatabase.js';
 
 async function keepPresentData(db, folder) {
@@ -20,7 +20,7 @@ export default (program) =>
     .description('replace all of the data with a backup, keeping a copy of what was there')
     .argument('<file>')
     .action(async (file) => {
-      const { DATA_DIR } = readConfig();
+      const { DATA_DIR } = readDatabaseSettings();
       await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
       await withDatabase((db) =>
         restoreBackup(db, file, { scratchFolder: DATA_DIR, beforeReplacing: () => keepPresentData(db, DATA_DIR) }),

@@ -1,4 +1,4 @@
-import { CompiledQuery, sql } from 'kysely';
+import { CompiledQuery, sql } from './kysely.js';
 
 // Far below both databases' limits, and large enough that a statement's own cost does not show.
 const PARAMETERS_PER_STATEMENT = 800;

@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { Kysely, Migrator, PostgresAdapter, PostgresDialect } from 'kysely';
+import { Kysely, Migrator, PostgresAdapter, PostgresDialect } from './kysely.js';
 import { sqliteFileDialect, sqliteMemoryDialect } from './sqliteDriver.js';
 
 const MIGRATIONS = new URL('migrations/', import.meta.url);

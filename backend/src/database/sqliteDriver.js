@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { CompiledQuery, SqliteDialect } from './kysely.js';
 
 const PRAGMAS = [
   // Each page costs a large import four system calls. A new file takes the size only before it has a journal.

@@ -1,4 +1,4 @@
-import { formatRials } from '@drug-directory/core/money';
+import { formatRials, groupThousands } from '@drug-directory/core/money';
 
 const DATE_SOURCES = {
   column: 'from its price-date column',
@@ -6,7 +6,6 @@ const DATE_SOURCES = {
   today: 'today, as it states none',
 };
 
-const number = (count) => count.toLocaleString('en');
 const indented = (lines) => lines.map((line) => `  ${line}`);
 
 function sheetLines({ sheet, headerRow, kind, columns, ignored }) {
@@ -31,9 +30,11 @@ function countLines([kind, counts]) {
     emptied: 'Products in which a stored value is emptied',
   };
   return [
-    `${kind[0].toUpperCase()}${kind.slice(1)}: ${[...names, 'rejected'].map((name) => `${number(counts[name])} ${name}`).join(', ')}`,
+    `${kind[0].toUpperCase()}${kind.slice(1)}: ${[...names, 'rejected'].map((name) => `${groupThousands(counts[name])} ${name}`).join(', ')}`,
     ...indented(
-      Object.entries(details).flatMap(([name, label]) => (counts[name] ? [`${label}: ${number(counts[name])}`] : [])),
+      Object.entries(details).flatMap(([name, label]) =>
+        counts[name] ? [`${label}: ${groupThousands(counts[name])}`] : [],
+      ),
     ),
   ];
 }

@@ -1,4 +1,4 @@
-import { dayOf } from '@drug-directory/core/dates';
+import { dayOf } from '@drug-directory/core/days';
 import { tidy } from '@drug-directory/core/text';
 import { changeCatalogue } from '../catalogue/changeCatalogue.js';
 import { InputError } from '../inputError.js';

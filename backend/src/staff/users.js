@@ -1,6 +1,6 @@
 import { normalisePhone } from '@drug-directory/core/accounts';
 import { latinDigits } from '@drug-directory/core/text';
-import { sql } from 'kysely';
+import { sql } from '../database/kysely.js';
 import { readPage } from '../http/paging.js';
 import { notFound, Refusal } from '../http/refusals.js';
 import { requireCompany } from './corrections.js';

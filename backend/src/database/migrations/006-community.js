@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { createIndex, ownedBy, primary, required, withText } from '../columns.js';
 import { isPostgres } from '../index.js';
+import { sql } from '../kysely.js';
 
 const POST_INDEXES = [
   ['section', 'createdAt', 'id'],

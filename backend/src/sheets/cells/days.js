@@ -1,4 +1,4 @@
-import { DAY_MS, dayOf } from '@drug-directory/core/dates';
+import { DAY_MS, dayOf } from '@drug-directory/core/days';
 import { fold, tidy } from '@drug-directory/core/text';
 import { InputError } from '../../inputError.js';
 import { NO_VALUE, quoted, textOf, Unreadable } from './cell.js';

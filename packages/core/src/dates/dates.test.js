@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { dayOf, instantOf, isStale } from './index.js';
+import { instantOf } from '../days/index.js';
+import { dayOf, isStale } from './index.js';
 
 const now = Date.parse('2027-01-01T12:00:00Z');
 const ago = (days) => new Date(now - days * 86_400_000).toISOString();

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { DAY_MS, dayOf } from '../dates/index.js';
-import { priceSchema } from '../money/index.js';
+import { MAX_PRICE } from '../money/index.js';
 import { cleanLongText, cleanText, MAX_LONG_TEXT_LENGTH, MAX_TEXT_LENGTH } from '../text/index.js';
 import { worded } from '../validation/index.js';
 
 const SUSPICIOUS_PRICE_RATIO = 10;
 
+const priceSchema = z.int().positive().max(MAX_PRICE);
 // Null makes a field unknown.
 const line = z.string().overwrite(cleanText).min(1).max(MAX_TEXT_LENGTH).nullable();
 const link = z.string().max(64).nullable();

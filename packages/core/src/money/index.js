@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { latinDigits, tidy } from '../text/index.js';
 
 const MINOR_UNITS_PER_RIAL = 100;
@@ -6,8 +5,6 @@ const MINOR_UNITS_PER_RIAL = 100;
 export const MAX_PRICE = 1e13;
 
 const TYPED_RIALS = /^(?:\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.\d{1,2})?$/;
-
-export const priceSchema = z.int().positive().max(MAX_PRICE);
 
 export const toMinorUnits = (rials) => Math.round(rials * MINOR_UNITS_PER_RIAL);
 

@@ -1,4 +1,4 @@
-import { dayOf } from '@drug-directory/core/dates';
+import { dayOf } from '@drug-directory/core/days';
 import { memoised } from '@drug-directory/core/derivation';
 import { toRials } from '@drug-directory/core/money';
 import { readRecords } from '../../../catalogue/tables.js';

@@ -1,4 +1,4 @@
-import { instantOf } from '@drug-directory/core/dates';
+import { instantOf } from '@drug-directory/core/days';
 import { readRecords } from '../../../catalogue/tables.js';
 import { companiesOf } from './companies.js';
 import { listingOf } from './listing.js';

@@ -1,4 +1,4 @@
-import { dayOf, instantOf } from '@drug-directory/core/dates';
+import { dayOf, instantOf } from '@drug-directory/core/days';
 import { memoised } from '@drug-directory/core/derivation';
 import { asListedAfterImport } from '../../../catalogue/asListed.js';
 import { differs } from '../../../catalogue/changeSet.js';
