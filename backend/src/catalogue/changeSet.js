@@ -1,30 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { insertRows } from '../database/bulk.js';
+import { logAdded, logChanged } from './audit.js';
 import { encodersOf, TABLES } from './tables.js';
-
-const DERIVED = new Set([
-  'version',
-  'modifiedAt',
-  'leafletVersion',
-  'unlisted',
-  'asListed',
-  'formerNames',
-  'scientificNameIds',
-  'composition',
-]);
 
 const same = (a, b) => a === b || (typeof a === 'object' && isDeepStrictEqual(a, b));
 
 /** Whether `fields` would change the record. */
 export const differs = (record, fields) => Object.keys(fields).some((field) => !same(record[field], fields[field]));
-
-/** `{ field: [before, after] }`. A changed price always comes with its dates, since earlier prices are read from here. */
-function auditedChanges(before, after) {
-  const isLogged = (field) =>
-    before[field] !== after[field] || (field === 'priceUpdatedAt' && before.price !== after.price);
-  const fields = Object.keys(after).filter((field) => !DERIVED.has(field) && isLogged(field));
-  return Object.fromEntries(fields.map((field) => [field, [before[field], after[field]]]));
-}
 
 /** Changes to the catalogue, gathered in memory. Each changed record takes the next version. */
 export class ChangeSet {
@@ -73,21 +55,24 @@ export class ChangeSet {
     }
     await insertRows(trx, 'tombstones', this.#tombstones);
 
-    const createdAt = new Date().toISOString();
-    const auditEntries = [];
+    const stamp = { source, actorId, createdAt: new Date().toISOString() };
     for (const [table, changes] of Object.entries(this.#changes)) {
       const [added, changed] = [[], []];
-      for (const { before, after } of changes.values()) {
-        (before ? changed : added).push(after);
-        if (!TABLES[table].audited) continue;
-        const logged = before && JSON.stringify(auditedChanges(before, after));
-        if (logged === '{}' && before.modifiedAt === after.modifiedAt) continue;
-        auditEntries.push({ version: after.version, recordId: after.id, source, actorId, createdAt, changes: logged });
+      for (const change of changes.values()) {
+        if (change.before) changed.push(change);
+        else added.push(change.after);
       }
       const encoders = encodersOf(table);
       await insertRows(trx, table, added, { encoders });
-      await insertRows(trx, table, changed, { encoders, replaceBy: 'id' });
+      await insertRows(
+        trx,
+        table,
+        changed.map(({ after }) => after),
+        { encoders, replaceBy: 'id' },
+      );
+      if (!TABLES[table].audited) continue;
+      if (added.length > 0) await logAdded(trx, table, added[0].version, stamp);
+      await logChanged(trx, changed, stamp);
     }
-    await insertRows(trx, 'auditEntries', auditEntries);
   }
 }

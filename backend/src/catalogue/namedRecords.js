@@ -1,3 +1,4 @@
+import { memoised } from '@drug-directory/core/derivation';
 import { nameKey } from '@drug-directory/core/text';
 
 /**
@@ -6,23 +7,23 @@ import { nameKey } from '@drug-directory/core/text';
  */
 export function namedRecords(changes, table, records, blank = {}) {
   const byKey = new Map();
-  const keysOf = ({ nameEn, nameAr, formerNames }) =>
-    [nameEn, nameAr, ...(formerNames ?? [])].filter(Boolean).map((name) => nameKey(name) || name);
-  const remember = (record) => {
-    for (const key of keysOf(record)) if ((byKey.get(key)?.id ?? record.id) === record.id) byKey.set(key, record);
+  const keyOf = memoised((name) => nameKey(name) || name);
+  const namesOf = ({ nameEn, nameAr, formerNames }) => [nameEn, nameAr, ...(formerNames ?? [])];
+  const holderOf = (name) => byKey.get(keyOf(name));
+  function remember(record) {
+    for (const name of namesOf(record)) {
+      if (name && (holderOf(name) ?? record).id === record.id) byKey.set(keyOf(name), record);
+    }
     return record;
-  };
+  }
   // Most edits look up no name, so the keys of thousands of records are made only when one does.
   const unindexed = [...records];
   const index = () => unindexed.splice(0).forEach(remember);
 
   function find(names) {
     index();
-    return (
-      keysOf(names)
-        .map((key) => byKey.get(key))
-        .find(Boolean) ?? null
-    );
+    const held = namesOf(names).find((name) => name && holderOf(name));
+    return held ? holderOf(held) : null;
   }
 
   function save(before, fields) {
@@ -34,10 +35,11 @@ export function namedRecords(changes, table, records, blank = {}) {
   function named(fields) {
     const found = find(fields);
     const isTaken = (field, value) => found && field.startsWith('name') && find({ [field]: value });
-    const lacking = Object.entries(fields).filter(
-      ([field, value]) => value && !found?.[field] && !isTaken(field, value),
-    );
-    return found && lacking.length === 0 ? found : save(found, Object.fromEntries(lacking));
+    const lacking = {};
+    for (const field in fields) {
+      if (fields[field] && !found?.[field] && !isTaken(field, fields[field])) lacking[field] = fields[field];
+    }
+    return save(found, lacking);
   }
 
   return { find, named, save };

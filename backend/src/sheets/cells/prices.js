@@ -1,3 +1,4 @@
+import { memoised } from '@drug-directory/core/derivation';
 import { MAX_PRICE, toMinorUnits } from '@drug-directory/core/money';
 import { fold, tidy } from '@drug-directory/core/text';
 import { InputError } from '../../inputError.js';
@@ -22,10 +23,8 @@ const numberWith = (mark, digits) =>
     ? Number(digits.replaceAll(otherMark(mark), '').replace(',', '.'))
     : undefined;
 
-/** A cell's amount under each decimal mark, undefined where it has none. A blank cell's amount is 0. */
-function readingsOf(cell) {
-  if (cell?.number !== undefined) return { '.': cell.number, ',': cell.number };
-  const text = textOf(cell);
+/** A text's amount under each decimal mark, undefined where it has none. A blank's amount is 0. */
+function readingsOfText(text) {
   if (PLAIN.test(text)) return { '.': Number(text), ',': text.includes('.') ? undefined : Number(text) };
   if (text.length > MAX_LENGTH) return {};
   const [, decimals, exponent] = SCIENTIFIC.exec(text) ?? [];
@@ -43,7 +42,7 @@ function readingsOf(cell) {
  * Cells that can be read only one way vote. Rials have no third decimal, so `1,250` is thousands unless enough
  * decimal commas say otherwise. `1.250` with nothing to go by could be either, and so stops the import.
  */
-function survey(cells) {
+function survey(cells, readingsOf) {
   const votes = { '.': 0, ',': 0 };
   const doubts = { '.': [], ',': [] };
   const currencies = new Map();
@@ -65,7 +64,10 @@ function survey(cells) {
 
 /** Makes the reader of one column's prices, in minor units. A blank, a dash and 0 are null. */
 export function priceReader({ header, cells, rank }, { decimalMark, note }) {
-  const { mark: likelyMark, doubtful, currency } = survey(cells);
+  const readOnce = memoised(readingsOfText);
+  const readingsOf = (cell) =>
+    cell?.number === undefined ? readOnce(textOf(cell)) : { '.': cell.number, ',': cell.number };
+  const { mark: likelyMark, doubtful, currency } = survey(cells, readingsOf);
   if (doubtful && !decimalMark) {
     throw new InputError(
       `In the column "${header}", ${quoted(doubtful)} could hold decimals or thousands. ` +

@@ -34,6 +34,7 @@ function delimiterOf(text, choices) {
 }
 
 function checkCellCount(text, delimiter) {
+  if (text.length <= MAX_CELLS) return;
   let count = 0;
   for (let at = text.indexOf(delimiter); at >= 0; at = text.indexOf(delimiter, at + 1)) {
     if (++count > MAX_CELLS) throw overLimit('cells', MAX_CELLS);

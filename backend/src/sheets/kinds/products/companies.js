@@ -11,7 +11,7 @@ export function companiesOf(records) {
     if (!entry) {
       const { en: nameEn, ar: nameAr } = bothNames(main, arabic);
       const id = records.find({ nameEn, nameAr })?.id;
-      entry = { names: { nameEn, nameAr }, isStored: Boolean(id), key: id ?? `new ${nameKey(nameEn ?? nameAr)}` };
+      entry = { nameEn, nameAr, isStored: Boolean(id), key: id ?? `new ${nameKey(nameEn ?? nameAr)}`, record: null };
       read.set(cell, entry);
     }
     return entry;
@@ -29,8 +29,8 @@ export function companiesOf(records) {
     keyOf: ifNamed(({ key }) => key),
     /** The company's id. One that is new is added. */
     idOf: ifNamed((entry, country) => {
-      if (!entry.record || (country && !entry.record.country))
-        entry.record = records.named({ ...entry.names, country });
+      const { nameEn, nameAr, record } = entry;
+      if (!record || (country && !record.country)) entry.record = records.named({ nameEn, nameAr, country });
       return entry.record.id;
     }),
   };

@@ -73,7 +73,8 @@ export function matchListings(products, listings, unread, tally) {
     else if (rowOfKey.has(key)) tally.rejectRepeat(row, rowOfKey.get(key), code ? 'code' : DESCRIPTION);
     else {
       rowOfKey.set(key, row);
-      if (exact || candidates.length === 0) pair(listing, candidates);
+      if (candidates.length === 0 && nameOf(listing.text)) listing.stored = null;
+      else if (exact || candidates.length === 0) pair(listing, candidates);
       else (former ? last : later).push([listing, candidates]);
     }
   }
