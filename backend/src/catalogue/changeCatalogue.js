@@ -23,8 +23,8 @@ async function openDraft(db, head) {
     read: async (table) => changes.over(table, await readRecords(db, table)),
     agencies: namedRecords(changes, 'agencies', await readRecords(db, 'agencies'), NEW_AGENCY),
     manufacturers: namedRecords(changes, 'manufacturers', await readRecords(db, 'manufacturers'), NEW_MANUFACTURER),
-    saveProduct: (before, fields, options) =>
-      saveProduct(changes, substances, before, fields, { date: now, ...options }),
+    saveProduct: (before, fields, { date = now, confirmsPrice, addedAt, reading } = {}) =>
+      saveProduct(changes, substances, before, fields, { date, confirmsPrice, addedAt, reading }),
   };
 }
 

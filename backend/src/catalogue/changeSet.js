@@ -10,6 +10,7 @@ export const differs = (record, fields) => Object.keys(fields).some((field) => !
 
 /** Changes to the catalogue, gathered in memory. Each changed record takes the next version. */
 export class ChangeSet {
+  // By table, then by id as a number, which a Map finds faster than text.
   #changes = Object.fromEntries(Object.keys(TABLES).map((table) => [table, new Map()]));
   #tombstones = [];
 
@@ -20,11 +21,11 @@ export class ChangeSet {
   /** Returns the record as it will be. A new one (`before` is null) gives every column. */
   save(table, before, fields) {
     if (!before) return this.add(table, { id: null, version: null, ...fields });
-    const pending = this.#changes[table].get(before.id);
+    const pending = this.#changes[table].get(Number(before.id));
     if (pending) return Object.assign(pending.after, fields, { version: pending.after.version });
     if (!differs(before, fields)) return before;
     const after = { ...before, ...fields, version: ++this.version };
-    this.#changes[table].set(after.id, { before, after });
+    this.#changes[table].set(Number(after.id), { before, after });
     return after;
   }
 
@@ -32,12 +33,12 @@ export class ChangeSet {
   add(table, record) {
     record.version = ++this.version;
     record.id ??= String(record.version);
-    this.#changes[table].set(record.id, { before: null, after: record });
+    this.#changes[table].set(Number(record.id), { before: null, after: record });
     return record;
   }
 
   remove(table, id) {
-    this.#changes[table].delete(id);
+    this.#changes[table].delete(Number(id));
     this.#tombstones.push({ version: ++this.version, recordTable: table, recordId: id });
   }
 
@@ -45,7 +46,7 @@ export class ChangeSet {
   over(table, stored) {
     const removed = new Set(this.#tombstones.filter((each) => each.recordTable === table).map((each) => each.recordId));
     const changes = this.#changes[table];
-    const untouched = stored.filter(({ id }) => !removed.has(id) && !changes.has(id));
+    const untouched = stored.filter(({ id }) => !removed.has(id) && !changes.has(Number(id)));
     return untouched.concat([...changes.values()].map(({ after }) => after));
   }
 

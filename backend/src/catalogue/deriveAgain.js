@@ -23,7 +23,7 @@ function wantedNames(read, statements, products, interactions) {
  * Saves the names as they should be. A record keeps its id even if its key changes, unless another record already has
  * that key: then it is removed, and the Map that is returned leads from its id to the other record.
  */
-function settleNames({ changes, substances }, read, { wanted, want }) {
+function settleNames({ changes, substances }, read, statements, { wanted, want }) {
   const settled = new Map();
   const merged = new Map();
   const all = substances.records();
@@ -38,7 +38,7 @@ function settleNames({ changes, substances }, read, { wanted, want }) {
   for (const [key, fields] of wanted) {
     if (!settled.has(key)) settled.set(key, changes.save('scientificNames', null, fields));
   }
-  substances.adopt([...settled.values()], read);
+  substances.adopt([...settled.values()], read, statements);
   return merged;
 }
 
@@ -63,7 +63,7 @@ export async function deriveAgain(draft, statements = draft.substances.statement
   const products = (await draft.read('products')).sort((a, b) => a.id - b.id);
   const interactions = (await draft.read('interactions')).sort((a, b) => a.id - b.id);
 
-  const merged = settleNames(draft, read, wantedNames(read, statements, products, interactions));
+  const merged = settleNames(draft, read, statements, wantedNames(read, statements, products, interactions));
   for (const product of products) draft.changes.save('products', product, draft.substances.derive(product));
   await moveLinks(draft, merged);
   // Records that become one pair, or one substance, all stay, so that undoing a synonym loses nothing.

@@ -38,19 +38,19 @@ const later = (a, b) => (a > b ? a : b);
 
 /**
  * Adds (`before` is null) or changes a product: stamps its dates, and derives its links and composition from its text.
- * With `confirmsPrice`, an unchanged price is dated anew. A new product from an export keeps its
- * date of change as `addedAt`. Returns `before` itself when nothing changes.
+ * With `confirmsPrice`, an unchanged price is dated anew. A new product from an export keeps its date of change as
+ * `addedAt`, and one whose text ReadingThreads have read brings its `reading`. Returns `before` if nothing changes.
  */
-export function saveProduct(changes, substances, before, fields, { date, confirmsPrice = false, addedAt }) {
+export function saveProduct(changes, substances, before, fields, { date, confirmsPrice = false, addedAt, reading }) {
   const stored = before ?? UNKNOWN_PRODUCT;
-  const product = { ...stored, ...fields };
+  const product = Object.assign({ ...stored }, fields);
   if (product.active) product.unlisted = false;
   if (product.price === null) product.priceUpdatedAt = null;
   else if (confirmsPrice || product.price !== stored.price) product.priceUpdatedAt = date;
   if (before && !differs(before, product)) return before;
 
   product.modifiedAt = before ? later(before.modifiedAt, date) : (addedAt ?? date);
-  Object.assign(product, substances.derive(product));
+  Object.assign(product, substances.derive(product, reading));
   const saved = before ? changes.save('products', before, product) : changes.add('products', product);
   if (saved.leafletText !== stored.leafletText) saved.leafletVersion = saved.version;
   return saved;

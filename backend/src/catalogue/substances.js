@@ -18,10 +18,12 @@ export function learntFields(record, { key, nameAr, synonyms, listedNameAr }, re
 export function openSubstances(changes, scientificNames) {
   let byKey;
   let read;
+  let readBy;
 
-  function adopt(records, reader) {
+  function adopt(records, reader, itsStatements) {
     byKey = new Map(records.map((record) => [record.key, record]));
     read = reader;
+    readBy = itsStatements;
   }
 
   function save(before, fields) {
@@ -33,20 +35,20 @@ export function openSubstances(changes, scientificNames) {
   function idOf(substance) {
     const { key, nameEn, nameAr, synonyms, interchangeable } = substance;
     const record = byKey.get(key) ?? save(null, { key, nameEn, nameAr, synonyms, interchangeable, stated: null });
-    const learnt = learntFields(record, substance, read);
+    const learnt = learntFields(record, substance, (text) => reader()(text));
     if (learnt) save(record, learnt);
     return record.id;
   }
 
   const records = () => [...byKey.values()];
   const statements = () => records().flatMap(({ stated }) => stated ?? []);
-  const reader = () => (read ??= createSubstanceReader(statements()));
+  const readerStatements = () => (readBy ??= statements());
+  const reader = () => (read ??= createSubstanceReader(readerStatements()));
 
-  function derive(written) {
-    const { substances, composition } = readProduct(written, reader());
+  function derive(written, { substances, composition } = readProduct(written, reader())) {
     return { scientificNameIds: substances.map(idOf), composition };
   }
 
   adopt(scientificNames);
-  return { derive, idOf, records, reader, statements, adopt, find: (key) => byKey.get(key) ?? null };
+  return { derive, idOf, records, reader, readerStatements, statements, adopt, find: (key) => byKey.get(key) ?? null };
 }

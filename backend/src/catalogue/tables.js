@@ -32,7 +32,8 @@ export function toRecord(table, row) {
   return row;
 }
 
-const asJson = (value) => (value === null ? null : JSON.stringify(value));
+// These columns hold lists and objects, so text is JSON already.
+const asJson = (value) => (value === null || typeof value === 'string' ? value : JSON.stringify(value));
 const asFlag = (value) => (value ? 1 : 0);
 
 /** For each column that is not stored as it is, what turns a record's value into the stored one. */
@@ -49,6 +50,11 @@ export async function readRecords(db, table) {
 export async function readRecord(db, table, id) {
   const row = await db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
   return row && toRecord(table, row);
+}
+
+export async function countRecords(db, table) {
+  const { count } = await db.selectFrom(table).select(db.fn.countAll().as('count')).executeTakeFirstOrThrow();
+  return count;
 }
 
 export const readHead = (db) => db.selectFrom('catalogueHead').selectAll().executeTakeFirstOrThrow();

@@ -1,10 +1,13 @@
 import { dayOf } from '@drug-directory/core/days';
 import { tidy } from '@drug-directory/core/text';
 import { changeCatalogue } from '../catalogue/changeCatalogue.js';
+import { ReadingThreads } from '../catalogue/readingThreads.js';
+import { countRecords } from '../catalogue/tables.js';
 import { InputError } from '../inputError.js';
 import { withoutBlanks } from './cells/cell.js';
 import { readDayOption } from './cells/days.js';
 import { KINDS } from './kinds/index.js';
+import { productsSheet } from './kinds/products/index.js';
 import { readTables } from './readTables.js';
 import { summarize } from './summarize.js';
 import { Tally } from './tally.js';
@@ -20,8 +23,16 @@ function approvalOnce({ dryRun, confirm }) {
   };
 }
 
+const rowCountOf = (tables) => tables.reduce((sum, { rows }) => sum + rows.length, 0);
+
+/** Only new products use what the threads read, so they start only if most rows must be new. */
+async function startForNewProducts(db, threads, tables) {
+  const listed = rowCountOf(tables.filter(({ header }) => header.kind === productsSheet));
+  if (listed > 2 * (await countRecords(db, 'products'))) threads.start(listed);
+}
+
 async function planTables(draft, tables, { onProgress, ...options }) {
-  const total = tables.reduce((sum, { rows }) => sum + rows.length, 0);
+  const total = rowCountOf(tables);
   const tallies = new Map();
   let done = 0;
   for (const kind of KINDS) {
@@ -53,17 +64,21 @@ export async function importFile(db, path, options = {}) {
   if (agency === '') throw new InputError('--agency needs a name.');
   const asOf = options.asOf === undefined ? undefined : readDayOption('--as-of', options.asOf, options);
   const dates = { asOf, today: dayOf(Date.now()) };
-  const file = await readTables(path, options);
-  const planning = { ...dates, agency, complete, clearBlanks, onProgress, approveDeactivation: approvalOnce(options) };
+  const threads = new ReadingThreads();
+  const approveDeactivation = approvalOnce(options);
+  const planning = { ...dates, agency, complete, clearBlanks, onProgress, approveDeactivation, threads };
 
   let report;
   try {
+    const file = await readTables(path, { ...options, onFound: (tables) => startForNewProducts(db, threads, tables) });
     await changeCatalogue(db, { source: 'import', optimistic: true, dryRun }, async (draft) => {
       report = summarize(file, await planTables(draft, file.tables, planning), { ...dates, dryRun });
       if (!report.taken) throw new NothingTaken();
     });
   } catch (error) {
     if (!(error instanceof NothingTaken)) throw error;
+  } finally {
+    threads.stop();
   }
   return report;
 }

@@ -1,13 +1,14 @@
-import { Unreadable } from './cells/cell.js';
+import { hasArabic } from '@drug-directory/core/text';
+import { textOf, Unreadable } from './cells/cell.js';
 import { CELL_READERS } from './cells/index.js';
 import { chooseColumns } from './headers/chooseColumns.js';
 import { shapeFaults } from './shapeFaults.js';
 
 /**
  * The same cells, in one byte a character where they can be. Text that is cut out of a file with any Arabic in it has
- * two, which slows every later pattern, change of case and write.
+ * two, which slows every later pattern, change of case and write. A column in Arabic has nothing to gain.
  */
-const compact = (cells) => JSON.parse(JSON.stringify(cells));
+const compact = (cells) => (hasArabic(textOf(cells[0])) ? cells : JSON.parse(JSON.stringify(cells)));
 
 /**
  * A table's rows, each `{ sheet, row, values, problem }`. `values` has a field only if the table has its column, and

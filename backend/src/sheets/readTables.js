@@ -27,8 +27,11 @@ function noList(sheets) {
   return new InputError(`The file has no list: ${why.join('; ')}. Name a column with --column "Header=tradeName".`);
 }
 
-/** The tables in a file, each as readTable gives it, and notes on what was left out or assumed. */
-export async function readTables(path, { columns: choices = [], ...options }) {
+/**
+ * The tables in a file, each as readTable gives it, and notes on what was left out or assumed. `onFound` gets them as
+ * splitAtHeaders gives them, before their cells are read.
+ */
+export async function readTables(path, { columns: choices = [], onFound, ...options }) {
   checkChosenFields(choices);
   const sheets = (await readSheets(path, { ...options, choices }))
     .filter(({ rows }) => !rows.every((row) => row.every(isBlank)))
@@ -45,6 +48,8 @@ export async function readTables(path, { columns: choices = [], ...options }) {
     choices,
     found.flatMap(({ table }) => table.header.headers),
   );
+
+  await onFound(found.map(({ table }) => table));
 
   const leftOut = sheets.filter((sheet) => !lists.includes(sheet));
   const notes = leftOut.map((sheet) => `The sheet "${sheet.name}" is left out: ${whyLeftOut(sheet)}.`);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createIndex, createSparseIndex, primary, required, withText } from '../columns.js';
+import { isPostgres } from '../index.js';
 
 async function createRecordTable(db, name, addColumns) {
   const table = db.schema.createTable(name).addColumn('id', 'text', primary).addColumn('version', 'bigint', required);
@@ -59,7 +60,8 @@ export async function up(db) {
 
   await db.schema
     .createTable('auditEntries')
-    .addColumn('version', 'bigint', primary)
+    // SQLite's integer is as wide, and as a key it needs no index.
+    .addColumn('version', isPostgres(db) ? 'bigint' : 'integer', primary)
     .addColumn('recordId', 'text', required)
     .addColumn('source', 'text', required)
     .addColumn('createdAt', 'text', required)

@@ -1,4 +1,4 @@
-import { SPOONFUL_ML } from '../composition/index.js';
+import { SPOONFUL_ML } from '../composition/measures.js';
 import { readPack } from './pack.js';
 import { readPresentation } from './presentation.js';
 import { asOneList, readStrength } from './strength.js';

@@ -1,5 +1,5 @@
 export { splitIngredients } from './joints.js';
-export { readProduct } from './product.js';
+export { READ_FIELDS, readProduct } from './product.js';
 export { substanceKey } from './spelling.js';
 export { memoised } from './tables.js';
 export { createSubstanceReader } from './substances.js';

@@ -1,4 +1,4 @@
-import { FORMS } from '../composition/index.js';
+import { FORMS } from '../composition/forms.js';
 
 const MAX_COUNT = 10000;
 /** Above this, a lone number before "tablets" is a strength. */

@@ -1,4 +1,4 @@
-import { INJECTED_ROUTES } from '../composition/index.js';
+import { INJECTED_ROUTES } from '../composition/forms.js';
 import { valuesOf } from './phrase.js';
 import { routeOf, statedRoutes } from './route.js';
 

@@ -6,6 +6,12 @@ import { readPhrase } from './phrase.js';
 import { memoised } from './tables.js';
 import { withoutBrand } from './tradeName.js';
 
+/** All that readProduct reads of a product. */
+export const READ_FIELDS = [
+  ...['tradeNameEn', 'tradeNameAr', 'scientificName', 'scientificNameAr'],
+  ...['strength', 'form', 'route', 'unit', 'pack', 'size'],
+];
+
 // Lists repeat their cells, so each distinct text is read once for as long as its substance reader lives.
 const memoryOf = oncePer((readSubstance) => ({
   phraseOf: memoised(readPhrase),

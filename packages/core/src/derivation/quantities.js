@@ -1,4 +1,4 @@
-import { rounded } from '../composition/index.js';
+import { rounded } from '../composition/measures.js';
 import { wordSet, wordTable } from './tables.js';
 
 const UNIT_WORDS = wordTable({

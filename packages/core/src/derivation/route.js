@@ -1,4 +1,4 @@
-import { INJECTED_ROUTES } from '../composition/index.js';
+import { INJECTED_ROUTES } from '../composition/forms.js';
 import { valuesOf } from './phrase.js';
 
 /** A list that says "oral" for a sublingual tablet is vague, not wrong. */

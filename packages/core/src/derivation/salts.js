@@ -1,4 +1,4 @@
-import { SALT_NAMES } from '../composition/index.js';
+import { SALT_NAMES } from '../composition/saltNames.js';
 import { fold } from '../text/index.js';
 import { wordsOf } from './spelling.js';
 import { lookUp, wordSet, wordTable } from './tables.js';

@@ -1,4 +1,5 @@
-import { FORMS, rounded, SPOONFUL_ML } from '../composition/index.js';
+import { FORMS } from '../composition/forms.js';
+import { rounded, SPOONFUL_ML } from '../composition/measures.js';
 
 const UNKNOWN = { amounts: null, units: null, per: null };
 const STRENGTH_UNITS = ['mg', 'IU', 'mEq', 'mmol', '%'];

@@ -61,6 +61,7 @@ export function listingOf(row, scope, makerKey) {
     scope,
     makerKey,
     stored: undefined,
+    reading: undefined,
   };
 }
 

@@ -46,8 +46,8 @@ function pairing(tally) {
 }
 
 /**
- * Pairs each listing with its stored product, as `listing.stored`, or with null if it is new. Returns the listings
- * that are taken, and the ids of all products that any row may mean, rejected rows included.
+ * Pairs each listing with its stored product, as `listing.stored`, or with null if it is new. A rejected one is
+ * left without. Returns the ids of all products that any row may mean, rejected rows included.
  */
 export function matchListings(products, listings, unread, tally) {
   const find = products.length > 0 ? storedProducts(products) : () => NOT_FOUND;
@@ -92,5 +92,5 @@ export function matchListings(products, listings, unread, tally) {
     listing.stored = product;
     mentioned.add(product.id);
   }
-  return { taken: listings.filter(({ stored }) => stored !== undefined), mentioned };
+  return mentioned;
 }

@@ -20,7 +20,7 @@ async function deactivateMissing(draft, products, mentioned, scope, { tally, asO
 }
 
 export async function plan(draft, rows, options) {
-  const { tally, unread, agency, complete } = options;
+  const { tally, unread, agency, complete, threads } = options;
   const products = await readRecords(draft.db, 'products');
   const agencies = companiesOf(draft.agencies);
   const makers = companiesOf(draft.manufacturers);
@@ -32,8 +32,7 @@ export async function plan(draft, rows, options) {
     return listingOf(row, agencies.keyOf(codeScope) ?? agencyId, makers.keyOf(manufacturer, manufacturerAr));
   }
 
-  const { taken, mentioned } = matchListings(products, rows.map(listing), unread.map(listing), tally);
-  for (const listed of taken) {
+  function save(listed) {
     const { text: fields, code, stored } = listed;
     const { agent, agentAr, manufacturer, manufacturerAr, codeScope } = listed.row.values;
     const agentId = agencies.idOf(agent, agentAr);
@@ -46,5 +45,9 @@ export async function plan(draft, rows, options) {
     if (code && !stored?.code) Object.assign(fields, { code, codeScope: agencies.idOf(codeScope) ?? agencyId });
     saveListing(draft, listed, fields, options);
   }
-  if (complete && taken.length > 0) await deactivateMissing(draft, products, mentioned, agencyId, options);
+
+  const { listings, batches } = threads.read(rows, listing, draft.substances.readerStatements());
+  const mentioned = matchListings(products, listings, unread.map(listing), tally);
+  for await (const batch of batches) batch.filter(({ stored }) => stored !== undefined).forEach(save);
+  if (complete && tally.taken > 0) await deactivateMissing(draft, products, mentioned, agencyId, options);
 }

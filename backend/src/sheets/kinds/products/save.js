@@ -68,6 +68,10 @@ export function saveListing(draft, listing, fields, { tally, asOf, today, clearB
     return update(draft, listing, listed, { day, isStated: Boolean(priceDate ?? asOf), tally });
   }
   fields.price = price ?? null;
-  draft.saveProduct(null, fields, { date: instantOf(day), addedAt: modified && instantOf(modified) });
+  draft.saveProduct(null, fields, {
+    date: instantOf(day),
+    addedAt: modified && instantOf(modified),
+    reading: listing.reading,
+  });
   tally.count('added');
 }
