@@ -53,6 +53,22 @@ test("an older list's unit never stands beside a newer price", async (t) => {
   assert.deepEqual(await shown('Unit', 'Price'), ['باكت|1400']);
 });
 
+test('an older list brings no product back on the market, and the report says what else it changes', async (t) => {
+  const { load, report, shown } = await emptyDirectory(t);
+  const header = 'Code,Trade name,Agent,Price,Status';
+  const january = [header, '1,Sabamol,Saba,100,', '2,Gastrel,Saba,200,active', '3,Oncolev,Saba,300,'];
+  await load(january, { asOf: '2025-01-01' });
+  const june = [header, '1,Sabamol,Tihama,110,', '2,Gastrel,Saba,200,withdrawn'];
+  await load(june, { asOf: '2025-06-01', complete: true, confirm: () => true });
+
+  const { changedByOlder, keptInactive } = await report(january, { asOf: '2025-01-01' });
+  assert.deepEqual({ changedByOlder, keptInactive }, { changedByOlder: 1, keptInactive: 2 });
+  assert.deepEqual(await shown('Agent', 'Price', 'Active'), ['Saba|110|yes', 'Saba|200|no', 'Saba|300|no']);
+  await load(['Code,Trade name,Price date,Product modified,Active', '2,Gastrel,2025-01-01,2025-06-01,yes']);
+  await load(['Code,Trade name,Price date', '3,Oncolev,2025-01-01'], { asOf: '2025-07-01' });
+  assert.deepEqual(await shown('Active'), ['yes', 'yes', 'yes']);
+});
+
 test("the price is the one in rials, and never the sender's own cost", async (t) => {
   const { load, shown } = await emptyDirectory(t);
   await load(['الصنف,السعر $,السعر بالريال', 'Sabamol,2.5,1350']);

@@ -8,6 +8,8 @@ const COUNTS = [
   'unchanged',
   'deactivated',
   'olderPrices',
+  'changedByOlder',
+  'keptInactive',
   'keptCorrections',
   'emptied',
 ];

@@ -11,7 +11,7 @@ import { joinedByPlus, textKey } from './keys.js';
 
 const AFTER_EXPORT = { leafletText: readLongText, scientificName: joinedByPlus, scientificNameAr: joinedByPlus };
 
-const dayOfPrice = memoised(dayOf);
+const dayOfInstant = memoised(dayOf);
 const isMarked = ({ tradeNameEn, tradeNameAr }) => hasEndMark(tradeNameEn) || hasEndMark(tradeNameAr);
 
 function reviseText(stored, fields) {
@@ -33,14 +33,24 @@ function activeOf({ stored, active, text }) {
   return !stored || stored.active || stored.unlisted || (isMarked(stored) && !isMarked({ ...stored, ...text }));
 }
 
-function update(draft, { stored, row }, listed, { day, isStated, tally }) {
+/** Whether a row states dates, and all are before the product's last change, which may have taken it off the market. */
+function predates({ values: { priceDate, modified } }, asOf, { modifiedAt }) {
+  const stated = [priceDate, modified, asOf].filter(Boolean);
+  return stated.length > 0 && stated.every((day) => day < dayOfInstant(modifiedAt));
+}
+
+function update(draft, { stored, row }, listed, { day, asOf, isStated, tally }) {
   // Without a date of its own, the price that an official has since corrected is no news.
   const repeatsPrice = !isStated && Boolean(row.values.price) && row.values.price === stored.asListed?.price;
   const price = repeatsPrice ? null : row.values.price;
-  const pricedOn = stored.priceUpdatedAt ? dayOfPrice(stored.priceUpdatedAt) : '';
+  const pricedOn = stored.priceUpdatedAt ? dayOfInstant(stored.priceUpdatedAt) : '';
   const fields = withCorrections(stored, listed);
   if (repeatsPrice || (fields !== listed && differs(fields, listed))) tally.count('keptCorrections');
   reviseText(stored, fields);
+  if (fields.active && !stored.active && predates(row, asOf, stored)) {
+    fields.active = false;
+    tally.count('keptInactive');
+  }
   if (price && day >= pricedOn) fields.price = price;
   else if (price) {
     // The newer price is that of the newer pack.
@@ -52,6 +62,7 @@ function update(draft, { stored, row }, listed, { day, isStated, tally }) {
   const changed = differs(stored, fields);
   tally.count(changed ? 'changed' : confirmsPrice ? 'confirmed' : 'unchanged');
   if (!changed && !confirmsPrice) return;
+  if (day < pricedOn) tally.count('changedByOlder');
   if (fields.price && price !== stored.price) tally.priceChange(row, stored, price);
   if (Object.keys(fields).some((field) => fields[field] === null && stored[field] !== null)) tally.count('emptied');
   fields.asListed = asListedAfterImport(stored, fields);
@@ -65,7 +76,7 @@ export function saveListing(draft, listing, fields, { tally, asOf, today, clearB
   fields.active = activeOf(listing);
   if (listing.stored) {
     const listed = clearBlanks ? fields : withoutBlanks(fields);
-    return update(draft, listing, listed, { day, isStated: Boolean(priceDate ?? asOf), tally });
+    return update(draft, listing, listed, { day, asOf, isStated: Boolean(priceDate ?? asOf), tally });
   }
   fields.price = price ?? null;
   draft.saveProduct(null, fields, {
