@@ -1,33 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import { insertRows } from '../database/bulk.js';
+import { logAdded, logChanged } from './audit.js';
 import { encodersOf, TABLES } from './tables.js';
-
-const DERIVED = new Set([
-  'version',
-  'modifiedAt',
-  'leafletVersion',
-  'unlisted',
-  'asListed',
-  'formerNames',
-  'scientificNameIds',
-  'composition',
-]);
 
 const same = (a, b) => a === b || (typeof a === 'object' && isDeepStrictEqual(a, b));
 
 /** Whether `fields` would change the record. */
 export const differs = (record, fields) => Object.keys(fields).some((field) => !same(record[field], fields[field]));
 
-/** `{ field: [before, after] }`. A changed price always comes with its dates, since earlier prices are read from here. */
-function auditedChanges(before, after) {
-  const isLogged = (field) =>
-    before[field] !== after[field] || (field === 'priceUpdatedAt' && before.price !== after.price);
-  const fields = Object.keys(after).filter((field) => !DERIVED.has(field) && isLogged(field));
-  return Object.fromEntries(fields.map((field) => [field, [before[field], after[field]]]));
-}
-
 /** Changes to the catalogue, gathered in memory. Each changed record takes the next version. */
 export class ChangeSet {
+  // By table, then by id as a number, which a Map finds faster than text.
   #changes = Object.fromEntries(Object.keys(TABLES).map((table) => [table, new Map()]));
   #tombstones = [];
 
@@ -37,12 +20,12 @@ export class ChangeSet {
 
   /** Returns the record as it will be. A new one (`before` is null) gives every column. */
   save(table, before, fields) {
-    if (!before) return this.add(table, { ...fields });
-    const pending = this.#changes[table].get(before.id);
+    if (!before) return this.add(table, { id: null, version: null, ...fields });
+    const pending = this.#changes[table].get(Number(before.id));
     if (pending) return Object.assign(pending.after, fields, { version: pending.after.version });
     if (!differs(before, fields)) return before;
     const after = { ...before, ...fields, version: ++this.version };
-    this.#changes[table].set(after.id, { before, after });
+    this.#changes[table].set(Number(after.id), { before, after });
     return after;
   }
 
@@ -50,12 +33,12 @@ export class ChangeSet {
   add(table, record) {
     record.version = ++this.version;
     record.id ??= String(record.version);
-    this.#changes[table].set(record.id, { before: null, after: record });
+    this.#changes[table].set(Number(record.id), { before: null, after: record });
     return record;
   }
 
   remove(table, id) {
-    this.#changes[table].delete(id);
+    this.#changes[table].delete(Number(id));
     this.#tombstones.push({ version: ++this.version, recordTable: table, recordId: id });
   }
 
@@ -63,7 +46,7 @@ export class ChangeSet {
   over(table, stored) {
     const removed = new Set(this.#tombstones.filter((each) => each.recordTable === table).map((each) => each.recordId));
     const changes = this.#changes[table];
-    const untouched = stored.filter(({ id }) => !removed.has(id) && !changes.has(id));
+    const untouched = stored.filter(({ id }) => !removed.has(id) && !changes.has(Number(id)));
     return untouched.concat([...changes.values()].map(({ after }) => after));
   }
 
@@ -73,19 +56,24 @@ export class ChangeSet {
     }
     await insertRows(trx, 'tombstones', this.#tombstones);
 
-    const createdAt = new Date().toISOString();
-    const auditEntries = [];
+    const stamp = { source, actorId, createdAt: new Date().toISOString() };
     for (const [table, changes] of Object.entries(this.#changes)) {
-      const rows = [];
-      for (const { before, after } of changes.values()) {
-        rows.push(after);
-        if (!TABLES[table].audited) continue;
-        const logged = before && JSON.stringify(auditedChanges(before, after));
-        if (logged === '{}' && before.modifiedAt === after.modifiedAt) continue;
-        auditEntries.push({ version: after.version, recordId: after.id, source, actorId, createdAt, changes: logged });
+      const [added, changed] = [[], []];
+      for (const change of changes.values()) {
+        if (change.before) changed.push(change);
+        else added.push(change.after);
       }
-      await insertRows(trx, table, rows, { replaceBy: 'id', encoders: encodersOf(table) });
+      const encoders = encodersOf(table);
+      await insertRows(trx, table, added, { encoders });
+      await insertRows(
+        trx,
+        table,
+        changed.map(({ after }) => after),
+        { encoders, replaceBy: 'id' },
+      );
+      if (!TABLES[table].audited) continue;
+      if (added.length > 0) await logAdded(trx, table, added[0].version, stamp);
+      await logChanged(trx, changed, stamp);
     }
-    await insertRows(trx, 'auditEntries', auditEntries);
   }
 }

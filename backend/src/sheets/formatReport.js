@@ -1,4 +1,4 @@
-import { formatRials } from '@drug-directory/core/money';
+import { formatRials, groupThousands } from '@drug-directory/core/money';
 
 const DATE_SOURCES = {
   column: 'from its price-date column',
@@ -6,7 +6,6 @@ const DATE_SOURCES = {
   today: 'today, as it states none',
 };
 
-const number = (count) => count.toLocaleString('en');
 const indented = (lines) => lines.map((line) => `  ${line}`);
 
 function sheetLines({ sheet, headerRow, kind, columns, ignored }) {
@@ -27,13 +26,17 @@ function countLines([kind, counts]) {
   const details = {
     priceChanged: 'Prices changed',
     olderPrices: 'Prices not taken, because the stored ones are newer',
+    changedByOlder: 'Products whose other fields are changed by a row older than their price',
+    keptInactive: 'Products that stay inactive, because the list is older than their last change',
     keptCorrections: 'Products that keep a correction which the list lacks',
     emptied: 'Products in which a stored value is emptied',
   };
   return [
-    `${kind[0].toUpperCase()}${kind.slice(1)}: ${[...names, 'rejected'].map((name) => `${number(counts[name])} ${name}`).join(', ')}`,
+    `${kind[0].toUpperCase()}${kind.slice(1)}: ${[...names, 'rejected'].map((name) => `${groupThousands(counts[name])} ${name}`).join(', ')}`,
     ...indented(
-      Object.entries(details).flatMap(([name, label]) => (counts[name] ? [`${label}: ${number(counts[name])}`] : [])),
+      Object.entries(details).flatMap(([name, label]) =>
+        counts[name] ? [`${label}: ${groupThousands(counts[name])}`] : [],
+      ),
     ),
   ];
 }
