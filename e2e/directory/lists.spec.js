@@ -68,3 +68,12 @@ test('the letter index jumps far down, and Back returns to the same place', asyn
   await page.getByRole('button', { name: 'Back' }).click();
   await expect.poll(async () => Math.abs((await row.boundingBox()).y - place.y)).toBeLessThan(2);
 });
+
+test("the browser's Back returns to a list that was opened by its link, as it was left", async ({ page }) => {
+  await page.goto('/scientific-names');
+  await page.getByRole('searchbox').fill('parac');
+  await page.getByRole('link', { name: /^Paracetamol, / }).click();
+  await expect(page).toHaveURL(/scientific-names\/\d+$/);
+  await page.goBack();
+  await expect(page.getByRole('searchbox')).toHaveValue('parac');
+});

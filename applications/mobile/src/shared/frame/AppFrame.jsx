@@ -7,6 +7,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { applyDirection } from './applyDirection';
+import { FirstHistoryEntry } from './FirstHistoryEntry';
 import './platformStyles';
 import { Providers } from './Providers';
 
@@ -25,6 +26,7 @@ function Navigation({ children }) {
     <>
       <StatusBar style="auto" />
       <Stack screenOptions={{ headerShown: false }} />
+      <FirstHistoryEntry />
       {children}
     </>
   );

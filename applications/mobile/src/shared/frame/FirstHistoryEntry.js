@@ -1,0 +1,2 @@
+// A phone keeps no history beside its stack of screens.
+export const FirstHistoryEntry = () => null;
