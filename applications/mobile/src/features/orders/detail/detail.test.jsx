@@ -1,6 +1,6 @@
 import { api, queryClient } from '@shared/api';
 import { useSession } from '@shared/session';
-import { setNameLanguage, setUiLanguage } from '@shared/settings';
+import { setNameLanguage, SettingsContext, setUiLanguage, useSettings } from '@shared/settings';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
@@ -12,7 +12,12 @@ const product = { id: '2', tradeNameEn: 'Dolex', strength: '875 / 125', active: 
 const line = { id: 'l', orderId: 'o', product, price: 40_010, qty: 12, priority: 'urgent', ordered: false };
 const group = { agency: { nameAr: 'شركة النور' }, lines: [line] };
 
-const show = (element) => render(<QueryClientProvider client={queryClient}>{element}</QueryClientProvider>);
+const show = (element) =>
+  render(
+    <SettingsContext value={useSettings.getState()}>
+      <QueryClientProvider client={queryClient}>{element}</QueryClientProvider>
+    </SettingsContext>,
+  );
 
 beforeAll(() => {
   queryClient.setDefaultOptions({ mutations: { gcTime: Infinity } });
