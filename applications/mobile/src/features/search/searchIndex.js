@@ -6,6 +6,8 @@ import { create } from 'zustand';
 
 /** Short enough that a key pressed meanwhile shows in the next frame. */
 const SLICE_MS = 10;
+/** For the screen to show a new catalogue before the index follows it. */
+const HEAD_START_MS = 100;
 // A browser speeds code up as it runs it. A phone's engine does not, and gains only the links.
 const REHEARSED = { names: Platform.OS === 'web' ? 16 : 1, lengths: [2, 4, 12] };
 
@@ -34,7 +36,7 @@ export function SearchIndexer() {
     function work(milliseconds) {
       const ready = search.prepare(catalogue, milliseconds);
       useIndexed.setState({ catalogue: ready ? catalogue : null });
-      timer = setTimeout(ready ? rehearse : () => work(SLICE_MS));
+      timer = setTimeout(ready ? rehearse : () => work(SLICE_MS), milliseconds === 0 ? HEAD_START_MS : 0);
     }
     function rehearse() {
       if (!steps.next().done) timer = setTimeout(rehearse, SLICE_MS);

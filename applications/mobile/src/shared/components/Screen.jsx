@@ -1,12 +1,11 @@
 import { mdiArrowLeft, mdiHomeOutline } from '@mdi/js';
-import { useColors } from '@shared/theme';
 import { useCommonT } from '@shared/translations';
 import { Fragment } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StatusBanners } from './Banners';
 import { IconButton } from './Button';
-import { View } from './elements';
+import { PageScroll, View } from './elements';
 import { goBack, goHome } from './navigation';
 import { PageTitle } from './PageTitle';
 import { Text } from './Text';
@@ -52,21 +51,6 @@ function Header({ title, subtitle, tab, start, actions, children }) {
   );
 }
 
-function ScrollingBody({ onRefresh, refreshing = false, children }) {
-  const colors = useColors();
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName={`${COLUMN} grow gap-3 p-3`}
-      refreshControl={
-        onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} colors={[colors.primary]} />
-      }
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 /** Every screen's frame. `tab` marks the bottom bar's own screens, which have no Back. Lists take `scroll={false}`. */
 export function Screen({ header, footer, scroll = true, onRefresh, refreshing, children, ...heading }) {
   const { bottom, left, right } = useSafeAreaInsets();
@@ -78,9 +62,9 @@ export function Screen({ header, footer, scroll = true, onRefresh, refreshing, c
         <StatusBanners />
         <View role="main" className="flex-1 bg-page">
           {scroll ? (
-            <ScrollingBody onRefresh={onRefresh} refreshing={refreshing}>
+            <PageScroll className={`${COLUMN} grow gap-3 p-3`} onRefresh={onRefresh} refreshing={refreshing}>
               {children}
-            </ScrollingBody>
+            </PageScroll>
           ) : (
             <View className={`${COLUMN} flex-1`}>{children}</View>
           )}

@@ -42,6 +42,11 @@ export function textElement(all) {
   return element('div', numberOfLines === 1 ? 'one-line' : 'text', props);
 }
 
+/** A browser has no pull to refresh. */
+export const PageScroll = ({ className, children }) => (
+  <div className="view page-scroll">{element('div', 'view', { className, children })}</div>
+);
+
 export const SidewaysScroll = ({ className, children }) => element('div', 'view sideways', { className, children });
 
 export const TextSpan = ({ testID, ...props }) => <span data-testid={testID} {...props} />;

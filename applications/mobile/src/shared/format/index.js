@@ -1,4 +1,4 @@
-import { dayOf } from '@drug-directory/core/dates';
+import { DAY_MS, dayOf } from '@drug-directory/core/dates';
 import { formatRials, groupThousands } from '@drug-directory/core/money';
 import { useUiLanguage } from '@shared/settings';
 import { commonT } from '@shared/translations';
@@ -9,10 +9,17 @@ const MONTHS = {
   ar: 'يناير فبراير مارس أبريل مايو يونيو يوليو أغسطس سبتمبر أكتوبر نوفمبر ديسمبر'.split(' '),
 };
 
+const SHORTEST_MONTH_DAYS = 28;
+
 function age(instant) {
-  const [today, then] = [Date.now(), instant].map((time) => moment.utc(Date.parse(dayOf(time))));
-  const unit = ['years', 'months', 'days'].find((candidate) => today.diff(then, candidate) >= 1);
-  return unit ? commonT(`age.${unit}`, { count: today.diff(then, unit) }) : commonT('age.today');
+  const [today, then] = [Date.now(), instant].map((time) => Date.parse(dayOf(time)));
+  const days = (today - then) / DAY_MS;
+  if (days < 1) return commonT('age.today');
+  const months = days < SHORTEST_MONTH_DAYS ? 0 : moment.utc(today).diff(then, 'months');
+  if (months === 0) return commonT('age.days', { count: days });
+  return months < 12
+    ? commonT('age.months', { count: months })
+    : commonT('age.years', { count: Math.floor(months / 12) });
 }
 
 const formatsIn = (language) => ({

@@ -37,6 +37,11 @@
   cursor: pointer;
 }
 
+:where(.page-scroll) {
+  flex: 1 1 auto;
+  overflow: hidden auto;
+}
+
 :where(.sideways) {
   flex-direction: row;
   overflow: auto hidden;
