@@ -60,7 +60,11 @@ function ModeChips() {
   );
 }
 
-const Pane = ({ shown, children }) => <View style={shown ? { flex: 1 } : { display: 'none' }}>{children}</View>;
+const Pane = ({ shown, children }) => (
+  <View aria-hidden={!shown} style={shown ? { flex: 1 } : { display: 'none' }}>
+    {children}
+  </View>
+);
 
 /** Between searches the results are only hidden, because filling their rows in again is cheaper than making them. */
 function Answer() {

@@ -8,8 +8,10 @@ import { create } from 'zustand';
 const SLICE_MS = 10;
 /** For the screen to show a new catalogue before the index follows it. */
 const HEAD_START_MS = 100;
-// A browser speeds code up as it runs it. A phone's engine does not, and gains only the links.
-const REHEARSED = { names: Platform.OS === 'web' ? 16 : 1, lengths: [2, 4, 12] };
+const REHEARSED_LENGTHS = [2, 4, 12];
+
+// A browser speeds code up as it runs it, once. For the links alone, and so on a phone, one name is enough.
+let namesToRehearse = Platform.OS === 'web' ? 16 : 1;
 
 const search = createSearch();
 
@@ -21,10 +23,11 @@ const useIndexed = create(() => ({ catalogue: null }));
  * cold code. So the starts of a few names are searched for ahead.
  */
 function* rehearsal(catalogue) {
-  const names = [...catalogue.scientificNames.values()].filter(({ nameEn }) => nameEn).slice(0, REHEARSED.names);
+  const names = [...catalogue.scientificNames.values()].filter(({ nameEn }) => nameEn).slice(0, namesToRehearse);
   for (const { nameEn } of names) {
-    for (const length of REHEARSED.lengths) yield search.find(catalogue, nameEn.slice(0, length));
+    for (const length of REHEARSED_LENGTHS) yield search.find(catalogue, nameEn.slice(0, length));
   }
+  if (names.length > 0) namesToRehearse = 1;
 }
 
 /** Keeps the index level with the catalogue, in the background. */

@@ -1,6 +1,7 @@
 /*
  * The router takes the screens behind the present one out of the layout. A list then measures its rows as empty and
  * loses its place, so here they keep their size and only their content is skipped, which also keeps the keyboard out of them.
+ * Any other view that is hidden in this way is likewise quicker to show again.
  */
 [aria-hidden='true'][style*='display: none'],
 [style*='z-index: -1'] > [aria-hidden='true'] {
