@@ -9,6 +9,11 @@ const features = readdirSync(new URL(`${APP}/src/features`, import.meta.url));
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const FEATURE_INSIDES = { group: ['@features/*/*'], message: 'Reach a feature through its index file.' };
 const BACKEND = { group: ['@drug-directory/backend/*'], message: 'The app reaches the server over HTTP.' };
+const SLOW_ELEMENTS = {
+  group: ['react-native'],
+  importNames: ['View', 'Pressable', 'Text'],
+  message: 'Take it from @shared/components.',
+};
 const TESTS = ['**/*.test.{js,jsx}', '**/testing/**'];
 
 export default [
@@ -51,6 +56,7 @@ export default [
     },
   },
   { files: [`${APP}/{app,src}/**`], ignores: TESTS, rules: forbid(FEATURE_INSIDES, BACKEND) },
+  { files: [`${APP}/src/features/**`], ignores: TESTS, rules: forbid(FEATURE_INSIDES, BACKEND, SLOW_ELEMENTS) },
   {
     rules: {
       'import/no-restricted-paths': [

@@ -54,7 +54,7 @@ export class Lexicon {
 
   /** Two words as one, for those who type `polytears`. */
   addPair(first, second) {
-    for (let at = 0; at < first.pairs.length; at++) if (first.pairs[at].second === second) return first.pairs[at];
+    for (let at = first.pairs.length - 1; at >= 0; at--) if (first.pairs[at].second === second) return first.pairs[at];
     const pair = createWord(first.text + second.text, false, null, second);
     first.pairs = appended(first.pairs, pair);
     this.skeletons.add(pair, soundsOfWord(second), first.node);

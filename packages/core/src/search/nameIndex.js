@@ -1,4 +1,5 @@
 import { oncePer } from '../catalogue/index.js';
+import { fold } from '../text/index.js';
 import { Lexicon } from './lexicon.js';
 import { appended, NONE } from './lists.js';
 import { readWords } from './wordReader.js';
@@ -14,6 +15,8 @@ export class NameIndex {
   lexicon = new Lexicon();
   entries = new Map();
   rows = null;
+  /** Lists give a brand's strengths one after another, often under the very same name. */
+  lastNames = [];
   /** The entries of a list of current records. */
   entriesOf = null;
 
@@ -93,18 +96,22 @@ export class NameIndex {
   read(record) {
     const names = [];
     const texts = this.namesOf(record);
-    for (let at = 0; at < texts.length; at++) if (texts[at]) names.push(this.readName(texts[at]));
+    for (let at = 0; at < texts.length; at++) {
+      if (!texts[at]) continue;
+      if (this.lastNames[at]?.text !== texts[at]) this.lastNames[at] = this.readName(texts[at]);
+      names.push(this.lastNames[at]);
+    }
     const details = this.detailsOf(record);
-    return { names, details: details.some(Boolean) ? readWords(this.lexicon, details.join(' ')) : NONE };
+    return { names, details: details.some(Boolean) ? readWords(this.lexicon, fold(details.join(' '))) : NONE };
   }
 
   /** A name's `lead` is its first word that is no number or descriptor; `pair` is that word glued to the next. */
   readName(text) {
-    const words = readWords(this.lexicon, text);
+    const words = readWords(this.lexicon, fold(text));
     let lead = 0;
     while (lead < words.length && !words[lead].naming) lead++;
     if (lead === words.length) lead = 0;
     const paired = lead + 1 < words.length && words[lead + 1].naming;
-    return { words, lead, pair: paired ? this.lexicon.addPair(words[lead], words[lead + 1]) : null };
+    return { text, words, lead, pair: paired ? this.lexicon.addPair(words[lead], words[lead + 1]) : null };
   }
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { emptyCatalogue } from '../catalogue/index.js';
+import { fold } from '../text/index.js';
 import { createSearch, isMatch, markedParts, SEARCH_MODES } from './index.js';
 import { Lexicon } from './lexicon.js';
 import { catalogueOf, changed, productOf } from './testing/catalogue.js';
@@ -19,7 +20,7 @@ const anyText = fc.oneof(fc.string({ unit: 'grapheme' }), from('ab 010.,*?؟أَ
 test('the quick reader finds the same words as the plain one', () => {
   const lexicon = new Lexicon();
   check(anyText, (text) => {
-    const words = readWords(lexicon, text);
+    const words = readWords(lexicon, fold(text));
     assert.deepEqual(
       words.map((each) => each.text),
       wordsOf(text).map(canonical),

@@ -32,19 +32,23 @@ export class SkeletonTree {
   /** Files a word where its sounds lead from `start`, and notes that `node` on it. */
   add(word, sounds, start = ROOT) {
     let node = start;
-    for (let at = 0; at < sounds.length && this.depths[node] < DEPTH; at++) {
+    let depth = this.depths[start];
+    let last = this.families[start];
+    for (let at = 0; at < sounds.length && depth < DEPTH; at++) {
       const family = FAMILY_OF[sounds[at]];
-      if (family < 0 || family === this.families[node]) continue;
-      node = this.children[node * WIDTH + family] || this.branch(node, family);
+      if (family < 0 || family === last) continue;
+      last = family;
+      depth++;
+      node = this.children[node * WIDTH + family] || this.branch(node, family, depth);
     }
     word.node = node;
     word.alike = this.lastWords[node];
     this.lastWords[node] = word;
   }
 
-  branch(parent, family) {
+  branch(parent, family, depth) {
     const node = this.lastWords.push(null) - 1;
-    this.depths.push(this.depths[parent] + 1);
+    this.depths.push(depth);
     this.families.push(family);
     if (node * WIDTH === this.children.length) {
       const wider = new Int32Array(2 * this.children.length);

@@ -1,4 +1,3 @@
-import { fold } from '../text/index.js';
 import { canonical, LETTERS, NUMBER } from './words.js';
 import { nextHash } from './wordTable.js';
 
@@ -15,9 +14,8 @@ for (let code = 0; code < 0x700; code++) {
 const ZERO = '0'.charCodeAt(0);
 const NUMBER_HERE = new RegExp(NUMBER, 'y');
 
-/** The lexicon's word for each of `wordsOf(written)`, which is added if it is new. */
-export function readWords(lexicon, written) {
-  const text = fold(written);
+/** The lexicon's word for each word of a folded text, which is added if it is new. */
+export function readWords(lexicon, text) {
   const { length } = text;
   const words = [];
   for (let start = 0, end = 0; start < length; start = end) {

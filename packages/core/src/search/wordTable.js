@@ -36,7 +36,7 @@ export class WordTable {
     if (++this.size * 2 > this.slots.length) {
       const { hashes, slots } = this;
       this.hashes = new Int32Array(slots.length * 2);
-      this.slots = new Array(slots.length * 2).fill(null);
+      this.slots = slots.concat(slots).fill(null);
       for (let at = 0; at < slots.length; at++) if (slots[at] !== null) this.place(slots[at], hashes[at]);
     }
     this.place(word, hash);

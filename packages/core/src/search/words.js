@@ -23,9 +23,9 @@ export const isLetter = (word) => word?.length === 1 && !isNumber(word);
  * vitamin K a match for `vitamin c`. `words` are a lexicon's.
  */
 export function isIncidental(words, at) {
-  const letterAt = (place) => isLetter(words[place]?.text);
-  if (letterAt(at) && !letterAt(at - 1) && !letterAt(at + 1)) return false;
-  return words.some((word, place) => word.number && place > 0 && place < at);
+  if (isLetter(words[at].text) && !isLetter(words[at - 1]?.text) && !isLetter(words[at + 1]?.text)) return false;
+  for (let place = 1; place < at; place++) if (words[place].number) return true;
+  return false;
 }
 
 /** `2.50` is 2.5, and both `50,000` and `50.000` are 50000. */
