@@ -9,11 +9,10 @@ export function linkIndex(table, keysOf) {
   const indexOf = oncePer((rows) => {
     const index = new Map();
     rows.forEach((record) => {
-      const keys = keysOf(record);
-      for (let at = 0; at < keys.length; at++) {
-        const linked = index.get(keys[at]);
+      for (const key of keysOf(record)) {
+        const linked = index.get(key);
         if (linked) linked.push(record);
-        else index.set(keys[at], [record]);
+        else index.set(key, [record]);
       }
     });
     return index;
