@@ -63,9 +63,10 @@ export function AnswerList({ question, rows, kindOf = () => 'row', heightOf, ren
     <FlatList
       ref={list}
       ListHeaderComponent={top}
-      data={whole ? [...rows.slice(screenful), FOOTER] : null}
+      // Never empty: a FlatList that starts so draws more only when the browser is idle, and not as it is scrolled.
+      data={whole ? [...rows.slice(screenful), FOOTER] : [FOOTER]}
       keyExtractor={(row, place) => String(place)}
-      renderItem={({ item }) => (item === FOOTER ? footer || null : renderRow(item))}
+      renderItem={({ item }) => (item === FOOTER ? (whole && footer) || null : renderRow(item))}
       initialNumToRender={BATCH}
       maxToRenderPerBatch={BATCH}
       windowSize={WINDOWS_KEPT}
