@@ -15,8 +15,6 @@ export class NameIndex {
   lexicon = new Lexicon();
   entries = new Map();
   rows = null;
-  /** Lists give a brand's strengths one after another, often under the very same name. */
-  lastNames = [];
   /** The entries of a list of current records. */
   entriesOf = null;
 
@@ -96,11 +94,7 @@ export class NameIndex {
   read(record) {
     const names = [];
     const texts = this.namesOf(record);
-    for (let at = 0; at < texts.length; at++) {
-      if (!texts[at]) continue;
-      if (this.lastNames[at]?.text !== texts[at]) this.lastNames[at] = this.readName(texts[at]);
-      names.push(this.lastNames[at]);
-    }
+    for (let at = 0; at < texts.length; at++) if (texts[at]) names.push(this.readName(texts[at]));
     const details = this.detailsOf(record);
     return { names, details: details.some(Boolean) ? readWords(this.lexicon, fold(details.join(' '))) : NONE };
   }
@@ -112,6 +106,6 @@ export class NameIndex {
     while (lead < words.length && !words[lead].naming) lead++;
     if (lead === words.length) lead = 0;
     const paired = lead + 1 < words.length && words[lead + 1].naming;
-    return { text, words, lead, pair: paired ? this.lexicon.addPair(words[lead], words[lead + 1]) : null };
+    return { words, lead, pair: paired ? this.lexicon.addPair(words[lead], words[lead + 1]) : null };
   }
 }

@@ -2,7 +2,7 @@ import { fold } from '../text/index.js';
 import { descriptorOf, isChatter } from './descriptors.js';
 import { isPattern } from './pattern.js';
 import { LEAD_FACTOR, WORTH } from './weights.js';
-import { canonical, isLetter, isNumber, LETTERS, NUMBER } from './words.js';
+import { canonical, isLetterAlone, isNumber, LETTERS, NUMBER } from './words.js';
 
 export const QUERY_LENGTH = { min: 2, max: 200 };
 /** Fewer letters than this are looked for only at the start of a word. */
@@ -57,7 +57,7 @@ function roleOf(words, at) {
 
 /** The D of `vitamin d`, but not the letters of `f.c.` or one that follows the strength. */
 const isLoneLetter = (words, at) =>
-  isLetter(words[at]) && !isLetter(words[at - 1]) && !isLetter(words[at + 1]) && !words.slice(0, at).some(isNumber);
+  isLetterAlone(words[at - 1], words[at], words[at + 1]) && !words.slice(0, at).some(isNumber);
 
 const createTerm = (text, at, words) => ({
   text,

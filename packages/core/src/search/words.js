@@ -18,12 +18,15 @@ export const isNumber = (word) => word.charCodeAt(0) >= 48 && word.charCodeAt(0)
 
 export const isLetter = (word) => word?.length === 1 && !isNumber(word);
 
+/** A single letter that is no part of an abbreviation such as `F.C.` */
+export const isLetterAlone = (before, word, after) => isLetter(word) && !isLetter(before) && !isLetter(after);
+
 /**
  * Past a name's first number, the C of `F.C.` or of `Chewable` says nothing of what the product is, and must not make
  * vitamin K a match for `vitamin c`. `words` are a lexicon's.
  */
 export function isIncidental(words, at) {
-  if (isLetter(words[at].text) && !isLetter(words[at - 1]?.text) && !isLetter(words[at + 1]?.text)) return false;
+  if (isLetterAlone(words[at - 1]?.text, words[at].text, words[at + 1]?.text)) return false;
   for (let place = 1; place < at; place++) if (words[place].number) return true;
   return false;
 }
