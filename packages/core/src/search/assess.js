@@ -1,6 +1,5 @@
 import { descriptorOf } from './descriptors.js';
 import { EXACT, PARTIAL, SIMILAR } from './hits.js';
-import { NONE } from './lists.js';
 import { measureOf } from './query.js';
 import { BONUS, FIT, PENALTY } from './weights.js';
 import { isIncidental } from './words.js';
@@ -96,7 +95,7 @@ export function createAssessor({ terms }, hitsOfTerms, initials = true) {
    * `found` and `spelt` hold the bits of the terms that fit at all, and that fit by their letters. A record that is
    * judged by linked `names` is narrowed by its `ownNames`.
    */
-  return function assess(record, { names, details }, ownNames = NONE) {
+  return function assess(record, { names, details }, ownNames = []) {
     gains.fill(0);
     matches.fill(SIMILAR);
     let best = null;

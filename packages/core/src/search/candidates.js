@@ -19,8 +19,9 @@ function tallyHits({ terms }, creditTerm) {
   return tally.entries;
 }
 
-function creditHits(credit, term, hits, mayAdmit = true) {
-  hits.forEach(({ fit, match }, { leads, others, narrows }) => {
+function creditHits(credit, { lexicon }, term, hits, mayAdmit = true) {
+  hits.forEach(({ fit, match }, word) => {
+    const { leads, others, narrows } = lexicon.uses.of(word);
     const gain = term.worth * fit;
     const spelt = match === SIMILAR ? 0 : term.bit;
     if (leads.length > 0) credit(leads, roughly(gain * term.leadFactor), spelt, mayAdmit && term.leadFactor > 1);
@@ -32,7 +33,7 @@ function creditHits(credit, term, hits, mayAdmit = true) {
 /** The best records of an index by their own names, as `{ record, score, found, spelt, match }`. */
 export function namedCandidates(index, query, reach, limit) {
   const hits = findHits(index.lexicon, query, reach);
-  const entries = tallyHits(query, (credit, term, at) => creditHits(credit, term, hits[at]));
+  const entries = tallyHits(query, (credit, term, at) => creditHits(credit, index, term, hits[at]));
   const assess = createAssessor(query, hits);
   return bestEntries(entries, query, limit + SPARE).map((entry) => assess(entry.record, index.wording(entry)));
 }
@@ -59,8 +60,8 @@ export function linkedCandidates(products, link, query, reach, limit) {
     const creditProducts = (linked, ...terms) => {
       for (const { record } of linked) credit(link.entriesOf(record.id), ...terms);
     };
-    creditHits(creditProducts, term, hits[at]);
-    creditHits(credit, term, ownHits[at], false);
+    creditHits(creditProducts, link.index, term, hits[at]);
+    creditHits(credit, products, term, ownHits[at], false);
   });
   for (const entry of entries) entry.rough -= roughly(PENALTY.otherSubstance * link.othersOf(entry.record));
 

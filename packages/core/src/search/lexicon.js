@@ -1,32 +1,13 @@
 import { descriptorOf } from './descriptors.js';
-import { appended, NONE } from './lists.js';
-import { SkeletonTree } from './skeletonTree.js';
+import { NumberLists } from './numberLists.js';
+import { Skeletons } from './skeletons.js';
 import { soundsOf } from './sounds.js';
+import { Uses } from './uses.js';
 import { WordBlocks } from './wordBlocks.js';
 import { isNumber } from './words.js';
-import { hashOf, WordTable } from './wordTable.js';
+import { hashOf, NO_WORD, WordTable } from './wordTable.js';
 
-/** A word stays in the lexicon after the last name that held it has gone. */
-export const isInUse = (word) => word.leads.length > 0 || word.others.length > 0 || word.narrows.length > 0;
-
-/** A word lists the entries whose names it `leads`, the `others` that hold it, and those whose details it `narrows`. */
-function createWord(text, number, descriptor, second) {
-  const naming = !number && descriptor === null;
-  return {
-    text,
-    number,
-    descriptor,
-    naming,
-    second,
-    node: 0,
-    alike: null,
-    sounds: null,
-    pairs: NONE,
-    leads: NONE,
-    others: NONE,
-    narrows: NONE,
-  };
-}
+const GOLDEN_RATIO = 0x9e3779b1 | 0;
 
 function soundsOfPair({ text, second }) {
   const sounds = soundsOf(text.slice(0, -second.text.length)).concat(soundsOf(second.text));
@@ -35,48 +16,96 @@ function soundsOfPair({ text, second }) {
 
 export const soundsOfWord = (word) => (word.sounds ??= word.second ? soundsOfPair(word) : soundsOf(word.text));
 
-/** The distinct words of one table, to be found by their letters or their sound. */
+/**
+ * The distinct words of one table, to be found by their letters or their sound. A word is only a number until a search
+ * meets it. It stays after the last name that held it has gone, but is no longer found.
+ */
 export class Lexicon {
   table = new WordTable();
-  blocks = new WordBlocks();
-  skeletons = new SkeletonTree();
+  blocks = new WordBlocks(this.table.texts);
+  skeletons = new Skeletons();
+  uses = new Uses();
+  /** For each word, whether it is neither a number nor a descriptor. */
+  naming = [false];
+  /** For each word, the pairs that it starts. */
+  pairs = new NumberLists();
+  met = new Map();
 
   /** `text` must be new. */
-  add(text, hash = hashOf(text)) {
-    const word = createWord(text, isNumber(text), descriptorOf(text), null);
-    this.table.add(word, hash);
-    if (!word.number) {
-      this.blocks.add(word);
-      this.skeletons.add(word, soundsOf(text));
+  add(text, hash) {
+    const id = this.table.add(text, hash, NO_WORD);
+    const number = isNumber(text);
+    this.naming.push(!number && descriptorOf(text) === null);
+    if (number) this.skeletons.addNumber();
+    else {
+      this.skeletons.addWord(text);
+      this.blocks.add(id);
     }
-    return word;
+    return id;
+  }
+
+  idOf(text) {
+    return this.table.find(text, hashOf(text), 0, text.length, NO_WORD);
+  }
+
+  /** Adds the word if it is new. */
+  idFor(text) {
+    return this.idOf(text) || this.add(text, hashOf(text));
   }
 
   /** Two words as one, for those who type `polytears`. */
-  addPair(first, second) {
-    for (let at = first.pairs.length - 1; at >= 0; at--) if (first.pairs[at].second === second) return first.pairs[at];
-    const pair = createWord(first.text + second.text, false, null, second);
-    first.pairs = appended(first.pairs, pair);
-    this.skeletons.add(pair, soundsOfWord(second), first.node);
-    return pair;
+  pairFor(first, second) {
+    const text = this.table.texts[first];
+    // With `second`, this hash tells the first word.
+    const hash = (Math.imul(first, GOLDEN_RATIO) + second) | 0;
+    const known = this.table.find(text, hash, 0, text.length, second);
+    if (known !== NO_WORD) return known;
+    const id = this.table.add(text, hash, second);
+    this.naming.push(true);
+    this.skeletons.addPair(first, second);
+    this.pairs.add(first, id);
+    return id;
+  }
+
+  /** The one object that stands for a word in searches. */
+  word(id) {
+    let word = this.met.get(id);
+    if (word !== undefined) return word;
+    const { texts, seconds } = this.table;
+    const second = seconds[id] === NO_WORD ? null : this.word(seconds[id]);
+    const text = second === null ? texts[id] : texts[id] + second.text;
+    const naming = this.naming[id];
+    const descriptor = naming ? null : descriptorOf(text);
+    word = { id, text, naming, number: !naming && descriptor === null, descriptor, second, sounds: null };
+    this.met.set(id, word);
+    return word;
   }
 
   get(text) {
-    const word = this.table.find(text);
-    return word !== null && isInUse(word) ? word : null;
+    const id = this.idOf(text);
+    return this.uses.has(id) ? this.word(id) : null;
   }
 
   /** The words that hold `part`, or only those that start with it. */
   holding(part, atStart) {
-    return this.blocks.holding(part, atStart).filter(isInUse);
+    return this.blocks
+      .holding(part, atStart)
+      .filter((id) => this.uses.has(id))
+      .map((id) => this.word(id));
+  }
+
+  /** The pairs that a word starts. */
+  pairsOf(first) {
+    const found = [];
+    this.pairs.forEach(first, (id) => this.uses.has(id) && found.push(this.word(id)));
+    return found;
   }
 
   /** The pairs that start with `text`, which runs over their seam. */
   pairsStarting(text) {
     const found = [];
     for (let seam = 1; seam < text.length; seam++) {
-      const pairs = this.table.find(text.slice(0, seam))?.pairs;
-      if (pairs) found.push(...pairs.filter((pair) => pair.text.startsWith(text) && isInUse(pair)));
+      for (const pair of this.pairsOf(this.idOf(text.slice(0, seam)))) if (pair.text.startsWith(text)) found.push(pair);
     }
     return found;
   }

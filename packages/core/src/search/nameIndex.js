@@ -1,14 +1,24 @@
 import { oncePer } from '../catalogue/index.js';
 import { fold } from '../text/index.js';
 import { Lexicon } from './lexicon.js';
-import { appended, NONE } from './lists.js';
+import { LEADS, NARROWS, OTHERS } from './uses.js';
 import { readWords } from './wordReader.js';
 import { isIncidental, isLetter } from './words.js';
+import { NO_WORD } from './wordTable.js';
 
 const RECORDS_PER_STEP = 50;
+const NONE = [];
 
 const sameTexts = (a, b) => a.length === b.length && a.every((text, at) => text === b[at]);
-const isCurrent = (entry) => entry.record !== null;
+
+class Entry {
+  constructor(record) {
+    this.record = record;
+    this.wording = null;
+    // A search's scratch space; see shortlist.js.
+    this.round = this.gain = this.rough = this.spelt = 0;
+  }
+}
 
 /** The names of one table's records, word by word. `detailsOf` gives further texts that narrow a search. */
 export class NameIndex {
@@ -17,6 +27,9 @@ export class NameIndex {
   rows = null;
   /** The entries of a list of current records. */
   entriesOf = null;
+  /** The numbers of the words that were read last. */
+  ids = [];
+  textOf = (id) => this.lexicon.table.texts[id];
 
   constructor(namesOf, detailsOf = () => NONE) {
     this.namesOf = namesOf;
@@ -41,10 +54,8 @@ export class NameIndex {
       if (!rows.has(entry.record.id)) this.retire(entry, stale);
       if (++count % RECORDS_PER_STEP === 0) yield;
     }
-    for (const word of stale) {
-      for (const list of ['leads', 'others', 'narrows']) word[list] = word[list].filter(isCurrent);
-      yield;
-    }
+    for (const word of stale) yield this.lexicon.uses.prune(word.id);
+    this.lexicon.uses.changed();
     this.rows = rows;
     this.entriesOf = oncePer((records) => records.map((record) => this.entries.get(record.id)));
   }
@@ -58,7 +69,7 @@ export class NameIndex {
   hasName(text) {
     const word = this.lexicon.get(text);
     const isWhole = ({ words }) => words.length === 1 && words[0] === word;
-    return word !== null && word.leads.some((entry) => this.wording(entry).names.some(isWhole));
+    return word !== null && this.lexicon.uses.of(word).leads.some((entry) => this.wording(entry).names.some(isWhole));
   }
 
   readsAlike(a, b) {
@@ -66,20 +77,24 @@ export class NameIndex {
   }
 
   file(record) {
-    // The last four fields are a search's scratch space; see shortlist.js.
-    const entry = { record, wording: null, round: 0, gain: 0, rough: 0, spelt: 0 };
-    const { names, details } = this.read(record);
+    const { ids, lexicon, textOf } = this;
+    const { lists } = lexicon.uses;
+    const { texts } = lexicon.table;
+    const entry = new Entry(record);
+    const use = lexicon.uses.enter(entry);
+    const names = this.namesOf(record);
     for (let index = 0; index < names.length; index++) {
-      const { words, lead, pair } = names[index];
-      for (let at = 0; at < words.length; at++) {
-        const word = words[at];
-        if (at <= lead) word.leads = appended(word.leads, entry);
-        else if (isLetter(word.text) && isIncidental(words, at)) word.narrows = appended(word.narrows, entry);
-        else word.others = appended(word.others, entry);
+      const count = this.readText(names[index]);
+      const lead = this.leadOf(count);
+      for (let at = 0; at < count; at++) {
+        const id = ids[at];
+        if (at <= lead) lists.add(id, use + LEADS);
+        else lists.add(id, use + (isLetter(texts[id]) && isIncidental(ids, at, textOf) ? NARROWS : OTHERS));
       }
-      if (pair !== null) pair.leads = appended(pair.leads, entry);
+      const pair = this.pairAt(lead, count);
+      if (pair !== NO_WORD) lists.add(pair, use + LEADS);
     }
-    for (let at = 0; at < details.length; at++) details[at].narrows = appended(details[at].narrows, entry);
+    for (let at = 0, count = this.readDetails(record); at < count; at++) lists.add(ids[at], use + NARROWS);
     this.entries.set(record.id, entry);
   }
 
@@ -88,24 +103,39 @@ export class NameIndex {
     for (const { words, pair } of names) for (const word of pair ? [pair, ...words] : words) stale.add(word);
     for (const word of details) stale.add(word);
     this.entries.delete(entry.record.id);
-    entry.record = null;
+    entry.record = entry.wording = null;
   }
 
   read(record) {
-    const names = [];
-    const texts = this.namesOf(record);
-    for (let at = 0; at < texts.length; at++) if (texts[at]) names.push(this.readName(texts[at]));
-    const details = this.detailsOf(record);
-    return { names, details: details.some(Boolean) ? readWords(this.lexicon, fold(details.join(' '))) : NONE };
+    const { ids, lexicon } = this;
+    const wordsRead = (count) => ids.slice(0, count).map((id) => lexicon.word(id));
+    const readName = (text) => {
+      const count = this.readText(text);
+      const lead = this.leadOf(count);
+      const pair = this.pairAt(lead, count);
+      return { words: wordsRead(count), lead, pair: pair === NO_WORD ? null : lexicon.word(pair) };
+    };
+    return { names: this.namesOf(record).filter(Boolean).map(readName), details: wordsRead(this.readDetails(record)) };
   }
 
-  /** A name's `lead` is its first word that is no number or descriptor; `pair` is that word glued to the next. */
-  readName(text) {
-    const words = readWords(this.lexicon, fold(text));
-    let lead = 0;
-    while (lead < words.length && !words[lead].naming) lead++;
-    if (lead === words.length) lead = 0;
-    const paired = lead + 1 < words.length && words[lead + 1].naming;
-    return { words, lead, pair: paired ? this.lexicon.addPair(words[lead], words[lead + 1]) : null };
+  readText(text) {
+    return text ? readWords(this.lexicon, fold(text), this.ids) : 0;
+  }
+
+  readDetails(record) {
+    const details = this.detailsOf(record);
+    return details.some(Boolean) ? this.readText(details.join(' ')) : 0;
+  }
+
+  /** A name's lead is its first word that is no number or descriptor. */
+  leadOf(count) {
+    for (let at = 0; at < count; at++) if (this.lexicon.naming[this.ids[at]]) return at;
+    return 0;
+  }
+
+  /** A name's pair is its lead glued to the next word. */
+  pairAt(lead, count) {
+    const { ids, lexicon } = this;
+    return lead + 1 < count && lexicon.naming[ids[lead + 1]] ? lexicon.pairFor(ids[lead], ids[lead + 1]) : NO_WORD;
   }
 }

@@ -23,5 +23,5 @@ export function wordsLike(lexicon, text) {
   const words = starters && parts[0].length + 1 >= longest.length ? starters() : lexicon.holding(longest, false);
   const single = words.filter(fits);
   if (single.length > 0 || !starters) return single;
-  return starters().flatMap((word) => word.pairs.filter(fits));
+  return starters().flatMap((word) => lexicon.pairsOf(word.id).filter(fits));
 }

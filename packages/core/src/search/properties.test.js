@@ -19,23 +19,29 @@ const anyText = fc.oneof(fc.string({ unit: 'grapheme' }), from('ab 010.,*?؟أَ
 
 test('the quick reader finds the same words as the plain one', () => {
   const lexicon = new Lexicon();
+  const ids = [];
   check(anyText, (text) => {
-    const words = readWords(lexicon, fold(text));
+    const count = readWords(lexicon, fold(text), ids);
+    const found = ids.slice(0, count);
+    const words = wordsOf(text).map(canonical);
     assert.deepEqual(
-      words.map((each) => each.text),
-      wordsOf(text).map(canonical),
+      found.map((id) => lexicon.word(id).text),
+      words,
     );
-    for (const each of words) assert.equal(lexicon.table.find(each.text), each);
+    assert.deepEqual(
+      found,
+      words.map((each) => lexicon.idOf(each)),
+    );
   });
 });
 
 test('a part is found in every word that holds it, however many words there are', () => {
   const texts = [...new Set(fc.sample(word, { seed: 1, numRuns: 3000 }))];
   const lexicon = new Lexicon();
-  readWords(lexicon, texts.join(' '));
+  readWords(lexicon, texts.join(' '), []);
   check(from('abdknosp', 1, 4), fc.boolean(), (part, atStart) =>
     assert.deepEqual(
-      lexicon.blocks.holding(part, atStart).map((each) => each.text),
+      lexicon.blocks.holding(part, atStart).map((id) => lexicon.word(id).text),
       texts.filter((text) => (atStart ? text.startsWith(part) : text.includes(part))),
     ),
   );

@@ -1,6 +1,6 @@
 import Fuse from 'fuse.js/basic';
 import { hasArabic } from '../text/index.js';
-import { isInUse, soundsOfWord } from './lexicon.js';
+import { soundsOfWord } from './lexicon.js';
 import { SLIP, soundDistance } from './soundDistance.js';
 import { soundsOf } from './sounds.js';
 import { FIT } from './weights.js';
@@ -27,8 +27,10 @@ export function wordsSounding(lexicon, text, thorough) {
   const costs = new Map();
   let limit = sounds.length * SLIP * TOLERANCE;
   let best = Infinity;
-  const compare = (word) => {
-    if (costs.has(word) || !isInUse(word)) return;
+  const compare = (id) => {
+    if (!lexicon.uses.has(id)) return;
+    const word = lexicon.word(id);
+    if (costs.has(word)) return;
     const cost = soundDistance(sounds, soundsOfWord(word), limit, thorough);
     costs.set(word, cost);
     best = Math.min(best, cost);
@@ -41,10 +43,8 @@ export function wordsSounding(lexicon, text, thorough) {
   costs.forEach((cost, word) => {
     if (cost > limit) return;
     const loss = (FIT.soundLoss * cost) / (SLIP * sounds.length) + (word.second ? FIT.pairLoss : 0);
-    found.push({
-      word,
-      fit: FIT.sameSound - loss + FIT.familiarity * Math.min(MOST_DOUBLINGS, Math.log2(word.leads.length || 1)),
-    });
+    const doublings = Math.min(MOST_DOUBLINGS, Math.log2(lexicon.uses.of(word).leads.length || 1));
+    found.push({ word, fit: FIT.sameSound - loss + FIT.familiarity * doublings });
   });
   return found;
 }
@@ -53,10 +53,10 @@ export function wordsSounding(lexicon, text, thorough) {
 export function wordsApproximating(lexicon, text) {
   if (text.length <= SHORTEST) return [];
   const lengthGap = (word) => Math.abs(word.text.length - text.length);
-  const { words } = lexicon.blocks;
-  const pool = words.length <= FUSE.shortlist ? words : lexicon.holding(text.slice(0, 2), true);
-  const shortlist = pool
-    .filter((word) => word.naming && isInUse(word))
+  const opening = lexicon.blocks.ids.length <= FUSE.shortlist ? '' : text.slice(0, 2);
+  const shortlist = lexicon
+    .holding(opening, true)
+    .filter((word) => word.naming)
     .sort((a, b) => lengthGap(a) - lengthGap(b) || (a.text < b.text ? -1 : 1))
     .slice(0, FUSE.shortlist);
   return new Fuse(shortlist, { ...FUSE.options, includeScore: true })

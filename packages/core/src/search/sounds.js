@@ -1,3 +1,5 @@
+import { LETTER_CODES } from './words.js';
+
 /**
  * Both scripts are spelt out in one alphabet of sounds, so that بنادول and Panadol can be compared.
  * Capitals are sounds with no Latin letter of their own:
@@ -23,44 +25,63 @@ const SPELLINGS = [
 
 export const codesOf = (sounds) => [...sounds].map((sound) => ALPHABET.indexOf(sound));
 
-const RULES_BY_LETTER = new Array(0x700).fill(null);
-for (const [pattern, sounds] of SPELLINGS.flatMap((line) => line.split(' ')).map((rule) => rule.split(':'))) {
+/** A `plain` rule has one letter and no condition. Any other names the `next` rule to try. */
+function ruleOf(pattern, sounds, next) {
   const letters = pattern.replace(/[$^]/, '');
-  (RULES_BY_LETTER[letters.charCodeAt(0)] ??= []).push({
-    letters,
+  return {
+    plain: pattern.length === 1,
+    codes: codesOf(sounds),
+    length: letters.length,
     second: letters.length > 1 ? letters.charCodeAt(1) : 0,
+    next,
+    letters,
     opening: pattern.startsWith('^'),
     closing: pattern.endsWith('$'),
-    codes: codesOf(sounds),
-  });
+  };
+}
+
+const SILENT = ruleOf(' ', '', null);
+const FIRST_RULES = new Array(LETTER_CODES).fill(SILENT);
+for (const spelling of SPELLINGS.join(' ').split(' ').reverse()) {
+  const letter = spelling.replace('^', '').charCodeAt(0);
+  FIRST_RULES[letter] = ruleOf(...spelling.split(':'), FIRST_RULES[letter]);
 }
 
 /** A letter that stands alone is read by its name: Vitamin C is فيتامين سي. */
 const LETTER_NAMES = new Map(
   'ey bi si di i ef ji eC ay jey key el em en o bi kyu ar es ti yu vi dabelyu eks way zed'
     .split(' ')
-    .map((name, at) => ['abcdefghijklmnopqrstuvwxyz'[at], name]),
+    .map((name, at) => ['abcdefghijklmnopqrstuvwxyz'[at], codesOf(name)]),
 );
+
+const fits = ({ letters, opening, closing }, word, at) =>
+  (!opening || at === 0) && (!closing || at === word.length - 1) && word.startsWith(letters, at);
+
+/** Writes a folded word's sounds into `sounds`, and returns how many there are. */
+export function readSounds(word, sounds) {
+  const { length } = word;
+  if (length === 1 && LETTER_NAMES.has(word)) {
+    const name = LETTER_NAMES.get(word);
+    Object.assign(sounds, name);
+    return name.length;
+  }
+  let count = 0;
+  for (let at = 0, last = -1; at < length;) {
+    let rule = FIRST_RULES[word.charCodeAt(at)];
+    if (!rule.plain) {
+      const second = at + 1 < length ? word.charCodeAt(at + 1) : 0;
+      while (!rule.plain && !((rule.second === second || rule.second === 0) && fits(rule, word, at))) rule = rule.next;
+    }
+    const { codes } = rule;
+    for (let i = 0; i < codes.length; i++) if (codes[i] !== last) sounds[count++] = last = codes[i];
+    at += rule.length;
+  }
+  return count;
+}
 
 /** A folded word's sounds, as places in ALPHABET. A repeated sound counts once. */
 export function soundsOf(word) {
-  if (word.length === 1 && LETTER_NAMES.has(word)) return codesOf(LETTER_NAMES.get(word));
   const sounds = [];
-  let last = -1;
-  for (let at = 0; at < word.length; at++) {
-    const rules = RULES_BY_LETTER[word.charCodeAt(at)];
-    for (let index = 0; rules && index < rules.length; index++) {
-      const { letters, second, opening, closing, codes } = rules[index];
-      if ((opening && at > 0) || (closing && at < word.length - 1)) continue;
-      if (
-        second !== 0 &&
-        (at + 1 === word.length || second !== word.charCodeAt(at + 1) || !word.startsWith(letters, at))
-      )
-        continue;
-      for (let i = 0; i < codes.length; i++) if (codes[i] !== last) sounds.push((last = codes[i]));
-      at += letters.length - 1;
-      break;
-    }
-  }
+  readSounds(word, sounds);
   return sounds;
 }

@@ -18,15 +18,20 @@ function slotsOf(text, atStart) {
  * that a search reads only a few blocks. That costs a fraction of what a full trigram index does to build.
  */
 export class WordBlocks {
-  words = [];
+  ids = [];
   shelves = [];
 
-  add(word) {
-    const place = (this.words.push(word) - 1) % SHELF_SIZE;
+  /** `texts` are the words' by their numbers. */
+  constructor(texts) {
+    this.texts = texts;
+  }
+
+  add(id) {
+    const place = (this.ids.push(id) - 1) % SHELF_SIZE;
     if (place === 0) this.shelves.push(new Int32Array(SLOTS));
     const shelf = this.shelves[this.shelves.length - 1];
-    const block = 1 << Math.floor(place / BLOCK_SIZE);
-    const { text } = word;
+    const block = 1 << (place / BLOCK_SIZE);
+    const text = this.texts[id];
     for (let at = 1, a = START, b = text.charCodeAt(0); at < text.length; at++) {
       const c = text.charCodeAt(at);
       shelf[slotOf(a, b, c)] |= block;
@@ -35,17 +40,18 @@ export class WordBlocks {
     }
   }
 
-  /** The words that hold `part`, or only those that start with it. */
+  /** The numbers of the words that hold `part`, or only those that start with it. */
   holding(part, atStart) {
     const slots = slotsOf(part, atStart);
-    const { words } = this;
+    const { ids, texts } = this;
     const found = [];
     this.shelves.forEach((shelf, index) => {
       let blocks = slots.reduce((held, slot) => held & shelf[slot], ~0);
       for (let start = index * SHELF_SIZE; blocks !== 0; start += BLOCK_SIZE, blocks >>>= 1) {
         if ((blocks & 1) === 0) continue;
-        for (let at = start, end = Math.min(start + BLOCK_SIZE, words.length); at < end; at++) {
-          if (atStart ? words[at].text.startsWith(part) : words[at].text.includes(part)) found.push(words[at]);
+        for (let at = start, end = Math.min(start + BLOCK_SIZE, ids.length); at < end; at++) {
+          const text = texts[ids[at]];
+          if (atStart ? text.startsWith(part) : text.includes(part)) found.push(ids[at]);
         }
       }
     });

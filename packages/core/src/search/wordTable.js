@@ -1,51 +1,63 @@
-const GOLDEN_RATIO = 0x9e3779b1;
+/** Words are numbered from 1. */
+export const NO_WORD = 0;
 
-export const nextHash = (hash, code) => (hash * 31 + code) | 0;
+/** Above the code of every letter, so that no two words of one or two letters share a hash. */
+export const HASH_FACTOR = 2053;
+const TOLD_BY_HASH = 2;
 
 export function hashOf(text) {
   let hash = 0;
-  for (let at = 0; at < text.length; at++) hash = nextHash(hash, text.charCodeAt(at));
+  for (let at = 0; at < text.length; at++) hash = (hash * HASH_FACTOR + text.charCodeAt(at)) | 0;
   return hash;
 }
 
+const firstSlot = (hash, lastSlot) => ((hash ^ (hash >> 15)) << 1) & lastSlot;
+
 /**
- * Words by their text. Unlike a Map, it finds a word that still stands inside a longer text, and most of a catalogue's
- * words are repeats (`500`, `mg`) that need never be cut out.
+ * Numbers the distinct words, and the pairs of a word and a `second` one. Unlike a Map, it finds a word that still
+ * stands inside a longer text, and most of a catalogue's words are repeats (`500`, `mg`) that need never be cut out.
  */
 export class WordTable {
-  size = 0;
-  hashes = new Int32Array(16);
-  slots = new Array(16).fill(null);
+  /** By number. A pair has the text of its first word. */
+  texts = [null];
+  seconds = [NO_WORD];
+  /** Each slot is a hash, followed by its word's number. */
+  slots = new Int32Array(16);
+  lastSlot = 14;
 
-  firstSlot(hash) {
-    return Math.imul(hash, GOLDEN_RATIO) >>> (Math.clz32(this.slots.length) + 1);
-  }
-
-  /** The word that `text` holds from `start` to `end`, or null. */
-  find(text, hash = hashOf(text), start = 0, end = text.length) {
-    const { hashes, slots } = this;
-    for (let at = this.firstSlot(hash); slots[at] !== null; at = (at + 1) & (slots.length - 1)) {
-      if (hashes[at] !== hash) continue;
-      const listed = slots[at].text;
-      if (listed.length === end - start && text.startsWith(listed, start)) return slots[at];
+  /** The number of the word that `text` holds from `start` to `end`, or NO_WORD. */
+  find(text, hash, start, end, second) {
+    const { slots, lastSlot } = this;
+    for (let at = firstSlot(hash, lastSlot); ; at = (at + 2) & lastSlot) {
+      const id = slots[at + 1];
+      if (id === NO_WORD) return NO_WORD;
+      if (slots[at] !== hash || this.seconds[id] !== second) continue;
+      const listed = this.texts[id];
+      const length = end - start;
+      if (listed.length === length && (length <= TOLD_BY_HASH || text.startsWith(listed, start))) return id;
     }
-    return null;
   }
 
-  add(word, hash) {
-    if (++this.size * 2 > this.slots.length) {
-      const { hashes, slots } = this;
-      this.hashes = new Int32Array(slots.length * 2);
-      this.slots = slots.concat(slots).fill(null);
-      for (let at = 0; at < slots.length; at++) if (slots[at] !== null) this.place(slots[at], hashes[at]);
-    }
-    this.place(word, hash);
+  add(text, hash, second) {
+    const id = this.texts.push(text) - 1;
+    this.seconds.push(second);
+    if (id * 4 > this.lastSlot) this.grow();
+    this.place(id, hash);
+    return id;
   }
 
-  place(word, hash) {
-    let at = this.firstSlot(hash);
-    while (this.slots[at] !== null) at = (at + 1) & (this.slots.length - 1);
-    this.hashes[at] = hash;
-    this.slots[at] = word;
+  grow() {
+    const { slots, lastSlot } = this;
+    this.slots = new Int32Array(2 * slots.length);
+    this.lastSlot = 2 * slots.length - 2;
+    for (let at = 0; at <= lastSlot; at += 2) if (slots[at + 1] !== NO_WORD) this.place(slots[at + 1], slots[at]);
+  }
+
+  place(id, hash) {
+    const { slots, lastSlot } = this;
+    let at = firstSlot(hash, lastSlot);
+    while (slots[at + 1] !== NO_WORD) at = (at + 2) & lastSlot;
+    slots[at] = hash;
+    slots[at + 1] = id;
   }
 }

@@ -1,6 +1,8 @@
 import { fold } from '../text/index.js';
 
 export const LETTERS = 'a-z\\u00c0-\\u024f\\u0370-\\u04ff\\u0621-\\u064a\\u066e-\\u06d3';
+/** The code of every letter that a word may hold is below this. */
+export const LETTER_CODES = 0x700;
 export const NUMBER = '[1-9]\\d{0,2}(?:[.,]\\d00)?(?:[.,]000)+(?!\\d)|\\d+(?:\\.\\d+)?';
 
 const WORD = new RegExp(`${NUMBER}|[${LETTERS}]+`, 'g');
@@ -23,11 +25,11 @@ export const isLetterAlone = (before, word, after) => isLetter(word) && !isLette
 
 /**
  * Past a name's first number, the C of `F.C.` or of `Chewable` says nothing of what the product is, and must not make
- * vitamin K a match for `vitamin c`. `words` are a lexicon's.
+ * vitamin K a match for `vitamin c`.
  */
-export function isIncidental(words, at) {
-  if (isLetterAlone(words[at - 1]?.text, words[at].text, words[at + 1]?.text)) return false;
-  for (let place = 1; place < at; place++) if (words[place].number) return true;
+export function isIncidental(words, at, textOf = (word) => word?.text) {
+  if (isLetterAlone(textOf(words[at - 1]), textOf(words[at]), textOf(words[at + 1]))) return false;
+  for (let place = 1; place < at; place++) if (isNumber(textOf(words[place]))) return true;
   return false;
 }
 

@@ -1,6 +1,7 @@
 const NOT_ASCII = /[^ -~]/;
 // Text of printable ASCII and the standard Arabic letters alone is spared `normalize`, which is slow on phones.
 const NEEDS_NORMALIZING = /[^ -~\u0621-\u063a\u0641-\u064a]/;
+const NOT_YET_FOLDED = /[^ -@[-~\u0627\u0628\u062a-\u063a\u0641-\u0648\u064a]/;
 const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 // Accents, Arabic vowel marks, the hamza that NFKD splits off its seat, and tatweel.
 // eslint-disable-next-line no-misleading-character-class -- the marks are matched one by one on purpose
@@ -42,12 +43,12 @@ export const latinDigits = (text) =>
 /** Text as written, without direction marks and stray spaces. */
 export const tidy = (text) => text.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
 
-const withoutVariants = (text) =>
-  text.search(ANY_LETTER_VARIANT) < 0 ? text : text.replace(ANY_LETTER_VARIANT, (letter) => LETTER_VARIANTS[letter]);
+const withoutVariants = (text) => text.replace(ANY_LETTER_VARIANT, (letter) => LETTER_VARIANTS[letter]);
 
 /** The form in which two spellings of one text are equal. Punctuation stays. */
 export function fold(text) {
   if (!NOT_ASCII.test(text)) return text.toLowerCase();
+  if (!NOT_YET_FOLDED.test(text)) return text;
   if (NEEDS_NORMALIZING.test(text)) {
     return withoutVariants(latinDigits(text.normalize('NFKD').replace(MARKS, '').replace(INVISIBLE, ''))).toLowerCase();
   }
