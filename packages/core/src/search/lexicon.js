@@ -29,13 +29,19 @@ export class Lexicon {
   naming = [false];
   /** For each word, the pairs that it starts. */
   pairs = new NumberLists();
-  met = new Map();
+  /** For each word, its object once a search has met it. */
+  met = [null];
+
+  enter(text, hash, second, naming) {
+    this.naming.push(naming);
+    this.met.push(null);
+    return this.table.add(text, hash, second);
+  }
 
   /** `text` must be new. */
   add(text, hash) {
-    const id = this.table.add(text, hash, NO_WORD);
     const number = isNumber(text);
-    this.naming.push(!number && descriptorOf(text) === null);
+    const id = this.enter(text, hash, NO_WORD, !number && descriptorOf(text) === null);
     if (number) this.skeletons.addNumber();
     else {
       this.skeletons.addWord(text);
@@ -60,8 +66,7 @@ export class Lexicon {
     const hash = (Math.imul(first, GOLDEN_RATIO) + second) | 0;
     const known = this.table.find(text, hash, 0, text.length, second);
     if (known !== NO_WORD) return known;
-    const id = this.table.add(text, hash, second);
-    this.naming.push(true);
+    const id = this.enter(text, hash, second, true);
     this.skeletons.addPair(first, second);
     this.pairs.add(first, id);
     return id;
@@ -69,16 +74,16 @@ export class Lexicon {
 
   /** The one object that stands for a word in searches. */
   word(id) {
-    let word = this.met.get(id);
-    if (word !== undefined) return word;
+    return this.met[id] ?? (this.met[id] = this.describe(id));
+  }
+
+  describe(id) {
     const { texts, seconds } = this.table;
     const second = seconds[id] === NO_WORD ? null : this.word(seconds[id]);
     const text = second === null ? texts[id] : texts[id] + second.text;
     const naming = this.naming[id];
     const descriptor = naming ? null : descriptorOf(text);
-    word = { id, text, naming, number: !naming && descriptor === null, descriptor, second, sounds: null };
-    this.met.set(id, word);
-    return word;
+    return { id, text, naming, number: !naming && descriptor === null, descriptor, second, sounds: null, uses: null };
   }
 
   get(text) {

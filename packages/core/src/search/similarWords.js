@@ -30,8 +30,8 @@ export function wordsSounding(lexicon, text, thorough) {
   const compare = (id) => {
     if (!lexicon.uses.has(id)) return;
     const word = lexicon.word(id);
-    if (costs.has(word)) return;
     const cost = soundDistance(sounds, soundsOfWord(word), limit, thorough);
+    if (cost > limit) return;
     costs.set(word, cost);
     best = Math.min(best, cost);
     limit = Math.min(limit, best + MARGIN);
