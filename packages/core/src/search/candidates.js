@@ -5,6 +5,7 @@ import { PENALTY } from './weights.js';
 
 /** Judged beyond the number asked for, since the rough order is only nearly the final one. */
 const SPARE = 25;
+const NO_WORDING = { names: [], details: [] };
 
 /** Naming terms go first, because the others only add to the entries that those brought in. */
 function tallyHits({ terms }, creditTerm) {
@@ -67,9 +68,11 @@ export function linkedCandidates(products, link, query, reach, limit) {
 
   const allHits = hits.map((linked, at) => (ownHits[at].size === 0 ? linked : new Map([...linked, ...ownHits[at]])));
   const assess = createAssessor(query, allHits, !endsAName(link.index.lexicon, query));
+  // A lone name is never looked for among the products' own words, which then need not be read.
+  const narrowed = query.terms.length > 1 || query.terms[0].number;
   return bestEntries(entries, query, limit + SPARE).map((entry) => {
     const linked = link.idsOf(entry.record).flatMap((id) => link.index.entries.get(id) ?? []);
-    const own = products.wording(entry);
+    const own = narrowed ? products.wording(entry) : NO_WORDING;
     const names = linked.flatMap((each) => link.index.wording(each).names);
     const verdict = assess(entry.record, { names, details: own.details }, own.names);
     verdict.score -= PENALTY.linked + PENALTY.otherSubstance * link.othersOf(entry.record);

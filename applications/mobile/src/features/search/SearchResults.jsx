@@ -11,7 +11,7 @@ import { streamOf, useSearch } from './useSearch';
 const FIRST_RESULTS = 30;
 const LISTS = { name: 'scientific-names', product: 'products' };
 
-export const SearchResults = memo(function SearchResults({ text, mode }) {
+export const SearchResults = memo(function SearchResults({ text, mode, hidden }) {
   const t = useT();
   const subject = `${mode} ${text}`;
   const [extended, setExtended] = useState(null);
@@ -40,6 +40,7 @@ export const SearchResults = memo(function SearchResults({ text, mode }) {
     <MarkedQuery value={text}>
       <AnswerList
         question={subject}
+        hidden={hidden}
         rows={rows}
         kindOf={({ kind }) => kind}
         heightOf={heightOf}

@@ -77,7 +77,7 @@ function Answer() {
       <Pane shown={!searching}>
         <SearchStart />
       </Pane>
-      <Pane shown={searching}>{last && <SearchResults {...last} />}</Pane>
+      <Pane shown={searching}>{last && <SearchResults {...last} hidden={!searching} />}</Pane>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { Fragment, useLayoutEffect, useRef } from 'react';
+import { createContext, Fragment, use, useLayoutEffect, useMemo, useRef } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 import { View } from './elements';
 import { useListBehaviour } from './useListBehaviour';
@@ -12,6 +12,8 @@ const BATCH = 6;
 const WINDOWS_KEPT = 5;
 // As a row, the footer waits for its turn. FlatList's own would show below each batch.
 const FOOTER = {};
+// Never empty: a FlatList that starts so draws more only when the browser is idle, and not as it is scrolled.
+const ONLY_FOOTER = [FOOTER];
 
 function countFilling(room, rows, heightOf) {
   let count = 0;
@@ -29,17 +31,37 @@ function reusing(rows, kindOf, renderRow) {
   });
 }
 
+// The list gets its content by this way round, so that a key redraws the rows and not FlatList's own many layers.
+const Content = createContext(null);
+const Top = () => use(Content).top;
+const Bottom = () => use(Content).bottom;
+const Item = ({ item }) => use(Content).draw(item);
+const renderItem = ({ item }) => <Item item={item} />;
+const keyOf = (row, place) => String(place);
+
 /**
  * For rows that each key or press replaces. A new `question` goes back to the top and draws one screenful, by the
  * likely `heightOf` each row. The rest follows at a scroll or a pause. FlashList would first lay out every row.
+ * A `hidden` list keeps only its screenful, so that the next question need not clear the rest away.
  */
-export function AnswerList({ question, rows, kindOf = () => 'row', heightOf, renderRow, header, footer, onRefresh }) {
+export function AnswerList({
+  question,
+  rows,
+  kindOf = () => 'row',
+  heightOf,
+  renderRow,
+  header,
+  footer,
+  hidden,
+  onRefresh,
+}) {
   const list = useRef(null);
   const offset = useRef(0);
   const shownHeight = useRef(0);
   const room = useWindowDimensions().height - FRAME_HEIGHT;
   const screenful = countFilling(room, rows, heightOf);
-  const [settled, settle] = useSettled(question, PAUSE_MS);
+  const [paused, settle] = useSettled(question, PAUSE_MS);
+  const settled = paused && !hidden;
   const whole = settled || screenful === rows.length;
 
   useLayoutEffect(() => {
@@ -47,36 +69,46 @@ export function AnswerList({ question, rows, kindOf = () => 'row', heightOf, ren
     if (offset.current > 0) list.current.scrollToOffset({ offset: 0, animated: false });
   }, [question]);
 
-  function onScroll({ nativeEvent }) {
-    offset.current = nativeEvent.contentOffset.y;
-    if (offset.current > 0) settle();
-  }
-
-  // The screenful stands in the list's header, where no row is measured.
-  const top = (
-    <>
-      {header}
-      {reusing(rows.slice(0, screenful), kindOf, renderRow)}
-    </>
-  );
-  return (
-    <FlatList
-      ref={list}
-      ListHeaderComponent={top}
-      // Never empty: a FlatList that starts so draws more only when the browser is idle, and not as it is scrolled.
-      data={whole ? [...rows.slice(screenful), FOOTER] : [FOOTER]}
-      keyExtractor={(row, place) => String(place)}
-      renderItem={({ item }) => (item === FOOTER ? (whole && footer) || null : renderRow(item))}
-      initialNumToRender={BATCH}
-      maxToRenderPerBatch={BATCH}
-      windowSize={WINDOWS_KEPT}
-      onScroll={onScroll}
-      onLayout={({ nativeEvent }) => (shownHeight.current = nativeEvent.layout.height)}
+  const handlers = useMemo(
+    () => ({
+      onScroll({ nativeEvent }) {
+        offset.current = nativeEvent.contentOffset.y;
+        if (offset.current > 0) settle();
+      },
+      onLayout: ({ nativeEvent }) => (shownHeight.current = nativeEvent.layout.height),
       // The rows may turn out lower than was likely.
-      onContentSizeChange={(width, height) => height > 0 && height - room < shownHeight.current && settle()}
-      // Room to scroll into.
-      ListFooterComponent={whole ? null : <View style={{ height: room }} />}
-      {...useListBehaviour(onRefresh)}
-    />
+      onContentSizeChange: (width, height) => height > 0 && height - room < shownHeight.current && settle(),
+    }),
+    [room, settle],
+  );
+
+  const content = {
+    // The screenful stands in the list's header, where no row is measured.
+    top: (
+      <>
+        {header}
+        {reusing(rows.slice(0, screenful), kindOf, renderRow)}
+      </>
+    ),
+    draw: (item) => (item === FOOTER ? (whole && footer) || null : renderRow(item)),
+    // Room to scroll into.
+    bottom: whole ? null : <View style={{ height: room }} />,
+  };
+  return (
+    <Content value={content}>
+      <FlatList
+        ref={list}
+        ListHeaderComponent={Top}
+        data={settled && screenful < rows.length ? [...rows.slice(screenful), FOOTER] : ONLY_FOOTER}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        initialNumToRender={BATCH}
+        maxToRenderPerBatch={BATCH}
+        windowSize={WINDOWS_KEPT}
+        ListFooterComponent={Bottom}
+        {...handlers}
+        {...useListBehaviour(onRefresh)}
+      />
+    </Content>
   );
 }

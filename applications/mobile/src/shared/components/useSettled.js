@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 const NOTHING = Symbol('nothing');
 
@@ -19,5 +19,9 @@ export function useSettled(subject, milliseconds = 0) {
       clearTimeout(timer);
     };
   }, [subject, milliseconds]);
-  return [settled === subject, () => setSettled(subject)];
+  const shown = useRef(subject);
+  useLayoutEffect(() => {
+    shown.current = subject;
+  }, [subject]);
+  return [settled === subject, useCallback(() => setSettled(shown.current), [])];
 }
