@@ -15,12 +15,17 @@ function adjacentAmounts(parts) {
 
 const VITAMIN = /^vit(?:amin)?s?\b\W*([a-k])/i;
 const VITAMIN_CODE = /^(?:([a-ek])\d{0,2}|\d{1,2})(?=$| +\d)/i;
+/** Codes that are vitamins even where the word is never said, unless they continue a name such as "polymyxin B1". */
+const CODE_ALONE = /^(?:b(?:12|[1-35-79])|d[23]|k[12])(?=$| +\d)/i;
+const continues = (part, before = '') => new RegExp(`\\s${part[0]}\\d$`, 'i').test(before);
+const MAY_HOLD_VITAMINS = /vit|\b[bdk]\d/i;
 
 /** "Vitamin B1 + B6 + 12" says "vitamin" once for all. */
 function withVitaminsNamed(parts) {
   let letter;
-  return parts.map((part) => {
-    const code = letter && VITAMIN_CODE.exec(part);
+  return parts.map((part, at) => {
+    const alone = CODE_ALONE.test(part) && !continues(part, parts[at - 1]);
+    const code = (letter || alone) && VITAMIN_CODE.exec(part);
     if (code && (code[1] || /b/i.test(letter))) {
       letter = code[1] ?? letter;
       return `Vitamin ${code[1] ? '' : letter}${part}`;
@@ -36,7 +41,7 @@ const columnOf = (substances, field) =>
 /** The distinct substances of an ingredients cell. */
 export function readIngredients(written, readSubstance) {
   const text = latinDigits(written);
-  const parts = /vit/i.test(text) ? withVitaminsNamed(splitIngredients(text)) : splitIngredients(text);
+  const parts = MAY_HOLD_VITAMINS.test(text) ? withVitaminsNamed(splitIngredients(text)) : splitIngredients(text);
   const substances = [];
   // Two salts of one substance have two amounts, and only one place for them.
   let repeats = false;

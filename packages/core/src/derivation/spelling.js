@@ -12,7 +12,7 @@ const ABBREVIATIONS = wordTable({
   aluminium: 'aluminum',
   extract: 'ext',
 });
-const VITAMIN = /\b(?:vit|vitamins) ?(?=(?:[acdek]|[bdk]\d+)$)/;
+const VITAMIN = /\b(?:vit|vitamins) ?(?=(?:[acdek]|[bdk]\d+)\s*$)/;
 /** "K" is potassium only after these: elsewhere it is a vitamin or part of a name. */
 const POTASSIUM = /(?<=diclofenac|losartan|clavulanate)[ -]k$/;
 const NEEDS_RESPELLING = /\.|sulph|vit|k$/;

@@ -74,12 +74,15 @@ test('ingredients split at their joints, never inside brackets or numbers', () =
   assert.deepEqual(splitIngredients('Amoxicillin/Clavulanate 5 mg/ml'), ['Amoxicillin', 'Clavulanate 5 mg/ml']);
   assert.deepEqual(splitIngredients('باراسيتامول وكافيين'), ['باراسيتامول', 'كافيين']);
   assert.deepEqual(splitIngredients('صوديوم وارفارين'), ['صوديوم وارفارين']);
+  assert.deepEqual(splitIngredients('Interferon alfa - 2a - Ribavirin'), ['Interferon alfa - 2a', 'Ribavirin']);
 });
 
 test('"vitamin" is said once for a run of them', () => {
   const namesIn = (text) => readProduct(writtenOf(`A | ${text}`), read).substances.map(({ nameEn }) => nameEn);
   assert.deepEqual(namesIn('Vit. B1 + B6 + 12 + C'), ['Thiamine', 'Pyridoxine', 'Vitamin B12', 'Ascorbic acid']);
   assert.deepEqual(namesIn('Serogroup A, C'), ['Serogroup A', 'C']);
+  assert.deepEqual(namesIn('Zinc + B6 25 mg + VitB1 4 mg + D3'), ['Zinc', 'Pyridoxine', 'Thiamine', 'Colecalciferol']);
+  assert.deepEqual(namesIn('Sabamyxin B1 + B2'), ['Sabamyxin B1', 'B2']);
 });
 
 test("a list's Arabic name is taken only where the substance stands alone", () => {
