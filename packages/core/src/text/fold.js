@@ -1,6 +1,7 @@
 const NOT_ASCII = /[^ -~]/;
 // Text of printable ASCII and the standard Arabic letters alone is spared `normalize`, which is slow on phones.
 const NEEDS_NORMALIZING = /[^ -~\u0621-\u063a\u0641-\u064a]/;
+// Anything but the characters that folding leaves as they are, of which most Arabic names consist.
 const NOT_YET_FOLDED = /[^ -@[-~\u0627\u0628\u062a-\u063a\u0641-\u0648\u064a]/;
 const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 // Accents, Arabic vowel marks, the hamza that NFKD splits off its seat, and tatweel.

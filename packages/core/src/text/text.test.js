@@ -17,6 +17,15 @@ test('spellings that read alike fold alike', () => {
   for (const [written, typed] of pairs) assert.equal(fold(written), fold(typed));
 });
 
+test('text that needs no normalizing folds as it would beside a letter that does', () => {
+  const codes = fc.oneof(fc.integer({ min: 0x20, max: 0x7e }), fc.integer({ min: 0x621, max: 0x64a }));
+  const foldsAlike = fc.property(fc.array(codes, { maxLength: 4 }), (each) => {
+    const text = String.fromCharCode(...each);
+    assert.equal(`${fold(text)} e`, fold(`${text} é`));
+  });
+  fc.assert(foldsAlike, { seed: 1, numRuns: 2000 });
+});
+
 test('names that differ in case, punctuation or spacing share a key', () => {
   assert.equal(nameKey('Saba-Pharma Co.'), nameKey('SABA PHARMA  CO'));
   assert.notEqual(nameKey('Saba Pharma'), nameKey('Saba Pharm'));
