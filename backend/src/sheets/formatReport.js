@@ -26,7 +26,8 @@ function countLines([kind, counts]) {
   const details = {
     priceChanged: 'Prices changed',
     olderPrices: 'Prices not taken, because the stored ones are newer',
-    changedByOlder: 'Products whose other fields are changed by a row older than their price',
+    olderRows: 'Rows not taken, because they disagree with a newer list',
+    keptActive: 'Products that the list lacks but stay active, because their prices are newer',
     keptInactive: 'Products that stay inactive, because the list is older than their last change',
     keptCorrections: 'Products that keep a correction which the list lacks',
     emptied: 'Products in which a stored value is emptied',

@@ -53,7 +53,7 @@ test("an older list's unit never stands beside a newer price", async (t) => {
   assert.deepEqual(await shown('Unit', 'Price'), ['باكت|1400']);
 });
 
-test('an older list brings no product back on the market, and the report says what else it changes', async (t) => {
+test('an older list brings no product back on the market, and gives none its former agent', async (t) => {
   const { load, report, shown } = await emptyDirectory(t);
   const header = 'Code,Trade name,Agent,Price,Status';
   const january = [header, '1,Sabamol,Saba,100,', '2,Gastrel,Saba,200,active', '3,Oncolev,Saba,300,'];
@@ -61,12 +61,37 @@ test('an older list brings no product back on the market, and the report says wh
   const june = [header, '1,Sabamol,Tihama,110,', '2,Gastrel,Saba,200,withdrawn'];
   await load(june, { asOf: '2025-06-01', complete: true, confirm: () => true });
 
-  const { changedByOlder, keptInactive } = await report(january, { asOf: '2025-01-01' });
-  assert.deepEqual({ changedByOlder, keptInactive }, { changedByOlder: 1, keptInactive: 2 });
-  assert.deepEqual(await shown('Agent', 'Price', 'Active'), ['Saba|110|yes', 'Saba|200|no', 'Saba|300|no']);
+  const { olderRows, keptInactive } = await report(january, { asOf: '2025-01-01' });
+  assert.deepEqual({ olderRows, keptInactive }, { olderRows: 1, keptInactive: 2 });
+  assert.deepEqual(await shown('Agent', 'Price', 'Active'), ['Tihama|110|yes', 'Saba|200|no', 'Saba|300|no']);
   await load(['Code,Trade name,Price date,Product modified,Active', '2,Gastrel,2025-01-01,2025-06-01,yes']);
   await load(['Code,Trade name,Price date', '3,Oncolev,2025-01-01'], { asOf: '2025-07-01' });
   assert.deepEqual(await shown('Active'), ['yes', 'yes', 'yes']);
+});
+
+test('an older list fills blanks where it agrees with a newer one, and can still withdraw a product', async (t) => {
+  const { load, shown } = await emptyDirectory(t);
+  await load(['Code,Trade name,Agent,Price', '1,Sabamol,Saba,110', '2,Gastrel,Saba,220'], { asOf: '2025-06-01' });
+  const january = ['1,Sabamol,Saba,Syrup,100,', '2,Gastrel,Tihama,Cream,200,withdrawn'];
+  await load(['Code,Trade name,Agent,Form,Price,Status', ...january], { asOf: '2025-01-01' });
+  assert.deepEqual(await shown('Agent', 'Form', 'Price', 'Active'), ['Saba|Syrup|110|yes', 'Saba||220|no']);
+});
+
+test('an old price beside a new agent still changes the agent', async (t) => {
+  const { load, shown } = await emptyDirectory(t);
+  await load(['Code,Trade name,Agent,Price', '1,Sabamol,Saba,110'], { asOf: '2025-06-01' });
+  await load(['Code,Trade name,Agent,Price,Price date', '1,Sabamol,Tihama,100,2025-01-01']);
+  assert.deepEqual(await shown('Agent', 'Price'), ['Tihama|110']);
+});
+
+test('a complete list deactivates nothing that a newer list has priced', async (t) => {
+  const { load, report, shown } = await emptyDirectory(t);
+  await load(['Trade name,Price', 'Sabamol,100', 'Gastrel,200'], { asOf: '2025-01-01' });
+  await load(['Trade name,Price', 'Oncolev,300'], { asOf: '2025-06-01' });
+  const march = { asOf: '2025-03-01', complete: true, confirm: () => true };
+  const { deactivated, keptActive } = await report(['Trade name,Price', 'Sabamol,100'], march);
+  assert.deepEqual({ deactivated, keptActive }, { deactivated: 1, keptActive: 1 });
+  assert.deepEqual(await shown('Active'), ['yes', 'no', 'yes']);
 });
 
 test("the price is the one in rials, and never the sender's own cost", async (t) => {

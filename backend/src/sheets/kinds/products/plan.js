@@ -3,6 +3,7 @@ import { readRecords } from '../../../catalogue/tables.js';
 import { companiesOf } from './companies.js';
 import { listingOf } from './listing.js';
 import { matchListings } from './match.js';
+import { pricedOnOf } from './olderLists.js';
 import { saveListing } from './save.js';
 
 const ASK_OVER_SHARE = 1 / 5;
@@ -11,7 +12,9 @@ async function deactivateMissing(draft, products, mentioned, scope, { tally, asO
   const onSale = products.filter(
     ({ active, agencyId, codeScope }) => active && (!scope || [agencyId, codeScope].includes(scope)),
   );
-  const missing = onSale.filter(({ id }) => !mentioned.has(id));
+  const unmentioned = onSale.filter(({ id }) => !mentioned.has(id));
+  const missing = asOf ? unmentioned.filter((product) => pricedOnOf(product) <= asOf) : unmentioned;
+  for (let spared = missing.length; spared < unmentioned.length; spared++) tally.count('keptActive');
   if (missing.length > onSale.length * ASK_OVER_SHARE) await approveDeactivation(missing.length, onSale.length);
   for (const product of missing) {
     draft.saveProduct(product, { active: false, unlisted: true }, { date: instantOf(asOf ?? today) });

@@ -1,5 +1,4 @@
-import { dayOf, instantOf } from '@drug-directory/core/days';
-import { memoised } from '@drug-directory/core/derivation';
+import { instantOf } from '@drug-directory/core/days';
 import { asListedAfterImport } from '../../../catalogue/asListed.js';
 import { differs } from '../../../catalogue/changeSet.js';
 import { PRICED_FIELDS } from '../../../catalogue/productChanges.js';
@@ -8,10 +7,10 @@ import { hasEndMark } from '../../cells/statuses.js';
 import { readLongText, readText } from '../../cells/text.js';
 import { withCorrections } from './corrections.js';
 import { joinedByPlus, textKey } from './keys.js';
+import { dayOfInstant, isSuperseded, predates, pricedOnOf } from './olderLists.js';
 
 const AFTER_EXPORT = { leafletText: readLongText, scientificName: joinedByPlus, scientificNameAr: joinedByPlus };
 
-const dayOfInstant = memoised(dayOf);
 const isMarked = ({ tradeNameEn, tradeNameAr }) => hasEndMark(tradeNameEn) || hasEndMark(tradeNameAr);
 
 function reviseText(stored, fields) {
@@ -33,21 +32,21 @@ function activeOf({ stored, active, text }) {
   return !stored || stored.active || stored.unlisted || (isMarked(stored) && !isMarked({ ...stored, ...text }));
 }
 
-/** Whether a row states dates, and all are before the product's last change, which may have taken it off the market. */
-function predates({ values: { priceDate, modified } }, asOf, { modifiedAt }) {
-  const stated = [priceDate, modified, asOf].filter(Boolean);
-  return stated.length > 0 && stated.every((day) => day < dayOfInstant(modifiedAt));
-}
-
 function update(draft, { stored, row }, listed, { day, asOf, isStated, tally }) {
   // Without a date of its own, the price that an official has since corrected is no news.
   const repeatsPrice = !isStated && Boolean(row.values.price) && row.values.price === stored.asListed?.price;
   const price = repeatsPrice ? null : row.values.price;
-  const pricedOn = stored.priceUpdatedAt ? dayOfInstant(stored.priceUpdatedAt) : '';
-  const fields = withCorrections(stored, listed);
+  const pricedOn = pricedOnOf(stored);
+  let fields = withCorrections(stored, listed);
   if (repeatsPrice || (fields !== listed && differs(fields, listed))) tally.count('keptCorrections');
   reviseText(stored, fields);
-  if (fields.active && !stored.active && predates(row, asOf, stored)) {
+  if (isSuperseded(row, asOf, stored, fields)) {
+    // A list of any age may take a product off the market.
+    fields = { active: fields.active ?? stored.active };
+    tally.count('olderRows');
+  }
+  // The product's last change may be what took it off the market.
+  if (fields.active && !stored.active && predates(row, asOf, dayOfInstant(stored.modifiedAt))) {
     fields.active = false;
     tally.count('keptInactive');
   }
@@ -62,7 +61,6 @@ function update(draft, { stored, row }, listed, { day, asOf, isStated, tally }) 
   const changed = differs(stored, fields);
   tally.count(changed ? 'changed' : confirmsPrice ? 'confirmed' : 'unchanged');
   if (!changed && !confirmsPrice) return;
-  if (day < pricedOn) tally.count('changedByOlder');
   if (fields.price && price !== stored.price) tally.priceChange(row, stored, price);
   if (Object.keys(fields).some((field) => fields[field] === null && stored[field] !== null)) tally.count('emptied');
   fields.asListed = asListedAfterImport(stored, fields);
