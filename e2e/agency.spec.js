@@ -1,4 +1,4 @@
-import { dayOf } from '@drug-directory/core/dates';
+import { dayOf } from '@drug-directory/core/days';
 import { TEST_PASSWORD } from '@drug-directory/backend/testing/helpers.js';
 import { expect, expectAccessible, press, shown, test as base } from './support/index.js';
 

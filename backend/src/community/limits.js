@@ -1,4 +1,5 @@
-import { DAY_MS, isoOf } from '@drug-directory/core/dates';
+import { isoOf } from '@drug-directory/core/dates';
+import { DAY_MS } from '@drug-directory/core/days';
 import { dailyLimit } from './refusals.js';
 
 const WRITES_PER_MINUTE = 60;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { dayOf } from '@drug-directory/core/dates';
+import { dayOf } from '@drug-directory/core/days';
 import { daysFromNow } from '../testing/helpers.js';
 import { startTestApp } from '../testing/testApp.js';
 

@@ -1,6 +1,7 @@
 import { isPaid } from '@drug-directory/core/accounts';
 import { findPlan } from '@drug-directory/core/billing';
-import { DAY_MS, isoOf } from '@drug-directory/core/dates';
+import { isoOf } from '@drug-directory/core/dates';
+import { DAY_MS } from '@drug-directory/core/days';
 import { z } from 'zod';
 import { Refusal } from '../../http/refusals.js';
 import { purchaseId, recordPurchase } from '../entitlement.js';

@@ -1,4 +1,5 @@
-import { DAY_MS, isoOf } from '@drug-directory/core/dates';
+import { isoOf } from '@drug-directory/core/dates';
+import { DAY_MS } from '@drug-directory/core/days';
 import { takeAttempt } from '../../accounts/attempts.js';
 import { holdPurchase } from '../entitlement.js';
 import { RETRY_MS } from './google.js';

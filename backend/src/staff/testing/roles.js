@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dayOf } from '@drug-directory/core/dates';
+import { dayOf } from '@drug-directory/core/days';
 import { daysFromNow } from '../../testing/helpers.js';
 
 // Statuses: signed out, free, paid, expired, official of another agency, official, moderator.

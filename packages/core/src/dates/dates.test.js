@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { instantOf } from '../days/index.js';
-import { dayOf, isStale } from './index.js';
+import { instantOf, dayOf } from '../days/index.js';
+import { isStale } from './index.js';
 
 const now = Date.parse('2027-01-01T12:00:00Z');
 const ago = (days) => new Date(now - days * 86_400_000).toISOString();

@@ -1,8 +1,6 @@
 import moment from 'moment';
 import { instantOf, YEMEN_UTC_OFFSET_MINUTES } from '../days/index.js';
 
-export { DAY_MS, dayOf } from '../days/index.js';
-
 const STALE_AFTER_MS = moment.duration(365, 'days').asMilliseconds();
 
 /** Both dates count, so that fixing a leaflet does not hide an old price. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DAY_MS, dayOf } from '../dates/index.js';
+import { DAY_MS, dayOf } from '../days/index.js';
 import { MAX_PRICE } from '../money/index.js';
 import { cleanLongText, cleanText, MAX_LONG_TEXT_LENGTH, MAX_TEXT_LENGTH } from '../text/index.js';
 import { worded } from '../validation/index.js';

@@ -1,17 +1,17 @@
 import { tradeNameOf } from '@drug-directory/core/catalogue';
 import { DrawnPack, factsOf, useSavedProducts } from '@features/product';
-import { Pressable, Text, View } from '@shared/components';
+import { Pressable, Text, useOpen, View } from '@shared/components';
 import { useLanguages } from '@shared/settings';
-import { router } from 'expo-router';
 import { FlatList } from 'react-native';
 import { useT } from './translations';
 
 function ShelfItem({ product }) {
+  const open = useOpen();
   const { uiLanguage, nameLanguage } = useLanguages();
   return (
     <Pressable
       role="link"
-      onPress={() => router.navigate(`/products/${product.id}`)}
+      onPress={() => open('products', product.id)}
       className="mx-1 max-w-60 flex-row items-center gap-2 rounded-2xl bg-card py-2 pe-3 ps-2.5 active:opacity-70"
     >
       <DrawnPack product={product} size={28} />

@@ -1,5 +1,5 @@
 import { isPaid, passwordSchema } from '@drug-directory/core/accounts';
-import { dayOf } from '@drug-directory/core/dates';
+import { dayOf } from '@drug-directory/core/days';
 import { useCompanyOptions } from '@features/agency';
 import { api, queryClient } from '@shared/api';
 import {

@@ -1,4 +1,4 @@
-import { DAY_MS, dayOf } from '@drug-directory/core/dates';
+import { DAY_MS, dayOf } from '@drug-directory/core/days';
 import { formatRials, groupThousands } from '@drug-directory/core/money';
 import { useUiLanguage } from '@shared/settings';
 import { commonT } from '@shared/translations';

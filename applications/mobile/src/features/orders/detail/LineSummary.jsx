@@ -1,10 +1,9 @@
 import { amountOf } from '@drug-directory/core/orders';
 import { DiscontinuedBadge, factsOf, StaleBadge } from '@features/product';
-import { Badge, Pressable, Text, View } from '@shared/components';
+import { Badge, Pressable, Text, useOpen, View } from '@shared/components';
 import { useFormat } from '@shared/format';
 import { useSession } from '@shared/session';
 import { useUiLanguage } from '@shared/settings';
-import { router } from 'expo-router';
 import { useT } from '../translations';
 
 const PRIORITY_TONES = { urgent: 'danger', normal: 'primary', low: 'teal' };
@@ -34,6 +33,7 @@ function Cost({ line }) {
 }
 
 export function LineSummary({ line, name }) {
+  const open = useOpen();
   const t = useT();
   const language = useUiLanguage();
   const paid = useSession((session) => session.paid);
@@ -42,7 +42,7 @@ export function LineSummary({ line, name }) {
     <Pressable
       role="link"
       className="gap-1 px-4 pt-3 active:opacity-60"
-      onPress={() => router.navigate(`/products/${line.productId}`)}
+      onPress={() => open('products', line.productId)}
     >
       <View className="flex-row gap-2">
         <View className="flex-1">
