@@ -77,11 +77,13 @@ test('an older list fills blanks where it agrees with a newer one, and can still
   assert.deepEqual(await shown('Agent', 'Form', 'Price', 'Active'), ['Saba|Syrup|110|yes', 'Saba||220|no']);
 });
 
-test('an old price beside a new agent still changes the agent', async (t) => {
+test('an old date on only the price, or only the product, holds back nothing else', async (t) => {
   const { load, shown } = await emptyDirectory(t);
   await load(['Code,Trade name,Agent,Price', '1,Sabamol,Saba,110'], { asOf: '2025-06-01' });
   await load(['Code,Trade name,Agent,Price,Price date', '1,Sabamol,Tihama,100,2025-01-01']);
   assert.deepEqual(await shown('Agent', 'Price'), ['Tihama|110']);
+  await load(['Code,Trade name,Agent,Price,Product modified', '1,Sabamol,Awsan,120,2025-01-01']);
+  assert.deepEqual(await shown('Agent', 'Price'), ['Awsan|120']);
 });
 
 test('a complete list deactivates nothing that a newer list has priced', async (t) => {

@@ -13,9 +13,9 @@ export function predates({ values: { priceDate, modified } }, asOf, day) {
   return stated.length > 0 && stated.every((each) => each < day);
 }
 
-/** A price's own date says nothing of when the rest of its row was true. */
+/** Both the price and the rest of the row must be dated: neither's own date says anything of the other. */
 const isOutdated = (row, asOf, stored) =>
-  Boolean(asOf ?? row.values.modified) && predates(row, asOf, pricedOnOf(stored));
+  Boolean(asOf ?? (row.values.priceDate && row.values.modified)) && predates(row, asOf, pricedOnOf(stored));
 
 /**
  * Whether a row is older than the product's price and disagrees with what is stored. Its other fields may then describe
