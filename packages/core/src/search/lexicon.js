@@ -8,6 +8,7 @@ import { isNumber } from './words.js';
 import { hashOf, NO_WORD, WordTable } from './wordTable.js';
 
 const GOLDEN_RATIO = 0x9e3779b1 | 0;
+const LIKELY_PER_RECORD = { words: 1, uses: 12 };
 
 function soundsOfPair({ text, second }) {
   const sounds = soundsOf(text.slice(0, -second.text.length)).concat(soundsOf(second.text));
@@ -31,6 +32,12 @@ export class Lexicon {
   pairs = new NumberLists();
   /** For each word, its object once a search has met it. */
   met = [null];
+
+  /** Room made at once spares the copies that growing would leave for the garbage collector. */
+  reserveFor(records) {
+    this.table.reserve(records * LIKELY_PER_RECORD.words);
+    this.uses.lists.reserve(records * LIKELY_PER_RECORD.uses);
+  }
 
   enter(text, hash, second, naming) {
     this.naming.push(naming);

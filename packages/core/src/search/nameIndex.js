@@ -40,6 +40,7 @@ export class NameIndex {
   *follow(rows) {
     const stale = new Set();
     const first = this.entries.size === 0;
+    if (first) this.lexicon.reserveFor(rows.size);
     let count = 0;
     for (const record of rows.values()) {
       const entry = first ? undefined : this.entries.get(record.id);

@@ -18,9 +18,15 @@ export class NumberLists {
   listRoom = 0;
   cellRoom = 0;
 
+  /** Makes room for this many items in all. */
+  reserve(items) {
+    const room = 2 * (items + 1);
+    if (room > this.cellRoom) this.cells = widened(this.cells, (this.cellRoom = room));
+  }
+
   add(list, item) {
     const at = this.end;
-    if (at >= this.cellRoom) this.cells = widened(this.cells, (this.cellRoom = 2 * at));
+    if (at >= this.cellRoom) this.reserve(Math.ceil(at * 0.75));
     if (list >= this.listRoom) this.newest = widened(this.newest, (this.listRoom = 2 * list + 1));
     const { cells, newest } = this;
     cells[at] = item;

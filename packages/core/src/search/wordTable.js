@@ -41,15 +41,17 @@ export class WordTable {
   add(text, hash, second) {
     const id = this.texts.push(text) - 1;
     this.seconds.push(second);
-    if (id * 4 > this.lastSlot) this.grow();
+    if (id * 4 > this.lastSlot) this.reserve(id);
     this.place(id, hash);
     return id;
   }
 
-  grow() {
+  /** Makes room for this many words in all. At most half of the slots are taken. */
+  reserve(words) {
     const { slots, lastSlot } = this;
-    this.slots = new Int32Array(2 * slots.length);
-    this.lastSlot = 2 * slots.length - 2;
+    while (words * 4 > this.lastSlot) this.lastSlot = 2 * this.lastSlot + 2;
+    if (this.lastSlot === lastSlot) return;
+    this.slots = new Int32Array(this.lastSlot + 2);
     for (let at = 0; at <= lastSlot; at += 2) if (slots[at + 1] !== NO_WORD) this.place(slots[at + 1], slots[at]);
   }
 
