@@ -56,7 +56,6 @@ export class NameIndex {
       if (++count % RECORDS_PER_STEP === 0) yield;
     }
     for (const word of stale) yield this.lexicon.uses.prune(word.id);
-    this.lexicon.uses.changed();
     this.rows = rows;
     this.entriesOf = oncePer((records) => records.map((record) => this.entries.get(record.id)));
   }

@@ -40,7 +40,7 @@ function skeletonsNear(digits, wide) {
   const near = new Set();
   function finish(start, from) {
     let skeleton = start;
-    for (let at = from; at < digits.length && skeleton < FIRST_FULL; at++) skeleton = skeleton * BASE + digits[at];
+    for (let at = from; at < digits.length && skeleton < FIRST_FULL; at++) skeleton = extended(skeleton, digits[at]);
     near.add(skeleton);
   }
 

@@ -13,6 +13,7 @@ export class Uses {
 
   /** Returns the number to which a role is added to give a use of this entry. */
   enter(entry) {
+    this.forgetListed();
     return (this.entries.push(entry) - 1) * ROLES;
   }
 
@@ -37,11 +38,11 @@ export class Uses {
 
   /** Drops a word's uses by entries that have lost their record. */
   prune(id) {
+    this.forgetListed();
     this.lists.keep(id, (use) => this.entries[(use / ROLES) | 0].record !== null);
   }
 
-  /** To be called once uses were added or pruned. */
-  changed() {
-    for (const word of this.listed.splice(0)) word.uses = null;
+  forgetListed() {
+    while (this.listed.length > 0) this.listed.pop().uses = null;
   }
 }
