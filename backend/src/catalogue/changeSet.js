@@ -3,7 +3,7 @@ import { insertRows } from '../database/bulk.js';
 import { logAdded, logChanged } from './audit.js';
 import { encodersOf, TABLES } from './tables.js';
 
-const same = (a, b) => a === b || (typeof a === 'object' && isDeepStrictEqual(a, b));
+export const same = (a, b) => a === b || (typeof a === 'object' && isDeepStrictEqual(a, b));
 
 /** Whether `fields` would change the record. */
 export const differs = (record, fields) => Object.keys(fields).some((field) => !same(record[field], fields[field]));

@@ -1,6 +1,6 @@
 import { dayOf } from '@drug-directory/core/days';
 import { memoised } from '@drug-directory/core/derivation';
-import { differs } from '../../../catalogue/changeSet.js';
+import { same } from '../../../catalogue/changeSet.js';
 
 export const dayOfInstant = memoised(dayOf);
 
@@ -23,7 +23,6 @@ const isOutdated = (row, asOf, stored) =>
  */
 export function isSuperseded(row, asOf, stored, fields) {
   if (!isOutdated(row, asOf, stored)) return false;
-  const contradicts = (field) =>
-    field !== 'active' && stored[field] !== null && differs(stored, { [field]: fields[field] });
+  const contradicts = (field) => field !== 'active' && stored[field] !== null && !same(stored[field], fields[field]);
   return Object.keys(fields).some(contradicts);
 }

@@ -12,9 +12,11 @@ async function deactivateMissing(draft, products, mentioned, scope, { tally, asO
   const onSale = products.filter(
     ({ active, agencyId, codeScope }) => active && (!scope || [agencyId, codeScope].includes(scope)),
   );
-  const unmentioned = onSale.filter(({ id }) => !mentioned.has(id));
-  const missing = asOf ? unmentioned.filter((product) => pricedOnOf(product) <= asOf) : unmentioned;
-  for (let spared = missing.length; spared < unmentioned.length; spared++) tally.count('keptActive');
+  const missing = [];
+  for (const product of onSale.filter(({ id }) => !mentioned.has(id))) {
+    if (asOf && pricedOnOf(product) > asOf) tally.count('keptActive');
+    else missing.push(product);
+  }
   if (missing.length > onSale.length * ASK_OVER_SHARE) await approveDeactivation(missing.length, onSale.length);
   for (const product of missing) {
     draft.saveProduct(product, { active: false, unlisted: true }, { date: instantOf(asOf ?? today) });
